@@ -1,0 +1,1 @@
+"""The server's development entry point. Nothing in src/ imports from here."""

@@ -1,0 +1,1 @@
+"""Seeded demo data. Every name in it is invented."""

@@ -1,0 +1,70 @@
+"""Assembly of the ASGI application."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import Depends, FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+
+from moftah import health
+from moftah.auth import admin_router as admin_auth
+from moftah.auth.dependencies import require_admin
+from moftah.core.body_limit import MEGABYTE, BodyLimitMiddleware
+from moftah.core.database import create_database_engine, create_session_factory
+from moftah.core.error_handlers import register_error_handlers
+from moftah.core.errors import ErrorResponse
+from moftah.core.logging import AccessLogMiddleware, configure_logging
+from moftah.core.settings import Settings
+from moftah.domains import import_domain_modules
+
+UPLOAD_LIMITS = {
+    r"/media": 10 * MEGABYTE,
+    r"/admin/projects/[^/]+/photos": 10 * MEGABYTE,
+    r"/admin/sheet-sources/[^/]+/file": 50 * MEGABYTE,
+}
+
+
+@asynccontextmanager
+async def manage_engine(app: FastAPI) -> AsyncIterator[None]:
+    engine = create_database_engine(app.state.settings)
+    app.state.session_factory = create_session_factory(engine)
+    yield
+    await engine.dispose()
+
+
+def create_api() -> FastAPI:
+    """Return the routes without settings, which is sufficient to generate the OpenAPI document."""
+    app = FastAPI(
+        title="Moftah",
+        version=version("moftah"),
+        lifespan=manage_engine,
+        generate_unique_id_function=lambda route: route.name,
+        responses={"4XX": {"model": ErrorResponse}},
+        # The interactive documentation pages load their scripts from a CDN.
+        docs_url=None,
+        redoc_url=None,
+    )
+    import_domain_modules("models")
+    app.include_router(health.router)
+    for module in import_domain_modules("router"):
+        app.include_router(module.router)
+    for module in import_domain_modules("admin_router"):
+        dependencies = [] if module is admin_auth else [Depends(require_admin)]
+        app.include_router(module.router, prefix="/admin", dependencies=dependencies)
+    return app
+
+
+def create_app(settings: Settings) -> FastAPI:
+    app = create_api()
+    app.state.settings = settings
+    register_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware, upload_limits=UPLOAD_LIMITS)
+    app.add_middleware(GZipMiddleware, compresslevel=4)
+    app.add_middleware(AccessLogMiddleware)
+    return app
+
+
+def create_app_from_environment() -> FastAPI:
+    configure_logging()
+    return create_app(Settings())

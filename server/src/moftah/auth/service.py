@@ -1,0 +1,118 @@
+"""Sign-in, and authentication of each request."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+from uuid import UUID
+
+from pydantic import SecretStr
+from sqlalchemy import delete, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from moftah.auth.errors import AccessNotActiveError, InvalidCredentialsError, UnauthenticatedError
+from moftah.auth.models import AuthSession
+from moftah.auth.passwords import verify_password
+from moftah.auth.schemas import Credentials, LoginResponse
+from moftah.auth.tokens import Audience, decode_token, encode_token
+from moftah.core.clock import get_now
+from moftah.core.language import Language
+from moftah.members.models import Account, Admin, Member, MemberStatus
+from moftah.members.service import get_member_profile
+
+SESSION_LIFETIMES = {Audience.MEMBER: timedelta(days=90), Audience.ADMIN: timedelta(hours=12)}
+
+
+@dataclass(frozen=True)
+class MemberIdentity:
+    id: UUID
+    account_id: UUID
+    auth_session_id: UUID
+    language: Language
+
+
+@dataclass(frozen=True)
+class AdminIdentity:
+    id: UUID
+    account_id: UUID
+    auth_session_id: UUID
+
+
+async def verify_credentials(session: AsyncSession, credentials: Credentials) -> Account:
+    account = await session.scalar(select(Account).where(Account.email == credentials.email))
+    password_hash = account.password_hash if account else None
+    is_match = await verify_password(credentials.password, password_hash)
+    if account is None or not is_match:
+        raise InvalidCredentialsError("email or password is incorrect")
+    return account
+
+
+async def start_member_session(
+    session: AsyncSession, *, account_id: UUID, secret_key: SecretStr
+) -> LoginResponse:
+    member_id = await session.scalar(
+        select(Member.id).where(
+            Member.account_id == account_id, Member.status == MemberStatus.ACTIVE
+        )
+    )
+    if member_id is None:
+        raise AccessNotActiveError
+    token = await issue_token(
+        session, account_id=account_id, audience=Audience.MEMBER, secret_key=secret_key
+    )
+    return LoginResponse(token=token, member=await get_member_profile(session, member_id=member_id))
+
+
+async def get_active_admin_id(session: AsyncSession, *, account_id: UUID) -> UUID:
+    admin_id = await session.scalar(
+        select(Admin.id).where(Admin.account_id == account_id, Admin.is_active)
+    )
+    if admin_id is None:
+        raise AccessNotActiveError
+    return admin_id
+
+
+async def issue_token(
+    session: AsyncSession, *, account_id: UUID, audience: Audience, secret_key: SecretStr
+) -> str:
+    expires_at = get_now() + SESSION_LIFETIMES[audience]
+    auth_session = AuthSession(account_id=account_id, expires_at=expires_at)
+    session.add(auth_session)
+    await session.flush()
+    return encode_token(auth_session.id, audience=audience, secret_key=secret_key)
+
+
+async def revoke_session(session: AsyncSession, *, auth_session_id: UUID) -> None:
+    await session.execute(delete(AuthSession).where(AuthSession.id == auth_session_id))
+
+
+async def authenticate_member(
+    session: AsyncSession, *, token: str, secret_key: SecretStr
+) -> MemberIdentity:
+    auth_session_id = decode_token(token, audience=Audience.MEMBER, secret_key=secret_key)
+    result = await session.execute(
+        select(Member.id, Member.account_id, Member.status, Member.language)
+        .join(AuthSession, AuthSession.account_id == Member.account_id)
+        .where(AuthSession.id == auth_session_id, AuthSession.expires_at > get_now())
+    )
+    member = result.one_or_none()
+    if member is None:
+        raise UnauthenticatedError("session is expired or revoked")
+    if member.status is not MemberStatus.ACTIVE:
+        raise AccessNotActiveError
+    return MemberIdentity(member.id, member.account_id, auth_session_id, member.language)
+
+
+async def authenticate_admin(
+    session: AsyncSession, *, token: str, secret_key: SecretStr
+) -> AdminIdentity:
+    auth_session_id = decode_token(token, audience=Audience.ADMIN, secret_key=secret_key)
+    result = await session.execute(
+        select(Admin.id, Admin.account_id, Admin.is_active)
+        .join(AuthSession, AuthSession.account_id == Admin.account_id)
+        .where(AuthSession.id == auth_session_id, AuthSession.expires_at > get_now())
+    )
+    admin = result.one_or_none()
+    if admin is None:
+        raise UnauthenticatedError("session is expired or revoked")
+    if not admin.is_active:
+        raise AccessNotActiveError
+    return AdminIdentity(admin.id, admin.account_id, auth_session_id)

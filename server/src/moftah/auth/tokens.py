@@ -1,0 +1,36 @@
+"""JWTs that name a session row."""
+
+from enum import StrEnum
+from functools import cache
+from uuid import UUID
+
+import jwt
+from pydantic import SecretStr
+
+from moftah.auth.errors import UnauthenticatedError
+
+ALGORITHM = "HS256"
+
+
+class Audience(StrEnum):
+    MEMBER = "member"
+    ADMIN = "admin"
+
+
+@cache
+def load_signing_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), ALGORITHM)
+
+
+def encode_token(auth_session_id: UUID, *, audience: Audience, secret_key: SecretStr) -> str:
+    claims = {"sid": str(auth_session_id), "aud": audience}
+    return jwt.encode(claims, load_signing_key(secret_key), ALGORITHM)
+
+
+def decode_token(token: str, *, audience: Audience, secret_key: SecretStr) -> UUID:
+    """Return the id of the session that token names."""
+    try:
+        claims = jwt.decode(token, load_signing_key(secret_key), [ALGORITHM], audience=audience)
+    except jwt.InvalidTokenError as error:
+        raise UnauthenticatedError(f"token is not valid for audience={audience}") from error
+    return UUID(claims["sid"])

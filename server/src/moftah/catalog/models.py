@@ -1,0 +1,84 @@
+from datetime import datetime
+from decimal import Decimal
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ARRAY, ForeignKey, UniqueConstraint, Uuid
+from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
+
+from moftah.core.models import EgpColumn, Entity, InsertTimeColumn, JsonObject, PercentColumn
+from moftah.core.text import build_search_key
+from moftah.media.urls import build_media_url, build_thumbnail_url
+
+
+class PaymentFrequency(StrEnum):
+    MONTHLY = "monthly"
+    QUARTERLY = "quarterly"
+    SEMIANNUAL = "semiannual"
+    ANNUAL = "annual"
+
+
+class Developer(Entity):
+    __tablename__ = "developers"
+
+    name: Mapped[str]
+    search_key: Mapped[str] = mapped_column(unique=True)
+    cil_email: Mapped[str | None]
+    # The time of the developer's least recently synced sheet source.
+    last_synced_at: Mapped[datetime | None]
+    created_at: Mapped[InsertTimeColumn]
+
+    @validates("name")
+    def update_search_key(self, _: str, name: str) -> str:
+        self.search_key = build_search_key(name)
+        return name
+
+
+class Project(Entity):
+    __tablename__ = "projects"
+    __table_args__ = (UniqueConstraint("developer_id", "search_key"),)
+
+    developer_id: Mapped[UUID] = mapped_column(ForeignKey("developers.id"))
+    name: Mapped[str]
+    search_key: Mapped[str]
+    city: Mapped[str]
+    district: Mapped[str] = mapped_column(default="")
+    description: Mapped[str] = mapped_column(default="")
+    # Ids of media files in display order; the first is the cover.
+    photo_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
+    commission_rate: Mapped[PercentColumn]
+    is_hot_launch: Mapped[bool] = mapped_column(default=False)
+    launched_at: Mapped[datetime | None]
+    # The starting price while the project has no available unit.
+    launch_price_egp: Mapped[EgpColumn | None]
+    created_at: Mapped[InsertTimeColumn]
+
+    developer: Mapped[Developer] = relationship(lazy="raise")
+
+    @validates("name")
+    def update_search_key(self, _: str, name: str) -> str:
+        self.search_key = build_search_key(name)
+        return name
+
+    @property
+    def photos(self) -> list[str]:
+        return [build_media_url(photo_id) for photo_id in self.photo_ids]
+
+    @property
+    def thumbnail_url(self) -> str | None:
+        return build_thumbnail_url(self.photo_ids[0]) if self.photo_ids else None
+
+
+class PaymentPlan(Entity):
+    __tablename__ = "payment_plans"
+
+    project_id: Mapped[UUID] = mapped_column(ForeignKey("projects.id"), index=True)
+    name: Mapped[str]
+    down_payment_pct: Mapped[PercentColumn]
+    years: Mapped[int]
+    frequency: Mapped[PaymentFrequency]
+    discount_pct: Mapped[PercentColumn] = mapped_column(default=Decimal(0))
+    maintenance_pct: Mapped[PercentColumn] = mapped_column(default=Decimal(0))
+    # Serialized ExtraPayment objects.
+    extra_payments: Mapped[list[JsonObject]] = mapped_column(default=list)
+    created_at: Mapped[InsertTimeColumn]

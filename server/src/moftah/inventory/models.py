@@ -1,0 +1,92 @@
+from datetime import date
+from decimal import Decimal
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, Numeric, UniqueConstraint, text
+from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
+
+from moftah.catalog.models import Project
+from moftah.core.models import EgpColumn, Entity, InsertTimeColumn
+from moftah.core.text import build_search_key
+
+
+class UnitType(StrEnum):
+    APARTMENT = "apartment"
+    VILLA = "villa"
+    TOWNHOUSE = "townhouse"
+    DUPLEX = "duplex"
+    CHALET = "chalet"
+    OFFICE = "office"
+    RETAIL = "retail"
+
+
+class UnitStatus(StrEnum):
+    AVAILABLE = "available"
+    RESERVED = "reserved"
+    SOLD = "sold"
+
+
+class Unit(Entity):
+    __tablename__ = "units"
+    __table_args__ = (
+        UniqueConstraint("project_id", "code"),
+        CheckConstraint("price_egp > 0 AND area_m2 > 0", name="positive_price_and_area"),
+        Index("ix_units_price", "price_egp", "id", postgresql_where=text("is_listed")),
+        Index("ix_units_area", "area_m2", "id", postgresql_where=text("is_listed")),
+        Index(
+            "ix_units_search_key",
+            "search_key",
+            postgresql_using="gin",
+            postgresql_ops={"search_key": "gin_trgm_ops"},
+        ),
+    )
+
+    project_id: Mapped[UUID] = mapped_column(ForeignKey("projects.id"))
+    # The sheet source that listed the unit last.
+    source_id: Mapped[UUID | None] = mapped_column(ForeignKey("sheet_sources.id"), index=True)
+    code: Mapped[str]
+    search_key: Mapped[str]
+    type: Mapped[UnitType | None]
+    type_label: Mapped[str | None]
+    bedroom_count: Mapped[int | None]
+    floor: Mapped[int | None]
+    floor_label: Mapped[str | None]
+    finishing: Mapped[str | None]
+    area_m2: Mapped[Decimal] = mapped_column(Numeric(10, 2))
+    price_egp: Mapped[EgpColumn]
+    delivery_date: Mapped[date | None]
+    # The sheet's own words where they are not a calendar date, such as "4 Years".
+    delivery_label: Mapped[str | None]
+    is_ready_to_move: Mapped[bool] = mapped_column(default=False)
+    is_listed: Mapped[bool] = mapped_column(default=True)
+
+    # A sync writes only sheet_status and a deal only hold_status; status is the stricter of them.
+    sheet_status: Mapped[UnitStatus] = mapped_column(default=UnitStatus.AVAILABLE)
+    hold_status: Mapped[UnitStatus | None]
+    status: Mapped[UnitStatus] = mapped_column(
+        Computed(
+            "CASE WHEN sheet_status = 'sold' THEN 'sold' "
+            "ELSE COALESCE(hold_status, sheet_status) END",
+            persisted=True,
+        )
+    )
+    created_at: Mapped[InsertTimeColumn]
+    updated_at: Mapped[InsertTimeColumn]
+
+    project: Mapped[Project] = relationship(lazy="raise")
+
+    @validates("code")
+    def update_search_key(self, _: str, code: str) -> str:
+        self.search_key = build_search_key(code)
+        return code
+
+
+class UnitPriceChange(Entity):
+    __tablename__ = "unit_price_changes"
+    __table_args__ = (Index(None, "unit_id", "changed_at"), Index(None, "changed_at"))
+
+    unit_id: Mapped[UUID] = mapped_column(ForeignKey("units.id"))
+    previous_price_egp: Mapped[EgpColumn]
+    price_egp: Mapped[EgpColumn]
+    changed_at: Mapped[InsertTimeColumn]

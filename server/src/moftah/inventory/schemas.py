@@ -1,0 +1,100 @@
+from datetime import date
+from enum import StrEnum
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from moftah.catalog.schemas import DeveloperSummary, PricedPlan
+from moftah.core.pagination import Page, PageQuery
+from moftah.core.schemas import ApiModel, DecimalNumber, Egp, Name, Percent, SearchQuery
+from moftah.inventory.models import UnitStatus, UnitType
+
+MAX_FILTER_VALUES = 100
+
+Area = Annotated[int, Field(ge=0, le=1_000_000)]
+BedroomCount = Annotated[int, Field(ge=0, le=50)]
+Year = Annotated[int, Field(ge=2000, le=2100)]
+
+
+class UnitSort(StrEnum):
+    PRICE_ASC = "price_asc"
+    PRICE_DESC = "price_desc"
+    AREA_ASC = "area_asc"
+    AREA_DESC = "area_desc"
+
+
+class UnitFilters(ApiModel):
+    """A unit must meet every filter. A list-valued filter matches any of its values."""
+
+    search_query: SearchQuery | None = None
+    developer: list[UUID] = Field(default=[], max_length=MAX_FILTER_VALUES)
+    project: UUID | None = None
+    city: list[Name] = Field(default=[], max_length=MAX_FILTER_VALUES)
+    type: list[UnitType] = Field(default=[], max_length=MAX_FILTER_VALUES)
+    price_min: Egp | None = None
+    price_max: Egp | None = None
+    area_min: Area | None = None
+    area_max: Area | None = None
+    bedroom_count: BedroomCount | None = None
+    delivery_year: Year | None = None
+    status: UnitStatus = UnitStatus.AVAILABLE
+
+
+class UnitQuery(UnitFilters, PageQuery):
+    sort: UnitSort = UnitSort.PRICE_ASC
+
+
+class UnitFacts(ApiModel):
+    """The fields of a unit that come from its sheet."""
+
+    id: UUID
+    project_id: UUID
+    code: str
+    type: UnitType | None
+    type_label: str | None
+    bedroom_count: int | None
+    floor: int | None
+    floor_label: str | None
+    finishing: str | None
+    area_m2: DecimalNumber
+    price_egp: int
+    delivery_date: date | None
+    delivery_label: str | None
+    is_ready_to_move: bool
+    status: UnitStatus
+
+
+class UnitSummary(UnitFacts):
+    project_name: str
+    city: str
+    developer_id: UUID
+    thumbnail_url: str | None
+    estimated_payout_egp: int
+
+
+class UnitPage(Page[UnitSummary]):
+    developers: list[DeveloperSummary] = Field(
+        description="On the first page, the developers of all matching units; later, of the page."
+    )
+    total_count: int | None = Field(
+        description="Set on the first page. 10001 stands for more than 10,000."
+    )
+
+
+class UnitDetail(UnitFacts):
+    is_listed: bool
+    project_name: str
+    city: str
+    district: str
+    photos: list[str]
+    thumbnail_url: str | None
+    developer: DeveloperSummary
+    commission_rate: Percent
+    estimated_payout_egp: int
+    payment_plans: list[PricedPlan]
+
+
+class UnitFilterOptions(ApiModel):
+    cities: list[str]
+    developers: list[DeveloperSummary]

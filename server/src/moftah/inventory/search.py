@@ -1,0 +1,87 @@
+"""The paged unit search."""
+
+from typing import Any
+
+from sqlalchemy import ColumnElement, Row, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from moftah.catalog.models import Developer, Project
+from moftah.catalog.payout import calculate_payout
+from moftah.catalog.schemas import DeveloperSummary
+from moftah.core.pagination import SortColumn, fetch_page
+from moftah.inventory.filters import build_unit_conditions
+from moftah.inventory.models import Unit
+from moftah.inventory.schemas import UnitFacts, UnitPage, UnitQuery, UnitSort, UnitSummary
+from moftah.media.urls import build_thumbnail_url
+
+MAX_EXACT_COUNT = 10_000
+
+SORT_COLUMNS: dict[UnitSort, SortColumn] = {
+    UnitSort.PRICE_ASC: Unit.price_egp,
+    UnitSort.PRICE_DESC: Unit.price_egp,
+    UnitSort.AREA_ASC: Unit.area_m2,
+    UnitSort.AREA_DESC: Unit.area_m2,
+}
+DESCENDING_SORTS = {UnitSort.PRICE_DESC, UnitSort.AREA_DESC}
+
+SELECT_UNIT_SUMMARIES = select(
+    *(getattr(Unit, field_name) for field_name in UnitFacts.model_fields),
+    Project.name.label("project_name"),
+    Project.city,
+    Project.developer_id,
+    Project.commission_rate,
+    Project.photo_ids[1].label("cover_photo_id"),
+).join(Unit.project)
+
+
+async def search_units(session: AsyncSession, query: UnitQuery) -> UnitPage:
+    conditions = build_unit_conditions(query)
+    page = await fetch_page(
+        session,
+        SELECT_UNIT_SUMMARIES.where(*conditions),
+        query=query,
+        sort_columns=[SORT_COLUMNS[query.sort], Unit.id],
+        is_descending=query.sort in DESCENDING_SORTS,
+        build_item=build_unit_summary,
+    )
+    if query.cursor is None:
+        total_count = await count_units(session, conditions)
+        has_matching_unit = select(Unit.id).where(Unit.project_id == Project.id, *conditions)
+        developers = await list_developers_of_projects(session, has_matching_unit.exists())
+    else:
+        total_count = None
+        project_ids = {unit.project_id for unit in page.items}
+        developers = await list_developers_of_projects(session, Project.id.in_(project_ids))
+    return UnitPage(
+        items=page.items,
+        next_cursor=page.next_cursor,
+        developers=developers,
+        total_count=total_count,
+    )
+
+
+def build_unit_summary(row: Row[*tuple[Any, ...]]) -> UnitSummary:
+    return UnitSummary(
+        **row._asdict(),
+        thumbnail_url=build_thumbnail_url(row.cover_photo_id) if row.cover_photo_id else None,
+        estimated_payout_egp=calculate_payout(
+            sale_price_egp=row.price_egp, commission_rate=row.commission_rate
+        ),
+    )
+
+
+async def count_units(session: AsyncSession, conditions: list[ColumnElement[bool]]) -> int:
+    """Return the number of units that meet conditions, or MAX_EXACT_COUNT + 1 if it is greater."""
+    matches = select(Unit.id).where(*conditions).limit(MAX_EXACT_COUNT + 1).subquery()
+    return (await session.execute(select(func.count()).select_from(matches))).scalar_one()
+
+
+async def list_developers_of_projects(
+    session: AsyncSession, project_condition: ColumnElement[bool]
+) -> list[DeveloperSummary]:
+    rows = await session.execute(
+        select(Developer.id, Developer.name, Developer.last_synced_at)
+        .where(Developer.id.in_(select(Project.developer_id).where(project_condition)))
+        .order_by(Developer.search_key)
+    )
+    return [DeveloperSummary.model_validate(row) for row in rows]

@@ -1,0 +1,69 @@
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
+
+from moftah.catalog.models import Project
+from moftah.catalog.payout import calculate_payout
+from moftah.catalog.schedule import calculate_schedule
+from moftah.catalog.schemas import DeveloperSummary, PaymentSchedule, PlanTerms, PricedPlan
+from moftah.catalog.service import list_plans
+from moftah.core.clock import get_cairo_date
+from moftah.core.errors import NotFoundError
+from moftah.inventory.errors import UnitNotAvailableError, UnitNotListedError
+from moftah.inventory.models import Unit, UnitStatus
+from moftah.inventory.schemas import UnitDetail, UnitFacts
+
+
+async def get_unit(session: AsyncSession, *, unit_id: UUID) -> Unit:
+    """Return the unit, listed or not, with its project and developer loaded."""
+    unit = await session.scalar(
+        select(Unit)
+        .options(joinedload(Unit.project).joinedload(Project.developer))
+        .where(Unit.id == unit_id)
+    )
+    if unit is None:
+        raise NotFoundError(f"Unit with id={unit_id} does not exist")
+    return unit
+
+
+def require_available_unit(unit: Unit) -> None:
+    if not unit.is_listed:
+        raise UnitNotListedError(f"unit_id={unit.id} is no longer listed in its sheet")
+    if unit.status is not UnitStatus.AVAILABLE:
+        raise UnitNotAvailableError(f"unit_id={unit.id} has status={unit.status}")
+
+
+def calculate_unit_schedule(unit: Unit, terms: PlanTerms) -> PaymentSchedule:
+    """Return the schedule of terms for unit, assuming that the contract is signed today."""
+    return calculate_schedule(
+        price_egp=unit.price_egp,
+        terms=terms,
+        start_date=get_cairo_date(),
+        delivery_date=unit.delivery_date,
+        is_ready_to_move=unit.is_ready_to_move,
+    )
+
+
+async def get_unit_detail(session: AsyncSession, *, unit_id: UUID) -> UnitDetail:
+    unit = await get_unit(session, unit_id=unit_id)
+    project = unit.project
+    plans = await list_plans(session, project_id=project.id)
+    return UnitDetail(
+        **dict(UnitFacts.model_validate(unit)),
+        is_listed=unit.is_listed,
+        project_name=project.name,
+        city=project.city,
+        district=project.district,
+        photos=project.photos,
+        thumbnail_url=project.thumbnail_url,
+        developer=DeveloperSummary.model_validate(project.developer),
+        commission_rate=project.commission_rate,
+        estimated_payout_egp=calculate_payout(
+            sale_price_egp=unit.price_egp, commission_rate=project.commission_rate
+        ),
+        payment_plans=[
+            PricedPlan(**dict(plan), **dict(calculate_unit_schedule(unit, plan))) for plan in plans
+        ],
+    )

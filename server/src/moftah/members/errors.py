@@ -1,0 +1,5 @@
+from moftah.core.errors import ConflictError
+
+
+class EmailInUseError(ConflictError):
+    code = "email_in_use"

@@ -1,0 +1,488 @@
+"""Initial schema."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
+    op.create_table(
+        "accounts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_accounts")),
+        sa.UniqueConstraint("email", name=op.f("uq_accounts_email")),
+    )
+    op.create_table(
+        "developers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("search_key", sa.Text(), nullable=False),
+        sa.Column("cil_email", sa.Text(), nullable=True),
+        sa.Column("last_synced_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_developers")),
+        sa.UniqueConstraint("search_key", name=op.f("uq_developers_search_key")),
+    )
+    op.create_table(
+        "outbox_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "channel",
+            sa.Enum("mail", "push", name="outboxchannel", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("payload", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_messages")),
+    )
+    op.create_index(
+        op.f("ix_outbox_messages_channel_next_attempt_at"),
+        "outbox_messages",
+        ["channel", "next_attempt_at"],
+        unique=False,
+    )
+    op.create_table(
+        "admins",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("full_name", sa.Text(), nullable=False),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["account_id"], ["accounts.id"], name=op.f("fk_admins_account_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_admins")),
+        sa.UniqueConstraint("account_id", name=op.f("uq_admins_account_id")),
+    )
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["accounts.id"], name=op.f("fk_auth_sessions_account_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    op.create_index(
+        op.f("ix_auth_sessions_account_id"), "auth_sessions", ["account_id"], unique=False
+    )
+    op.create_table(
+        "media_files",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "project_photo",
+                "firm_logo",
+                "application_document",
+                "quote_pdf",
+                name="mediapurpose",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("content_type", sa.Text(), nullable=False),
+        sa.Column("owner_account_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_account_id"], ["accounts.id"], name=op.f("fk_media_files_owner_account_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_media_files")),
+    )
+    op.create_index(
+        op.f("ix_media_files_owner_account_id"), "media_files", ["owner_account_id"], unique=False
+    )
+    op.create_table(
+        "projects",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("developer_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("search_key", sa.Text(), nullable=False),
+        sa.Column("city", sa.Text(), nullable=False),
+        sa.Column("district", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("photo_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("commission_rate", sa.Numeric(precision=5, scale=2), nullable=False),
+        sa.Column("is_hot_launch", sa.Boolean(), nullable=False),
+        sa.Column("launched_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("launch_price_egp", sa.BigInteger(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["developer_id"], ["developers.id"], name=op.f("fk_projects_developer_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_projects")),
+        sa.UniqueConstraint(
+            "developer_id", "search_key", name=op.f("uq_projects_developer_id_search_key")
+        ),
+    )
+    op.create_table(
+        "sheet_sources",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("developer_id", sa.Uuid(), nullable=False),
+        sa.Column("url", sa.Text(), nullable=False),
+        sa.Column("next_sync_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_synced_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["developer_id"], ["developers.id"], name=op.f("fk_sheet_sources_developer_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sheet_sources")),
+    )
+    op.create_index(
+        op.f("ix_sheet_sources_developer_id"), "sheet_sources", ["developer_id"], unique=False
+    )
+    op.create_table(
+        "audit_records",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("admin_id", sa.Uuid(), nullable=False),
+        sa.Column("action", sa.Text(), nullable=False),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("details", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["admin_id"], ["admins.id"], name=op.f("fk_audit_records_admin_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_records")),
+    )
+    op.create_index(
+        op.f("ix_audit_records_created_at_id"), "audit_records", ["created_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_audit_records_target_id"), "audit_records", ["target_id"], unique=False
+    )
+    op.create_table(
+        "members",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("broker", "individual", name="membertype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("full_name", sa.Text(), nullable=False),
+        sa.Column("search_key", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("license_no", sa.Text(), nullable=False),
+        sa.Column("firm_name", sa.Text(), nullable=True),
+        sa.Column("logo_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum("active", "suspended", name="memberstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "language",
+            sa.Enum("en", "ar", name="language", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("push_opt_in", sa.Boolean(), nullable=False),
+        sa.Column("deletion_requested_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["accounts.id"], name=op.f("fk_members_account_id")
+        ),
+        sa.ForeignKeyConstraint(["logo_id"], ["media_files.id"], name=op.f("fk_members_logo_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_members")),
+        sa.UniqueConstraint("account_id", name=op.f("uq_members_account_id")),
+    )
+    op.create_table(
+        "payment_plans",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("down_payment_pct", sa.Numeric(precision=5, scale=2), nullable=False),
+        sa.Column("years", sa.Integer(), nullable=False),
+        sa.Column(
+            "frequency",
+            sa.Enum(
+                "monthly",
+                "quarterly",
+                "semiannual",
+                "annual",
+                name="paymentfrequency",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("discount_pct", sa.Numeric(precision=5, scale=2), nullable=False),
+        sa.Column("maintenance_pct", sa.Numeric(precision=5, scale=2), nullable=False),
+        sa.Column("extra_payments", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["projects.id"], name=op.f("fk_payment_plans_project_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payment_plans")),
+    )
+    op.create_index(
+        op.f("ix_payment_plans_project_id"), "payment_plans", ["project_id"], unique=False
+    )
+    op.create_table(
+        "units",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("source_id", sa.Uuid(), nullable=True),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("search_key", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "apartment",
+                "villa",
+                "townhouse",
+                "duplex",
+                "chalet",
+                "office",
+                "retail",
+                name="unittype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("type_label", sa.Text(), nullable=True),
+        sa.Column("bedroom_count", sa.Integer(), nullable=True),
+        sa.Column("floor", sa.Integer(), nullable=True),
+        sa.Column("floor_label", sa.Text(), nullable=True),
+        sa.Column("finishing", sa.Text(), nullable=True),
+        sa.Column("area_m2", sa.Numeric(precision=10, scale=2), nullable=False),
+        sa.Column("price_egp", sa.BigInteger(), nullable=False),
+        sa.Column("delivery_date", sa.Date(), nullable=True),
+        sa.Column("delivery_label", sa.Text(), nullable=True),
+        sa.Column("is_ready_to_move", sa.Boolean(), nullable=False),
+        sa.Column("is_listed", sa.Boolean(), nullable=False),
+        sa.Column(
+            "sheet_status",
+            sa.Enum(
+                "available", "reserved", "sold", name="unitstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "hold_status",
+            sa.Enum(
+                "available", "reserved", "sold", name="unitstatus", native_enum=False, length=40
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "available", "reserved", "sold", name="unitstatus", native_enum=False, length=40
+            ),
+            sa.Computed(
+                "CASE WHEN sheet_status = 'sold' THEN 'sold' ELSE COALESCE(hold_status, sheet_status) END",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "price_egp > 0 AND area_m2 > 0", name=op.f("ck_units_positive_price_and_area")
+        ),
+        sa.ForeignKeyConstraint(["project_id"], ["projects.id"], name=op.f("fk_units_project_id")),
+        sa.ForeignKeyConstraint(
+            ["source_id"], ["sheet_sources.id"], name=op.f("fk_units_source_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_units")),
+        sa.UniqueConstraint("project_id", "code", name=op.f("uq_units_project_id_code")),
+    )
+    op.create_index(
+        "ix_units_area",
+        "units",
+        ["area_m2", "id"],
+        unique=False,
+        postgresql_where=sa.text("is_listed"),
+    )
+    op.create_index(
+        "ix_units_price",
+        "units",
+        ["price_egp", "id"],
+        unique=False,
+        postgresql_where=sa.text("is_listed"),
+    )
+    op.create_index(
+        "ix_units_search_key",
+        "units",
+        ["search_key"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_key": "gin_trgm_ops"},
+    )
+    op.create_index(op.f("ix_units_source_id"), "units", ["source_id"], unique=False)
+    op.create_table(
+        "leads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("search_key", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("interest", sa.Text(), nullable=True),
+        sa.Column("budget_egp", sa.BigInteger(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "new",
+                "contacted",
+                "qualified",
+                "lost",
+                "converted",
+                name="leadstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "source",
+            sa.Enum("self", "assigned", name="leadsource", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("follow_up_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["owner_id"], ["members.id"], name=op.f("fk_leads_owner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_leads")),
+    )
+    op.create_index(
+        op.f("ix_leads_owner_id_created_at_id"),
+        "leads",
+        ["owner_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_leads_owner_id_phone"), "leads", ["owner_id", "phone"], unique=False)
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "lead_assigned",
+                "lead_follow_up_due",
+                "lead_matches_found",
+                "lead_unassigned",
+                "cil_approved",
+                "cil_rejected",
+                "cil_expiring",
+                "cil_expired",
+                "deal_stage_changed",
+                "deal_price_changed",
+                "deal_split_changed",
+                "payout_status_changed",
+                "cobroke_requested",
+                "cobroke_accepted",
+                "cobroke_declined",
+                "cobroke_released",
+                "visit_reminder",
+                "visit_cancelled",
+                "launch_published",
+                "unit_repriced",
+                "unit_unlisted",
+                name="notificationkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("body", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("ref_id", sa.Uuid(), nullable=True),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_notifications_member_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_member_id_created_at_id"),
+        "notifications",
+        ["member_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["member_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_table(
+        "unit_price_changes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("unit_id", sa.Uuid(), nullable=False),
+        sa.Column("previous_price_egp", sa.BigInteger(), nullable=False),
+        sa.Column("price_egp", sa.BigInteger(), nullable=False),
+        sa.Column("changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["unit_id"], ["units.id"], name=op.f("fk_unit_price_changes_unit_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_unit_price_changes")),
+    )
+    op.create_index(
+        op.f("ix_unit_price_changes_changed_at"), "unit_price_changes", ["changed_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_unit_price_changes_unit_id_changed_at"),
+        "unit_price_changes",
+        ["unit_id", "changed_at"],
+        unique=False,
+    )
+    op.create_table(
+        "deals",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), sa.Identity(always=False, start=1001), nullable=False),
+        sa.Column("lead_id", sa.Uuid(), nullable=False),
+        sa.Column("unit_id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("sale_price_egp", sa.BigInteger(), nullable=False),
+        sa.Column("commission_rate", sa.Numeric(precision=5, scale=2), nullable=False),
+        sa.Column(
+            "stage",
+            sa.Enum(
+                "eoi",
+                "reservation",
+                "contract",
+                "closed",
+                "cancelled",
+                name="dealstage",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("stage_history", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "payout_status",
+            sa.Enum(
+                "expected", "invoiced", "paid", name="payoutstatus", native_enum=False, length=40
+            ),
+            nullable=True,
+        ),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["lead_id"], ["leads.id"], name=op.f("fk_deals_lead_id")),
+        sa.ForeignKeyConstraint(["owner_id"], ["members.id"], name=op.f("fk_deals_owner_id")),
+        sa.ForeignKeyConstraint(["unit_id"], ["units.id"], name=op.f("fk_deals_unit_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_deals")),
+        sa.UniqueConstraint("number", name=op.f("uq_deals_number")),
+    )
+    op.create_index(op.f("ix_deals_lead_id"), "deals", ["lead_id"], unique=False)
+    op.create_index(
+        op.f("ix_deals_owner_id_created_at_id"),
+        "deals",
+        ["owner_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_deals_unit_id"), "deals", ["unit_id"], unique=False)

@@ -1,0 +1,1 @@
+"""Functions that insert a valid record. Keyword arguments override the defaults."""

@@ -1,0 +1,4 @@
+async def insert_record(session, record):
+    session.add(record)
+    await session.flush()
+    return record

@@ -1,0 +1,39 @@
+"""Temporary databases on the PostgreSQL server that DATABASE_URL names."""
+
+import os
+import secrets
+from contextlib import contextmanager
+
+import psycopg
+from sqlalchemy import make_url, text
+
+from moftah.core.models import Base
+from moftah.migrations.runner import upgrade_database
+
+SERVER_URL = os.environ.get("DATABASE_URL", "postgresql://localhost")
+
+
+def execute_on_server(statement):
+    with psycopg.connect(SERVER_URL, dbname="postgres", autocommit=True) as connection:
+        connection.execute(statement)
+
+
+@contextmanager
+def create_temporary_database(*, is_migrated=True):
+    """Yield the URL of a new database, and drop the database afterwards."""
+    name = f"moftah_test_{secrets.token_hex(6)}"
+    database_url = make_url(SERVER_URL).set(database=name).render_as_string(hide_password=False)
+    execute_on_server(f"CREATE DATABASE {name}")
+    try:
+        if is_migrated:
+            upgrade_database(database_url)
+        yield database_url
+    finally:
+        execute_on_server(f"DROP DATABASE {name} WITH (FORCE)")
+
+
+async def delete_all_rows(session_factory):
+    """Empty every table in one statement, so that foreign keys are checked only at its end."""
+    deletions = ", ".join(f"_{name} AS (DELETE FROM {name})" for name in Base.metadata.tables)
+    async with session_factory.begin() as session:
+        await session.execute(text(f"WITH {deletions} SELECT"))

@@ -1,0 +1,13 @@
+import secrets
+
+from moftah.core.settings import Settings
+
+
+def build_test_settings(**overrides):
+    defaults = {
+        "secret_key": secrets.token_hex(32),
+        "public_url": "http://moftah.test",
+        "support_phone": "+201000000000",
+        "support_email": "support@example.com",
+    }
+    return Settings(**defaults | overrides)

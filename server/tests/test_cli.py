@@ -1,0 +1,52 @@
+import asyncio
+
+import pytest
+from typer.testing import CliRunner
+
+from moftah.cli import cli
+from tests.factories.members import create_account
+
+CREATE_ADMIN = ["create-admin", "--email=Owner@Example.com", "--full-name=Owner"]
+
+
+@pytest.fixture
+def run_command(settings):
+    async def invoke_cli(arguments, **variables):
+        environment = {
+            "DATABASE_URL": settings.database_url,
+            "MOFTAH_SECRET_KEY": settings.secret_key.get_secret_value(),
+            "MOFTAH_PUBLIC_URL": str(settings.public_url),
+            "MOFTAH_MEDIA_DIRECTORY": str(settings.media_directory),
+        }
+        return await asyncio.to_thread(
+            CliRunner().invoke, cli, arguments, env=environment | variables
+        )
+
+    return invoke_cli
+
+
+async def test_create_admin_creates_an_account_that_can_log_in(run_command, anonymous_client):
+    await run_command([*CREATE_ADMIN, "--password=long-enough"])
+
+    response = await anonymous_client.post(
+        "/admin/auth/login", json={"email": "owner@example.com", "password": "long-enough"}
+    )
+
+    assert response.status_code == 200
+
+
+async def test_create_admin_rejects_an_email_in_use(run_command, session):
+    await create_account(session, email="owner@example.com")
+
+    result = await run_command([*CREATE_ADMIN, "--password=long-enough"])
+
+    assert result.exit_code == 1
+    assert "email=owner@example.com already exists" in result.stderr
+
+
+@pytest.mark.parametrize("secret_key", [None, "short", "x" * 64, "change-me-" + "0123456789" * 3])
+async def test_commands_reject_a_missing_or_placeholder_secret_key(run_command, secret_key):
+    result = await run_command(["migrate"], MOFTAH_SECRET_KEY=secret_key)
+
+    assert result.exit_code == 1
+    assert result.stderr.startswith("MOFTAH_SECRET_KEY: ")
