@@ -1,0 +1,34 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { AppErrorBoundary } from '@/components/AppErrorBoundary';
+import { QueryProvider } from '@/contexts/QueryProvider';
+import { ServicesContext } from '@/contexts/ServicesContext';
+import { SessionProvider } from '@/contexts/SessionContext';
+import { ToastProvider } from '@/contexts/ToastContext';
+import { useAppStartup } from '@/hooks/useAppStartup';
+import { RootNavigator } from '@/navigation/RootNavigator';
+import type { AppServices } from '@/services/types';
+
+export function App({ services }: { services: AppServices }): ReactNode {
+  const isReady = useAppStartup(services);
+  if (!isReady) return null;
+
+  return (
+    <ServicesContext value={services}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar style="dark" />
+        <AppErrorBoundary>
+          <ToastProvider>
+            <SessionProvider>
+              <QueryProvider>
+                <RootNavigator />
+              </QueryProvider>
+            </SessionProvider>
+          </ToastProvider>
+        </AppErrorBoundary>
+      </SafeAreaProvider>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,33 @@
+/**
+ * Generated from server/openapi.json by `npm run generate`. Do not edit.
+ */
+import type {
+  ListProjectsParams,
+  PageProjectSummary
+} from './moftah.schemas';
+
+import { sendRequest } from '../httpClient';
+
+
+
+type SecondParameter<T extends (...args: never) => unknown> = Parameters<T>[1];
+
+
+  /**
+ * @summary List Projects
+ */
+export const listProjects = (
+    params?: ListProjectsParams,
+ options?: SecondParameter<typeof sendRequest<PageProjectSummary>>,) => {
+      return sendRequest<PageProjectSummary>(
+      {url: `/projects`, method: 'GET',
+        params
+    },
+      options);
+    }
+  
+type AwaitedInput<T> = PromiseLike<T> | T;
+
+    type Awaited<O> = O extends AwaitedInput<infer T> ? T : never;
+
+export type ListProjectsResult = NonNullable<Awaited<ReturnType<typeof listProjects>>>

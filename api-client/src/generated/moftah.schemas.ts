@@ -1,0 +1,516 @@
+/**
+ * Generated from server/openapi.json by `npm run generate`. Do not edit.
+ */
+export interface AdminProfile {
+  id: string;
+  fullName: string;
+  email: string;
+}
+
+export interface Credentials {
+  /** @maxLength 320 */
+  email: string;
+  /** @maxLength 200 */
+  password: string;
+}
+
+export type DealCreateSalePriceEgp = number | null;
+
+export interface DealCreate {
+  leadId: string;
+  unitId: string;
+  salePriceEgp?: DealCreateSalePriceEgp;
+}
+
+export type DealDetailPayoutStatus = PayoutStatus | null;
+
+export interface DealDetail {
+  id: string;
+  number: number;
+  unit: DealUnit;
+  lead: DealLead;
+  salePriceEgp: number;
+  /**
+   * @minimum 0
+   * @maximum 100
+   */
+  commissionRate: number;
+  payoutEgp: number;
+  stage: DealStage;
+  stageHistory: StageChange[];
+  payoutStatus: DealDetailPayoutStatus;
+}
+
+export interface DealLead {
+  id: string;
+  name: string;
+}
+
+export type DealStage = typeof DealStage[keyof typeof DealStage];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const DealStage = {
+  eoi: 'eoi',
+  reservation: 'reservation',
+  contract: 'contract',
+  closed: 'closed',
+  cancelled: 'cancelled',
+} as const;
+
+export interface DealUnit {
+  id: string;
+  code: string;
+  areaM2: number;
+  project: ProjectReference;
+}
+
+export type DeveloperSummaryLastSyncedAt = string | null;
+
+export interface DeveloperSummary {
+  id: string;
+  name: string;
+  lastSyncedAt: DeveloperSummaryLastSyncedAt;
+}
+
+export type ErrorResponseFieldErrors = FieldError[] | null;
+
+export interface ErrorResponse {
+  code: string;
+  detail: string;
+  fieldErrors?: ErrorResponseFieldErrors;
+}
+
+export type ExtraPaymentAfterMonths = number | null;
+
+/**
+ * pct percent of the price, due after_months after signing, or on delivery if that is null.
+ */
+export interface ExtraPayment {
+  /**
+   * @minimum 0
+   * @maximum 100
+   */
+  pct: number;
+  afterMonths: ExtraPaymentAfterMonths;
+}
+
+export interface FieldError {
+  field: string;
+  code: string;
+  detail: string;
+}
+
+export interface Health {
+  status: string;
+}
+
+export type Language = typeof Language[keyof typeof Language];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const Language = {
+  en: 'en',
+  ar: 'ar',
+} as const;
+
+export type LeadCreateInterest = string | null;
+
+export type LeadCreateBudgetEgp = number | null;
+
+/**
+ * The client generates id, so that a repeated request creates one lead.
+ */
+export interface LeadCreate {
+  id: string;
+  /**
+   * @minLength 1
+   * @maxLength 200
+   */
+  name: string;
+  /** @maxLength 50 */
+  phone: string;
+  interest?: LeadCreateInterest;
+  budgetEgp?: LeadCreateBudgetEgp;
+}
+
+export type LeadSource = typeof LeadSource[keyof typeof LeadSource];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const LeadSource = {
+  self: 'self',
+  assigned: 'assigned',
+} as const;
+
+export type LeadStatus = typeof LeadStatus[keyof typeof LeadStatus];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const LeadStatus = {
+  new: 'new',
+  contacted: 'contacted',
+  qualified: 'qualified',
+  lost: 'lost',
+  converted: 'converted',
+} as const;
+
+export type LeadSummaryInterest = string | null;
+
+export type LeadSummaryBudgetEgp = number | null;
+
+export interface LeadSummary {
+  id: string;
+  name: string;
+  phone: string;
+  interest: LeadSummaryInterest;
+  budgetEgp: LeadSummaryBudgetEgp;
+  status: LeadStatus;
+  source: LeadSource;
+  createdAt: string;
+}
+
+export interface LoginResponse {
+  token: string;
+  member: MemberProfile;
+}
+
+export type MemberProfileFirmName = string | null;
+
+export type MemberProfileLogoUrl = string | null;
+
+export interface MemberProfile {
+  id: string;
+  type: MemberType;
+  fullName: string;
+  phone: string;
+  email: string;
+  licenseNo: string;
+  firmName: MemberProfileFirmName;
+  logoUrl: MemberProfileLogoUrl;
+  status: MemberStatus;
+  language: Language;
+  pushOptIn: boolean;
+  createdAt: string;
+}
+
+export type MemberStatus = typeof MemberStatus[keyof typeof MemberStatus];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const MemberStatus = {
+  active: 'active',
+  suspended: 'suspended',
+} as const;
+
+export type MemberType = typeof MemberType[keyof typeof MemberType];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const MemberType = {
+  broker: 'broker',
+  individual: 'individual',
+} as const;
+
+export type PageLeadSummaryNextCursor = string | null;
+
+export interface PageLeadSummary {
+  items: LeadSummary[];
+  nextCursor: PageLeadSummaryNextCursor;
+}
+
+export type PageProjectSummaryNextCursor = string | null;
+
+export interface PageProjectSummary {
+  items: ProjectSummary[];
+  nextCursor: PageProjectSummaryNextCursor;
+}
+
+export type PaymentFrequency = typeof PaymentFrequency[keyof typeof PaymentFrequency];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const PaymentFrequency = {
+  monthly: 'monthly',
+  quarterly: 'quarterly',
+  semiannual: 'semiannual',
+  annual: 'annual',
+} as const;
+
+export type PayoutStatus = typeof PayoutStatus[keyof typeof PayoutStatus];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const PayoutStatus = {
+  expected: 'expected',
+  invoiced: 'invoiced',
+  paid: 'paid',
+} as const;
+
+/**
+ * A plan with its amounts for one unit.
+ */
+export interface PricedPlan {
+  totalEgp: number;
+  discountEgp: number;
+  downPaymentEgp: number;
+  instalmentEgp: number;
+  instalmentCount: number;
+  maintenanceEgp: number;
+  /**
+   * @minimum 0
+   * @maximum 100
+   */
+  downPaymentPct: number;
+  /**
+   * @minimum 0
+   * @maximum 20
+   */
+  years: number;
+  frequency: PaymentFrequency;
+  /**
+   * @minimum 0
+   * @maximum 100
+   */
+  discountPct: number;
+  /**
+   * @minimum 0
+   * @maximum 100
+   */
+  maintenancePct: number;
+  /** @maxItems 20 */
+  extraPayments: ExtraPayment[];
+  id: string;
+  name: string;
+}
+
+export type ProjectReferenceThumbnailUrl = string | null;
+
+/**
+ * A project as other records show it.
+ */
+export interface ProjectReference {
+  id: string;
+  name: string;
+  city: string;
+  thumbnailUrl: ProjectReferenceThumbnailUrl;
+}
+
+export type ProjectSummaryThumbnailUrl = string | null;
+
+export interface ProjectSummary {
+  id: string;
+  name: string;
+  city: string;
+  thumbnailUrl: ProjectSummaryThumbnailUrl;
+  developer: DeveloperSummary;
+  /**
+   * @minimum 0
+   * @maximum 100
+   */
+  commissionRate: number;
+}
+
+export interface StageChange {
+  stage: DealStage;
+  changedAt: string;
+}
+
+export type UnitDetailType = UnitType | null;
+
+export type UnitDetailTypeLabel = string | null;
+
+export type UnitDetailBedroomCount = number | null;
+
+export type UnitDetailFloor = number | null;
+
+export type UnitDetailFloorLabel = string | null;
+
+export type UnitDetailFinishing = string | null;
+
+export type UnitDetailDeliveryDate = string | null;
+
+export type UnitDetailDeliveryLabel = string | null;
+
+export type UnitDetailThumbnailUrl = string | null;
+
+export interface UnitDetail {
+  id: string;
+  projectId: string;
+  code: string;
+  type: UnitDetailType;
+  typeLabel: UnitDetailTypeLabel;
+  bedroomCount: UnitDetailBedroomCount;
+  floor: UnitDetailFloor;
+  floorLabel: UnitDetailFloorLabel;
+  finishing: UnitDetailFinishing;
+  areaM2: number;
+  priceEgp: number;
+  deliveryDate: UnitDetailDeliveryDate;
+  deliveryLabel: UnitDetailDeliveryLabel;
+  isReadyToMove: boolean;
+  status: UnitStatus;
+  isListed: boolean;
+  projectName: string;
+  city: string;
+  district: string;
+  photos: string[];
+  thumbnailUrl: UnitDetailThumbnailUrl;
+  developer: DeveloperSummary;
+  /**
+   * @minimum 0
+   * @maximum 100
+   */
+  commissionRate: number;
+  estimatedPayoutEgp: number;
+  paymentPlans: PricedPlan[];
+}
+
+export interface UnitFilterOptions {
+  cities: string[];
+  developers: DeveloperSummary[];
+}
+
+export type UnitPageNextCursor = string | null;
+
+/**
+ * Set on the first page. 10001 stands for more than 10,000.
+ */
+export type UnitPageTotalCount = number | null;
+
+export interface UnitPage {
+  items: UnitSummary[];
+  nextCursor: UnitPageNextCursor;
+  /** On the first page, the developers of all matching units; later, of the page. */
+  developers: DeveloperSummary[];
+  /** Set on the first page. 10001 stands for more than 10,000. */
+  totalCount: UnitPageTotalCount;
+}
+
+export type UnitSort = typeof UnitSort[keyof typeof UnitSort];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const UnitSort = {
+  price_asc: 'price_asc',
+  price_desc: 'price_desc',
+  area_asc: 'area_asc',
+  area_desc: 'area_desc',
+} as const;
+
+export type UnitStatus = typeof UnitStatus[keyof typeof UnitStatus];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const UnitStatus = {
+  available: 'available',
+  reserved: 'reserved',
+  sold: 'sold',
+} as const;
+
+export type UnitSummaryType = UnitType | null;
+
+export type UnitSummaryTypeLabel = string | null;
+
+export type UnitSummaryBedroomCount = number | null;
+
+export type UnitSummaryFloor = number | null;
+
+export type UnitSummaryFloorLabel = string | null;
+
+export type UnitSummaryFinishing = string | null;
+
+export type UnitSummaryDeliveryDate = string | null;
+
+export type UnitSummaryDeliveryLabel = string | null;
+
+export type UnitSummaryThumbnailUrl = string | null;
+
+export interface UnitSummary {
+  id: string;
+  projectId: string;
+  code: string;
+  type: UnitSummaryType;
+  typeLabel: UnitSummaryTypeLabel;
+  bedroomCount: UnitSummaryBedroomCount;
+  floor: UnitSummaryFloor;
+  floorLabel: UnitSummaryFloorLabel;
+  finishing: UnitSummaryFinishing;
+  areaM2: number;
+  priceEgp: number;
+  deliveryDate: UnitSummaryDeliveryDate;
+  deliveryLabel: UnitSummaryDeliveryLabel;
+  isReadyToMove: boolean;
+  status: UnitStatus;
+  projectName: string;
+  city: string;
+  developerId: string;
+  thumbnailUrl: UnitSummaryThumbnailUrl;
+  estimatedPayoutEgp: number;
+}
+
+export type UnitType = typeof UnitType[keyof typeof UnitType];
+
+
+// eslint-disable-next-line @typescript-eslint/no-redeclare
+export const UnitType = {
+  apartment: 'apartment',
+  villa: 'villa',
+  townhouse: 'townhouse',
+  duplex: 'duplex',
+  chalet: 'chalet',
+  office: 'office',
+  retail: 'retail',
+} as const;
+
+export type ListProjectsParams = {
+cursor?: string | null;
+/**
+ * @minimum 1
+ * @maximum 100
+ */
+limit?: number;
+searchQuery?: string | null;
+};
+
+export type ListUnitsParams = {
+cursor?: string | null;
+/**
+ * @minimum 1
+ * @maximum 100
+ */
+limit?: number;
+searchQuery?: string | null;
+/**
+ * @maxItems 100
+ */
+developer?: string[];
+project?: string | null;
+/**
+ * @maxItems 100
+ */
+city?: string[];
+/**
+ * @maxItems 100
+ */
+type?: UnitType[];
+priceMin?: number | null;
+priceMax?: number | null;
+areaMin?: number | null;
+areaMax?: number | null;
+bedroomCount?: number | null;
+deliveryYear?: number | null;
+status?: UnitStatus;
+sort?: UnitSort;
+};
+
+export type ListLeadsParams = {
+cursor?: string | null;
+/**
+ * @minimum 1
+ * @maximum 100
+ */
+limit?: number;
+searchQuery?: string | null;
+};
+

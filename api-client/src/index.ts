@@ -1,0 +1,3 @@
+export * from './errors';
+export * from './generated';
+export { httpClient } from './httpClient';

@@ -1,0 +1,15 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { createElement } from 'react';
+
+import { createDeviceServices } from '@/services/deviceServices';
+
+import { App } from './App';
+
+const apiUrl: unknown = Constants.expoConfig?.extra?.apiUrl;
+if (typeof apiUrl !== 'string') {
+  throw new Error('extra.apiUrl is missing: set MOFTAH_PUBLIC_URL when building the app');
+}
+const services = createDeviceServices(apiUrl);
+
+registerRootComponent(() => createElement(App, { services }));

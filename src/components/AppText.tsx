@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+
+import { isRightToLeft } from '@/i18n';
+import {
+  colors,
+  fontFamilies,
+  type FontWeight,
+  MAX_FONT_SCALE,
+  type TextColor,
+  type TextVariant,
+  typography,
+} from '@/theme';
+
+export interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: TextColor;
+  weight?: FontWeight;
+  align?: 'start' | 'center' | 'end';
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'primary',
+  weight,
+  align = 'start',
+  style,
+  ...textProps
+}: AppTextProps): ReactNode {
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[
+        typography[variant],
+        styles[align],
+        { color: colors.text[color], writingDirection: isRightToLeft() ? 'rtl' : 'ltr' },
+        weight && { fontFamily: fontFamilies[weight] },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
+
+// In a right-to-left layout React Native mirrors the left and right alignment of Text.
+const styles = StyleSheet.create({
+  start: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  end: { textAlign: 'right' },
+});

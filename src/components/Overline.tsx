@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { isRightToLeft } from '@/i18n';
+
+import { AppText, type AppTextProps } from './AppText';
+
+/** A small upper-case heading. Letter spacing would disconnect Arabic letters. */
+export function Overline({ style, ...textProps }: AppTextProps): ReactNode {
+  return (
+    <AppText
+      variant="label"
+      color="secondary"
+      style={[!isRightToLeft() && styles.latin, style]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  latin: { textTransform: 'uppercase', letterSpacing: 0.8 },
+});

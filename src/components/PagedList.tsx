@@ -1,0 +1,103 @@
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { flattenPages, type Page } from '@/lib/paging';
+import { colors, spacing } from '@/theme';
+
+import { Button } from './Button';
+import { GroupedRow } from './Card';
+import { QueryFallback } from './QueryView';
+
+type PagedQuery<Item> = UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
+
+interface PagedListProps<Item> {
+  query: PagedQuery<Item>;
+  /** Replaces the query's items, for a list that adds rows of its own. */
+  items?: Item[];
+  renderItem: (item: Item, previousItem: Item | undefined) => ReactElement;
+  emptyState: ReactElement;
+  skeleton?: ReactNode;
+  header?: ReactElement;
+  /** `cards` spaces the items apart; `grouped` draws them as the rows of one card. */
+  layout?: 'cards' | 'grouped';
+  bottomInset?: number;
+}
+
+/** A virtualised list with infinite scroll, pull to refresh and every query state. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  items,
+  renderItem,
+  emptyState,
+  skeleton,
+  header,
+  layout = 'cards',
+  bottomInset = spacing.lg,
+}: PagedListProps<Item>): ReactNode {
+  const refreshProps = usePullToRefresh(query.refetch);
+  // Offline, the results of the previous filters would stay on screen as if they matched.
+  const data = query.isPlaceholderData && query.isPaused ? undefined : query.data;
+  const rows = useMemo(() => items ?? flattenPages(data), [items, data]);
+
+  const renderRow: ListRenderItem<Item> = ({ item, index }) => {
+    const content = renderItem(item, rows[index - 1]);
+    return layout === 'grouped' ? (
+      <GroupedRow isFirst={index === 0} isLast={index === rows.length - 1}>
+        {content}
+      </GroupedRow>
+    ) : (
+      <View style={index > 0 && styles.spacedCard}>{content}</View>
+    );
+  };
+
+  function loadNextPage(): void {
+    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+  }
+
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={(item) => item.id}
+      renderItem={renderRow}
+      ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
+      ListEmptyComponent={data ? emptyState : <QueryFallback query={query} skeleton={skeleton} />}
+      ListFooterComponent={<NextPageStatus query={query} />}
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={1}
+      // FlashList would otherwise keep a row that is inserted at the top out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ ...styles.content, paddingBottom: bottomInset }}
+      {...refreshProps}
+    />
+  );
+}
+
+function NextPageStatus({ query }: { query: PagedQuery<unknown> }): ReactNode {
+  const { t } = useTranslation();
+
+  if (query.isFetchingNextPage) {
+    return <ActivityIndicator color={colors.primary.default} style={styles.spacedCard} />;
+  }
+  if (!query.isFetchNextPageError) return null;
+  return (
+    <Button
+      label={t('common.tryAgain')}
+      variant="outline"
+      size="compact"
+      onPress={query.fetchNextPage}
+      style={styles.spacedCard}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+  spacedCard: { marginTop: spacing.md },
+});

@@ -1,0 +1,48 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from './EmptyState';
+import { ErrorState } from './ErrorState';
+import { CardListSkeleton } from './Skeleton';
+
+interface QueryFallbackProps {
+  query: Pick<UseQueryResult, 'error' | 'isPaused' | 'isFetching'> & { refetch: () => unknown };
+  skeleton?: ReactNode;
+}
+
+/** The offline, error or loading state of a query that has no data. */
+export function QueryFallback({
+  query,
+  skeleton = <CardListSkeleton />,
+}: QueryFallbackProps): ReactNode {
+  const { t } = useTranslation();
+
+  if (query.isPaused) {
+    return (
+      <EmptyState
+        icon={WifiOff}
+        tone="warning"
+        title={t('common.offlineTitle')}
+        message={t('common.offlineMessage')}
+      />
+    );
+  }
+  if (query.error && !query.isFetching) {
+    return <ErrorState error={query.error} onRetry={query.refetch} />;
+  }
+  return skeleton;
+}
+
+interface QueryViewProps<Data> {
+  query: UseQueryResult<Data>;
+  skeleton?: ReactNode;
+  children: (data: Data) => ReactNode;
+}
+
+/** Renders children with the query's data, cached or fresh, or else the query's state. */
+export function QueryView<Data>({ query, skeleton, children }: QueryViewProps<Data>): ReactNode {
+  if (query.data === undefined) return <QueryFallback query={query} skeleton={skeleton} />;
+  return children(query.data);
+}

@@ -1,0 +1,128 @@
+import { type ReactNode, type Ref, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  type StyleProp,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+  View,
+  type ViewStyle,
+} from 'react-native';
+
+import { isRightToLeft } from '@/i18n';
+import { colors, fontFamilies, MAX_FONT_SCALE, radius, sizes, spacing, typography } from '@/theme';
+
+import { AppText } from './AppText';
+
+export interface TextFieldProps extends Omit<
+  TextInputProps,
+  'onChange' | 'onChangeText' | 'style'
+> {
+  label: string;
+  value: string;
+  onChange: (value: string) => void;
+  error?: string;
+  hint?: string;
+  isOptional?: boolean;
+  /** Keeps the label for screen readers only. */
+  isLabelHidden?: boolean;
+  /** For emails, phone numbers and codes, which read left to right in Arabic too. */
+  isLeftToRight?: boolean;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  onChange,
+  onFocus,
+  onBlur,
+  error,
+  hint,
+  isOptional = false,
+  isLabelHidden = false,
+  isLeftToRight = false,
+  leading,
+  trailing,
+  style,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const [isFocused, setIsFocused] = useState(false);
+  const helperText = error ?? hint;
+
+  return (
+    <View style={[styles.field, style]}>
+      {!isLabelHidden && (
+        <AppText aria-hidden variant="caption" weight="semibold">
+          {isOptional ? t('common.optionalLabel', { label }) : label}
+        </AppText>
+      )}
+      <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
+        {leading}
+        <TextInput
+          aria-label={label}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          placeholderTextColor={colors.text.secondary}
+          cursorColor={colors.primary.default}
+          onChangeText={onChange}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            // Unlike that of Text, the alignment of TextInput is not mirrored.
+            { textAlign: isRightToLeft() ? 'right' : 'left' },
+            isLeftToRight && styles.leftToRight,
+            inputProps.multiline && styles.multiline,
+          ]}
+          {...inputProps}
+        />
+        {trailing}
+      </View>
+      {Boolean(helperText) && (
+        <AppText
+          role={error ? 'alert' : undefined}
+          variant="caption"
+          color={error ? 'danger' : 'secondary'}
+        >
+          {helperText}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.border.default,
+    borderRadius: radius.card,
+    backgroundColor: colors.background.surface,
+  },
+  focused: { borderColor: colors.primary.default },
+  invalid: { borderColor: colors.accent.danger },
+  input: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: 0,
+    paddingVertical: spacing.sm,
+    fontFamily: fontFamilies.regular,
+    fontSize: typography.title.fontSize,
+    color: colors.text.primary,
+  },
+  leftToRight: { writingDirection: 'ltr' },
+  multiline: { minHeight: 96, maxHeight: 180, textAlignVertical: 'top' },
+});

@@ -1,0 +1,73 @@
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import Users from 'lucide-react-native/icons/users';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar } from '@/components/Avatar';
+import { Button } from '@/components/Button';
+import { EmptyState, NoSearchResults } from '@/components/EmptyState';
+import { PagedList } from '@/components/PagedList';
+import { RadioCard } from '@/components/RadioCard';
+import { ListToolbar } from '@/components/Screen';
+import { SearchField } from '@/components/SearchField';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { formatPhone } from '@/lib/phone';
+import { useLeads } from '@/queries/leads';
+
+import { NewLeadSheet } from './NewLeadSheet';
+
+interface LeadPickerProps {
+  selectedLeadId: string | undefined;
+  onSelect: (leadId: string) => void;
+}
+
+/** The step of a wizard that chooses or creates a lead. The lead exists on the server. */
+export function LeadPicker({ selectedLeadId, onSelect }: LeadPickerProps): ReactNode {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const [isCreating, setIsCreating] = useState(false);
+  const leadsQuery = useLeads({ searchQuery: useDebouncedValue(searchText) });
+
+  const emptyState = searchText ? (
+    <NoSearchResults onClear={() => setSearchText('')} />
+  ) : (
+    <EmptyState
+      icon={Users}
+      title={t('leadPicker.emptyTitle')}
+      message={t('leadPicker.emptyMessage')}
+    />
+  );
+
+  return (
+    <>
+      <ListToolbar>
+        <SearchField
+          label={t('leadPicker.searchPlaceholder')}
+          value={searchText}
+          onChange={setSearchText}
+        />
+        <Button
+          label={t('leadPicker.newLead')}
+          icon={UserPlus}
+          variant="outline"
+          size="compact"
+          onPress={() => setIsCreating(true)}
+        />
+      </ListToolbar>
+      <PagedList
+        query={leadsQuery}
+        emptyState={emptyState}
+        renderItem={(lead) => (
+          <RadioCard
+            title={lead.name}
+            subtitle={formatPhone(lead.phone)}
+            leading={<Avatar name={lead.name} />}
+            isSelected={lead.id === selectedLeadId}
+            onPress={() => onSelect(lead.id)}
+          />
+        )}
+      />
+      {isCreating && <NewLeadSheet onCreate={onSelect} onClose={() => setIsCreating(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ProjectSummary } from '@moftah/api-client';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { NoSearchResults } from '@/components/EmptyState';
+import { PagedList } from '@/components/PagedList';
+import { Thumbnail } from '@/components/Photo';
+import { RadioCard } from '@/components/RadioCard';
+import { ListToolbar } from '@/components/Screen';
+import { SearchField } from '@/components/SearchField';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { joinParts } from '@/lib/text';
+import { useProjects } from '@/queries/projects';
+
+interface ProjectPickerProps {
+  selectedProjectId: string | undefined;
+  onSelect: (project: ProjectSummary) => void;
+}
+
+/** The step of a wizard that chooses a project. */
+export function ProjectPicker({ selectedProjectId, onSelect }: ProjectPickerProps): ReactNode {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const projectsQuery = useProjects({ searchQuery: useDebouncedValue(searchText) });
+
+  return (
+    <>
+      <ListToolbar>
+        <SearchField
+          label={t('catalog.searchPlaceholder')}
+          value={searchText}
+          onChange={setSearchText}
+        />
+      </ListToolbar>
+      <PagedList
+        query={projectsQuery}
+        emptyState={<NoSearchResults onClear={() => setSearchText('')} />}
+        renderItem={(project) => (
+          <RadioCard
+            title={project.name}
+            subtitle={joinParts([project.developer.name, project.city])}
+            leading={<Thumbnail url={project.thumbnailUrl} size={44} />}
+            isSelected={project.id === selectedProjectId}
+            onPress={() => onSelect(project)}
+          />
+        )}
+      />
+    </>
+  );
+}

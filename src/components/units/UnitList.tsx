@@ -1,0 +1,35 @@
+import type { UnitSummary } from '@moftah/api-client';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+
+import { PagedList } from '@/components/PagedList';
+import { CardListSkeleton } from '@/components/Skeleton';
+import type { useUnits } from '@/queries/units';
+
+import { UNIT_THUMBNAIL_SIZE, UnitCard } from './UnitCard';
+
+interface UnitListProps {
+  query: ReturnType<typeof useUnits>;
+  emptyState: ReactElement;
+  onPressUnit: (unit: UnitSummary) => void;
+}
+
+export function UnitList({ query, emptyState, onPressUnit }: UnitListProps): ReactNode {
+  const developers = useMemo(
+    () => query.data?.pages.flatMap((page) => page.developers) ?? [],
+    [query.data],
+  );
+  return (
+    <PagedList
+      query={query}
+      emptyState={emptyState}
+      skeleton={<CardListSkeleton imageSize={UNIT_THUMBNAIL_SIZE} />}
+      renderItem={(unit) => (
+        <UnitCard
+          unit={unit}
+          developer={developers.find((developer) => developer.id === unit.developerId)}
+          onPress={onPressUnit}
+        />
+      )}
+    />
+  );
+}

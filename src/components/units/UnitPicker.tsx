@@ -1,0 +1,35 @@
+import type { UnitSummary } from '@moftah/api-client';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { NoSearchResults } from '@/components/EmptyState';
+import { ListToolbar } from '@/components/Screen';
+import { SearchField } from '@/components/SearchField';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useUnits } from '@/queries/units';
+
+import { UnitList } from './UnitList';
+
+/** The step of a wizard that chooses an available unit. */
+export function UnitPicker({ onSelect }: { onSelect: (unit: UnitSummary) => void }): ReactNode {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const unitsQuery = useUnits({ searchQuery: useDebouncedValue(searchText) });
+
+  return (
+    <>
+      <ListToolbar>
+        <SearchField
+          label={t('inventory.searchPlaceholder')}
+          value={searchText}
+          onChange={setSearchText}
+        />
+      </ListToolbar>
+      <UnitList
+        query={unitsQuery}
+        emptyState={<NoSearchResults onClear={() => setSearchText('')} />}
+        onPressUnit={onSelect}
+      />
+    </>
+  );
+}

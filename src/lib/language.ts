@@ -1,0 +1,24 @@
+import type { Language } from '@moftah/api-client';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getLocales } from 'expo-localization';
+
+import { i18n, isRightToLeft } from '@/i18n';
+import type { LayoutDirectionService } from '@/services/layoutDirection';
+
+const STORAGE_KEY = 'language';
+
+/** Applies the language chosen on this phone, or else the phone's own. */
+export async function restoreLanguage(layoutDirection: LayoutDirectionService): Promise<void> {
+  const languageCode = (await AsyncStorage.getItem(STORAGE_KEY)) ?? getLocales()[0].languageCode;
+  await i18n.changeLanguage(languageCode === 'ar' ? 'ar' : 'en');
+  await layoutDirection.setRightToLeft(isRightToLeft());
+}
+
+/** Stores and applies language. A change of direction restarts the app. */
+export async function switchLanguage(
+  language: Language,
+  layoutDirection: LayoutDirectionService,
+): Promise<void> {
+  await AsyncStorage.setItem(STORAGE_KEY, language);
+  await restoreLanguage(layoutDirection);
+}

@@ -1,0 +1,36 @@
+import { isRightToLeft } from '@/i18n';
+
+const LEFT_TO_RIGHT_ISOLATE = '\u2066';
+const FIRST_STRONG_ISOLATE = '\u2068';
+const POP_ISOLATE = '\u2069';
+const RIGHT_TO_LEFT_MARK = '\u200f';
+
+/** Keeps a phone number or a unit code in left-to-right order inside Arabic text. */
+export function isolateLeftToRight(text: string): string {
+  return isRightToLeft() ? `${LEFT_TO_RIGHT_ISOLATE}${text}${POP_ISOLATE}` : text;
+}
+
+/** Joins the non-empty parts with middle dots, in the reading order of the app's language. */
+export function joinParts(parts: (string | false | null | undefined)[]): string {
+  const presentParts = parts.filter((part): part is string => Boolean(part));
+  const isBidirectional = isRightToLeft() || /[\u0600-\u06ff]/.test(presentParts.join());
+  if (!isBidirectional) return presentParts.join(' · ');
+
+  const text = presentParts.map((part) => FIRST_STRONG_ISOLATE + part + POP_ISOLATE).join(' · ');
+  return isRightToLeft() ? RIGHT_TO_LEFT_MARK + text : text;
+}
+
+export function convertToWesternDigits(text: string): string {
+  // Both Arabic-Indic digit ranges start at a multiple of 16.
+  return text.replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16));
+}
+
+/** Returns two initials, or one for an Arabic name, where two letters would join into a word. */
+export function getInitials(name: string): string {
+  const initials = name
+    .trim()
+    .split(/\s+/)
+    .map((word) => [...word][0] ?? '');
+  const initialCount = /[\u0600-\u06ff]/.test(name) ? 1 : 2;
+  return initials.slice(0, initialCount).join('').toUpperCase();
+}

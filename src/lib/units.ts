@@ -1,0 +1,58 @@
+/** Display text of a unit. An unknown value is null, or the sheet's own label where it has one. */
+import type { DeveloperSummary, UnitSummary } from '@moftah/api-client';
+
+import { i18n } from '@/i18n';
+
+import { formatMonth, formatTimeAgo } from './dates';
+import { formatArea, formatNumber } from './numbers';
+import { isolateLeftToRight, joinParts } from './text';
+
+const STALE_AFTER_MS = 24 * 60 * 60 * 1000;
+const MAX_EXACT_COUNT = 10_000;
+
+type UnitFloor = Pick<UnitSummary, 'floor' | 'floorLabel'>;
+type UnitDelivery = Pick<UnitSummary, 'deliveryDate' | 'deliveryLabel' | 'isReadyToMove'>;
+
+export function formatUnitType(unit: Pick<UnitSummary, 'type' | 'typeLabel'>): string | null {
+  const isLabelRedundant = !unit.typeLabel || unit.typeLabel.toLowerCase() === unit.type;
+  return unit.type && isLabelRedundant ? i18n.t(`unit.type.${unit.type}`) : unit.typeLabel;
+}
+
+export function formatFloor({ floor, floorLabel }: UnitFloor): string | null {
+  if (floor === null) return floorLabel;
+  return floor === 0 ? i18n.t('unit.groundFloor') : String(floor);
+}
+
+export function formatDelivery(unit: UnitDelivery): string | null {
+  if (unit.isReadyToMove) return i18n.t('unit.readyToMove');
+  return unit.deliveryLabel ?? (unit.deliveryDate && formatMonth(unit.deliveryDate));
+}
+
+/** Formats as "3 beds · 145 m² · Floor 2". */
+export function formatUnitLayout(
+  unit: UnitFloor & Pick<UnitSummary, 'bedroomCount' | 'areaM2' | 'type' | 'typeLabel'>,
+): string {
+  return joinParts([
+    unit.bedroomCount === null
+      ? formatUnitType(unit)
+      : i18n.t('unit.bedrooms', { count: unit.bedroomCount }),
+    formatArea(unit.areaM2),
+    unit.floor ? i18n.t('unit.floorNumber', { floor: unit.floor }) : formatFloor(unit),
+  ]);
+}
+
+export function formatSyncTime({ lastSyncedAt }: DeveloperSummary): string | null {
+  return lastSyncedAt && i18n.t('unit.synced', { time: formatTimeAgo(lastSyncedAt) });
+}
+
+export function isStale({ lastSyncedAt }: DeveloperSummary): boolean {
+  return lastSyncedAt === null || Date.now() - Date.parse(lastSyncedAt) > STALE_AFTER_MS;
+}
+
+export function formatUnitCount(count: number): string {
+  const formattedCount =
+    count > MAX_EXACT_COUNT
+      ? isolateLeftToRight(`${formatNumber(MAX_EXACT_COUNT)}+`)
+      : formatNumber(count);
+  return i18n.t('inventory.unitCount', { count, formattedCount });
+}

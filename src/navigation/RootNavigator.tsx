@@ -1,0 +1,28 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { useSession } from '@/contexts/SessionContext';
+import { isRightToLeft } from '@/i18n';
+import { colors } from '@/theme';
+
+import { MemberNavigator } from './MemberNavigator';
+import { SignedOutNavigator } from './SignedOutNavigator';
+
+const navigationTheme: Theme = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    primary: colors.primary.default,
+    background: colors.background.screen,
+    border: colors.border.default,
+  },
+};
+
+export function RootNavigator(): ReactNode {
+  const { session } = useSession();
+  return (
+    <NavigationContainer theme={navigationTheme} direction={isRightToLeft() ? 'rtl' : 'ltr'}>
+      {session ? <MemberNavigator /> : <SignedOutNavigator />}
+    </NavigationContainer>
+  );
+}

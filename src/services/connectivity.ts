@@ -1,0 +1,22 @@
+import NetInfo from '@react-native-community/netinfo';
+
+export interface ConnectivityService {
+  /** Calls listener with the current state and with each change. Returns an unsubscribe function. */
+  subscribe(listener: (isOnline: boolean) => void): () => void;
+}
+
+/** Online means that the Moftah server answers, not that the phone has a network. */
+export function createConnectivityService(apiUrl: string): ConnectivityService {
+  NetInfo.configure({
+    reachabilityUrl: new URL('/reachability', apiUrl).href,
+    reachabilityTest: async (response) => response.status === 204,
+    useNativeReachability: false,
+  });
+  return {
+    subscribe: (listener) =>
+      // Both values are null until they are known.
+      NetInfo.addEventListener((state) =>
+        listener(state.isConnected !== false && state.isInternetReachable !== false),
+      ),
+  };
+}

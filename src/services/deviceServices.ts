@@ -1,0 +1,15 @@
+import { createConnectivityService } from './connectivity';
+import { nativeLayoutDirection } from './layoutDirection';
+import { expoLinks } from './links';
+import { secureTokenStorage } from './tokenStorage';
+import type { AppServices } from './types';
+
+export function createDeviceServices(apiUrl: string): AppServices {
+  return {
+    apiUrl,
+    connectivity: createConnectivityService(apiUrl),
+    layoutDirection: nativeLayoutDirection,
+    links: expoLinks,
+    tokenStorage: secureTokenStorage,
+  };
+}

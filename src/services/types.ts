@@ -1,0 +1,13 @@
+import type { ConnectivityService } from './connectivity';
+import type { LayoutDirectionService } from './layoutDirection';
+import type { LinkService } from './links';
+import type { TokenStorage } from './tokenStorage';
+
+/** Everything that the app needs from its host. The entry point hands it to `App`. */
+export interface AppServices {
+  apiUrl: string;
+  connectivity: ConnectivityService;
+  layoutDirection: LayoutDirectionService;
+  links: LinkService;
+  tokenStorage: TokenStorage;
+}

@@ -1,0 +1,17 @@
+import type { AppServices } from '@/services/types';
+
+import { server } from '../server';
+import { createFakeConnectivity } from './connectivity';
+import { createFakeTokenStorage } from './tokenStorage';
+
+export function createFakeServices() {
+  return {
+    apiUrl: server.url,
+    connectivity: createFakeConnectivity(),
+    layoutDirection: { setRightToLeft: jest.fn(async (_isRightToLeft: boolean) => {}) },
+    links: { openUrl: jest.fn(async (_url: string) => {}), openSettings: jest.fn(async () => {}) },
+    tokenStorage: createFakeTokenStorage(),
+  } satisfies AppServices;
+}
+
+export type FakeServices = ReturnType<typeof createFakeServices>;
