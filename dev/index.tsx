@@ -10,6 +10,9 @@ import type { AppServices } from '@/services/types';
 import { App } from '../App';
 import { BrowserFrame, browserLayoutDirection } from './standIns/browserLayout';
 import { browserTokenStorage } from './standIns/browserTokenStorage';
+import { browserDocuments } from './standIns/browserDocuments';
+import { browserPhotoPicker } from './standIns/browserPhotoPicker';
+import { manualPush } from './standIns/manualPush';
 
 const isBrowser = Platform.OS === 'web';
 
@@ -20,11 +23,13 @@ function getApiUrl(): string {
   return `http://${hostname}:${process.env.EXPO_PUBLIC_API_PORT}`;
 }
 
-const phoneServices: AppServices = createDeviceServices(getApiUrl());
+const phoneServices: AppServices = { ...createDeviceServices(getApiUrl()), push: manualPush };
 
 const browserServices: AppServices = {
   ...phoneServices,
   layoutDirection: browserLayoutDirection,
+  documents: browserDocuments,
+  photoPicker: browserPhotoPicker,
   tokenStorage: browserTokenStorage,
 };
 

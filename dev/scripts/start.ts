@@ -49,5 +49,6 @@ console.log(`
   Browser preview  http://localhost:${EXPO_PORT}
   API              http://localhost:${API_PORT}
   Sheet host       http://localhost:${API_PORT + 1} (serves server/.data/sheets)
+  Mail inbox       http://localhost:${API_PORT + 2}
   Logins           dev/accounts.json
 `);

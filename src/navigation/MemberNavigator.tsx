@@ -1,16 +1,34 @@
 import type { ReactNode } from 'react';
 
+import { LeadQueueProvider } from '@/contexts/LeadQueueContext';
+
+import { LiveUpdates } from './LiveUpdates';
 import { MemberTabs } from './MemberTabs';
 import { dealRoutes } from './routes/deals';
 import { inventoryRoutes } from './routes/inventory';
+import { homeRoutes } from './routes/home';
+import { leadRoutes } from './routes/leads';
+import { networkRoutes } from './routes/network';
+import { profileRoutes } from './routes/profile';
+import { quoteRoutes } from './routes/quotes';
+import { visitRoutes } from './routes/visits';
 import { Stack } from './Stack';
 
 export function MemberNavigator(): ReactNode {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Tabs" component={MemberTabs} />
-      {inventoryRoutes}
-      {dealRoutes}
-    </Stack.Navigator>
+    <LeadQueueProvider>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={MemberTabs} />
+        {inventoryRoutes}
+        {dealRoutes}
+        {homeRoutes}
+        {leadRoutes}
+        {networkRoutes}
+        {profileRoutes}
+        {quoteRoutes}
+        {visitRoutes}
+      </Stack.Navigator>
+      <LiveUpdates />
+    </LeadQueueProvider>
   );
 }

@@ -1,13 +1,21 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
+import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import BuildingComplex from 'lucide-react-native/icons/building-complex';
+import Handshake from 'lucide-react-native/icons/handshake';
+import House from 'lucide-react-native/icons/house';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/Icon';
+import { DealsScreen } from '@/screens/Deals/DealsScreen';
+import { HomeScreen } from '@/screens/Home/HomeScreen';
 import { InventoryScreen } from '@/screens/Inventory/InventoryScreen';
+import { LeadsScreen } from '@/screens/Leads/LeadsScreen';
+import { NetworkScreen } from '@/screens/Network/NetworkScreen';
 import { colors, fontFamilies, typography } from '@/theme';
 
 import type { TabParamList } from './types';
@@ -15,7 +23,11 @@ import type { TabParamList } from './types';
 const TAB_BAR_HEIGHT = 58;
 
 const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
+  Home: House,
   Inventory: BuildingComplex,
+  Leads: Users,
+  Deals: BriefcaseBusiness,
+  Network: Handshake,
 };
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -38,7 +50,11 @@ export function MemberTabs(): ReactNode {
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       })}
     >
+      <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Inventory" component={InventoryScreen} />
+      <Tab.Screen name="Leads" component={LeadsScreen} />
+      <Tab.Screen name="Deals" component={DealsScreen} />
+      <Tab.Screen name="Network" component={NetworkScreen} />
     </Tab.Navigator>
   );
 }

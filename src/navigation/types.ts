@@ -4,17 +4,33 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { AccessParamList } from './routes/access';
 import type { DealParamList } from './routes/deals';
-import type { InventoryParamList } from './routes/inventory';
+import type { InventoryParamList, InventoryTabParams } from './routes/inventory';
+import type { HomeParamList } from './routes/home';
+import type { LeadParamList } from './routes/leads';
+import type { NetworkParamList } from './routes/network';
+import type { ProfileParamList } from './routes/profile';
+import type { QuoteParamList } from './routes/quotes';
+import type { VisitParamList } from './routes/visits';
 
 export type TabParamList = {
-  Inventory: undefined;
+  Home: undefined;
+  Inventory: InventoryTabParams | undefined;
+  Leads: undefined;
+  Deals: undefined;
+  Network: undefined;
 };
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 } & AccessParamList &
   DealParamList &
-  InventoryParamList;
+  InventoryParamList &
+  HomeParamList &
+  LeadParamList &
+  NetworkParamList &
+  ProfileParamList &
+  QuoteParamList &
+  VisitParamList;
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
   RootStackParamList,

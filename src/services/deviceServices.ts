@@ -1,6 +1,9 @@
 import { createConnectivityService } from './connectivity';
 import { nativeLayoutDirection } from './layoutDirection';
 import { expoLinks } from './links';
+import { expoDocuments } from './documents';
+import { expoPhotoPicker } from './photoPicker';
+import { expoPush } from './push';
 import { secureTokenStorage } from './tokenStorage';
 import type { AppServices } from './types';
 
@@ -10,6 +13,9 @@ export function createDeviceServices(apiUrl: string): AppServices {
     connectivity: createConnectivityService(apiUrl),
     layoutDirection: nativeLayoutDirection,
     links: expoLinks,
+    documents: expoDocuments,
+    photoPicker: expoPhotoPicker,
+    push: expoPush,
     tokenStorage: secureTokenStorage,
   };
 }

@@ -1,6 +1,9 @@
 import type { ConnectivityService } from './connectivity';
 import type { LayoutDirectionService } from './layoutDirection';
 import type { LinkService } from './links';
+import type { DocumentService } from './documents';
+import type { PhotoPickerService } from './photoPicker';
+import type { PushService } from './push';
 import type { TokenStorage } from './tokenStorage';
 
 /** Everything that the app needs from its host. The entry point hands it to `App`. */
@@ -9,5 +12,8 @@ export interface AppServices {
   connectivity: ConnectivityService;
   layoutDirection: LayoutDirectionService;
   links: LinkService;
+  documents: DocumentService;
+  photoPicker: PhotoPickerService;
+  push: PushService;
   tokenStorage: TokenStorage;
 }

@@ -2,6 +2,9 @@ import type { AppServices } from '@/services/types';
 
 import { server } from '../server';
 import { createFakeConnectivity } from './connectivity';
+import { createFakeDocuments } from './documents';
+import { createFakePhotoPicker } from './photoPicker';
+import { createFakePush } from './push';
 import { createFakeTokenStorage } from './tokenStorage';
 
 export function createFakeServices() {
@@ -10,6 +13,9 @@ export function createFakeServices() {
     connectivity: createFakeConnectivity(),
     layoutDirection: { setRightToLeft: jest.fn(async (_isRightToLeft: boolean) => {}) },
     links: { openUrl: jest.fn(async (_url: string) => {}), openSettings: jest.fn(async () => {}) },
+    documents: createFakeDocuments(),
+    photoPicker: createFakePhotoPicker(),
+    push: createFakePush(),
     tokenStorage: createFakeTokenStorage(),
   } satisfies AppServices;
 }

@@ -1,20 +1,41 @@
 import access from './access.json';
+import cils from './cils.json';
 import common from './common.json';
 import deals from './deals.json';
+import home from './home.json';
 import inventory from './inventory.json';
 import leads from './leads.json';
+import network from './network.json';
+import notifications from './notifications.json';
+import profile from './profile.json';
+import quotes from './quotes.json';
+import visits from './visits.json';
 
 export const ar = {
-  ...common,
   ...access,
+  ...cils,
+  ...common,
+  ...deals,
+  ...home,
   ...inventory,
   ...leads,
-  ...deals,
+  ...network,
+  ...notifications,
+  ...profile,
+  ...quotes,
+  ...visits,
   errors: {
-    ...common.errors,
     ...access.errors,
+    ...cils.errors,
+    ...common.errors,
+    ...deals.errors,
+    ...home.errors,
     ...inventory.errors,
     ...leads.errors,
-    ...deals.errors,
+    ...network.errors,
+    ...notifications.errors,
+    ...profile.errors,
+    ...quotes.errors,
+    ...visits.errors,
   },
 };

@@ -5,6 +5,7 @@ import { StartDealScreen } from '@/screens/Deals/StartDealScreen';
 export type DealParamList = {
   StartDeal: { unitId?: string; leadId?: string };
   DealDetail: { dealId: string };
+  Earnings: undefined;
 };
 
 export const dealRoutes = (

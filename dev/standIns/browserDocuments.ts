@@ -1,0 +1,3 @@
+import type { DocumentService } from '@/services/documents';
+
+export const browserDocuments: DocumentService = {};

@@ -1,0 +1,3 @@
+import type { PhotoPickerService } from '@/services/photoPicker';
+
+export const browserPhotoPicker: PhotoPickerService = {};

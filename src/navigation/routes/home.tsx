@@ -1,0 +1,7 @@
+export type HomeParamList = {
+  Search: undefined;
+  Notifications: undefined;
+  NotificationSettings: undefined;
+};
+
+export const homeRoutes = <></>;

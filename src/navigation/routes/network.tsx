@@ -1,0 +1,5 @@
+export type NetworkParamList = {
+  OfferDetail: { offerId: string };
+};
+
+export const networkRoutes = <></>;

@@ -1,0 +1,5 @@
+export type ProfileParamList = {
+  Profile: undefined;
+};
+
+export const profileRoutes = <></>;

@@ -1,0 +1,3 @@
+export type DocumentService = object;
+
+export const expoDocuments: DocumentService = {};

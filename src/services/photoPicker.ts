@@ -1,0 +1,3 @@
+export type PhotoPickerService = object;
+
+export const expoPhotoPicker: PhotoPickerService = {};
