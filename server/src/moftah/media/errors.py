@@ -7,3 +7,7 @@ class UnsupportedFileTypeError(InvalidInputError):
 
 class ImageTooLargeError(InvalidInputError):
     code = "image_too_large"
+
+
+class UnknownUploadError(InvalidInputError):
+    code = "unknown_upload"

@@ -1,15 +1,26 @@
 """Storage of media files in the directory that all servers share."""
 
 import asyncio
+from collections.abc import Sequence
+from concurrent.futures import ThreadPoolExecutor
+from contextlib import suppress
 from pathlib import Path
-from uuid import UUID
+from uuid import UUID, uuid4
 
 import aiofiles
 import aiofiles.os
+from sqlalchemy import ColumnElement, delete, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from moftah.core.models import Base
+from moftah.media.errors import UnknownUploadError, UnsupportedFileTypeError
 from moftah.media.images import IMAGE_CONTENT_TYPE, reencode_image
 from moftah.media.models import MediaFile, MediaPurpose
+
+PDF_CONTENT_TYPE = "application/pdf"
+PDF_SIGNATURE = b"%PDF-"
+# A decoded image of 50 megapixels takes 200 MB, so few are decoded at once.
+IMAGE_EXECUTOR = ThreadPoolExecutor(max_workers=2, thread_name_prefix="image")
 
 
 def get_file_path(media_directory: Path, media_id: UUID) -> Path:
@@ -29,14 +40,41 @@ async def store_image(
     owner_account_id: UUID | None,
 ) -> MediaFile:
     """Re-encode content and store it with a thumbnail. The files exist before the row commits."""
-    image = await asyncio.to_thread(reencode_image, content)
+    loop = asyncio.get_running_loop()
+    image = await loop.run_in_executor(IMAGE_EXECUTOR, reencode_image, content)
     media_file = MediaFile(
-        purpose=purpose, content_type=IMAGE_CONTENT_TYPE, owner_account_id=owner_account_id
+        id=uuid4(),
+        purpose=purpose,
+        content_type=IMAGE_CONTENT_TYPE,
+        owner_account_id=owner_account_id,
     )
-    session.add(media_file)
-    await session.flush()
     await write_file(get_file_path(media_directory, media_file.id), image.full_size)
     await write_file(get_thumbnail_path(media_directory, media_file.id), image.thumbnail)
+    session.add(media_file)
+    await session.flush()
+    return media_file
+
+
+async def store_pdf(
+    session: AsyncSession,
+    *,
+    media_directory: Path,
+    content: bytes,
+    owner_account_id: UUID | None,
+    purpose: MediaPurpose = MediaPurpose.QUOTE_PDF,
+) -> MediaFile:
+    """Store content unchanged. The file exists before the row commits."""
+    if not content.startswith(PDF_SIGNATURE):
+        raise UnsupportedFileTypeError("file is not a PDF document", field="file")
+    media_file = MediaFile(
+        id=uuid4(),
+        purpose=purpose,
+        content_type=PDF_CONTENT_TYPE,
+        owner_account_id=owner_account_id,
+    )
+    await write_file(get_file_path(media_directory, media_file.id), content)
+    session.add(media_file)
+    await session.flush()
     return media_file
 
 
@@ -44,3 +82,52 @@ async def write_file(path: Path, content: bytes) -> None:
     await aiofiles.os.makedirs(path.parent, exist_ok=True)
     async with aiofiles.open(path, "wb") as file:
         await file.write(content)
+
+
+async def require_upload(
+    session: AsyncSession,
+    *,
+    media_id: UUID,
+    purpose: MediaPurpose,
+    owner_account_id: UUID | None,
+    field: str,
+) -> None:
+    """Check that a request's field names the caller's own upload, and lock it against deletion."""
+    upload_id = await session.scalar(
+        select(MediaFile.id)
+        .filter_by(id=media_id, purpose=purpose, owner_account_id=owner_account_id)
+        .with_for_update(read=True, key_share=True)
+    )
+    if upload_id is None:
+        raise UnknownUploadError(
+            f"{field}={media_id} is not an upload with purpose={purpose}", field=field
+        )
+
+
+async def delete_unreferenced_media(
+    session: AsyncSession, *conditions: ColumnElement[bool]
+) -> Sequence[UUID]:
+    """Delete the rows that meet conditions and that no foreign key references.
+
+    Pass the returned ids to remove_files once the transaction has committed.
+    """
+    referencing_columns = [
+        foreign_key.parent
+        for table in Base.metadata.tables.values()
+        for foreign_key in table.foreign_keys
+        if foreign_key.column.table is MediaFile.__table__
+    ]
+    media_ids = await session.scalars(
+        delete(MediaFile)
+        .where(*conditions)
+        .where(*(~exists().where(column == MediaFile.id) for column in referencing_columns))
+        .returning(MediaFile.id)
+    )
+    return media_ids.all()
+
+
+async def remove_files(media_directory: Path, media_ids: Sequence[UUID]) -> None:
+    for media_id in media_ids:
+        for get_path in (get_file_path, get_thumbnail_path):
+            with suppress(FileNotFoundError):
+                await aiofiles.os.remove(get_path(media_directory, media_id))

@@ -32,6 +32,15 @@ class MemberProfile(ApiModel):
     created_at: datetime
 
 
+class MemberReference(ApiModel):
+    """What one member may know about another."""
+
+    id: UUID
+    full_name: str
+    firm_name: str | None
+    type: MemberType
+
+
 class AdminProfile(ApiModel):
     id: UUID
     full_name: str
