@@ -40,3 +40,9 @@ class DealDetail(ApiModel):
     stage: DealStage
     stage_history: list[StageChange]
     payout_status: PayoutStatus | None
+
+
+class EarningsTotals(ApiModel):
+    expected_egp: int
+    invoiced_egp: int
+    paid_egp: int

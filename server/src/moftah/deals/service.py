@@ -1,13 +1,14 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from moftah.core.clock import get_now
 from moftah.core.errors import NotFoundError
-from moftah.deals.models import Deal, DealStage
+from moftah.deals.models import ACTIVE_DEAL_STAGES, Deal, DealSplit, DealStage
 from moftah.deals.schemas import DealCreate, StageChange
+from moftah.deals.shares import update_amounts
 from moftah.inventory.models import Unit
 from moftah.inventory.service import get_unit, require_available_unit
 from moftah.leads.models import LeadStatus
@@ -27,7 +28,9 @@ async def create_deal(session: AsyncSession, *, owner_id: UUID, body: DealCreate
         sale_price_egp=body.sale_price_egp or unit.price_egp,
         commission_rate=unit.project.commission_rate,
         stage_history=[first_stage.model_dump(mode="json")],
+        splits=[DealSplit(member_id=owner_id)],
     )
+    update_amounts(deal)
     lead.status = LeadStatus.CONVERTED
     session.add(deal)
     await session.flush()
@@ -43,3 +46,8 @@ async def get_own_deal(session: AsyncSession, *, deal_id: UUID, owner_id: UUID) 
     if deal is None:
         raise NotFoundError(f"Deal with id={deal_id} does not exist")
     return deal
+
+
+async def has_active_deal(session: AsyncSession, *, lead_id: UUID) -> bool:
+    condition = exists().where(Deal.lead_id == lead_id, Deal.stage.in_(ACTIVE_DEAL_STAGES))
+    return bool(await session.scalar(select(condition)))

@@ -448,6 +448,7 @@ def upgrade() -> None:
         sa.Column("owner_id", sa.Uuid(), nullable=False),
         sa.Column("sale_price_egp", sa.BigInteger(), nullable=False),
         sa.Column("commission_rate", sa.Numeric(precision=5, scale=2), nullable=False),
+        sa.Column("payout_egp", sa.BigInteger(), nullable=False),
         sa.Column(
             "stage",
             sa.Enum(
@@ -462,7 +463,10 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("stage_changed_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("stage_history", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("price_history", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("cancellation_reason", sa.Text(), nullable=True),
         sa.Column(
             "payout_status",
             sa.Enum(
@@ -470,8 +474,15 @@ def upgrade() -> None:
             ),
             nullable=True,
         ),
+        sa.Column("reserved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("invoiced_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("payment_reference", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "stage <> 'eoi' OR payout_status IS NULL", name=op.f("ck_deals_no_payout_at_eoi")
+        ),
+        sa.CheckConstraint("sale_price_egp > 0", name=op.f("ck_deals_positive_sale_price")),
         sa.ForeignKeyConstraint(["lead_id"], ["leads.id"], name=op.f("fk_deals_lead_id")),
         sa.ForeignKeyConstraint(["owner_id"], ["members.id"], name=op.f("fk_deals_owner_id")),
         sa.ForeignKeyConstraint(["unit_id"], ["units.id"], name=op.f("fk_deals_unit_id")),
@@ -485,4 +496,184 @@ def upgrade() -> None:
         ["owner_id", "created_at", "id"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_deals_payout_status_number"), "deals", ["payout_status", "number"], unique=False
+    )
+    op.create_index(op.f("ix_deals_stage_number"), "deals", ["stage", "number"], unique=False)
     op.create_index(op.f("ix_deals_unit_id"), "deals", ["unit_id"], unique=False)
+    op.create_index(
+        "uq_deals_active_lead_and_unit",
+        "deals",
+        ["lead_id", "unit_id"],
+        unique=True,
+        postgresql_where=sa.text("stage IN ('eoi', 'reservation', 'contract')"),
+    )
+    op.create_index(
+        "uq_deals_unit_hold",
+        "deals",
+        ["unit_id"],
+        unique=True,
+        postgresql_where=sa.text("stage IN ('reservation', 'contract', 'closed')"),
+    )
+    op.create_table(
+        "deal_splits",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("deal_id", sa.Uuid(), nullable=True),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("share_pct", sa.Numeric(precision=5, scale=2), nullable=False),
+        sa.Column("amount_egp", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("client_owner_id", sa.Uuid(), nullable=True),
+        sa.Column("client_phone", sa.Text(), nullable=True),
+        sa.Column("lead_id", sa.Uuid(), nullable=True),
+        sa.Column("project_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint(
+            "deal_id IS NOT NULL OR client_owner_id IS NOT NULL",
+            name=op.f("ck_deal_splits_deal_or_client_owner"),
+        ),
+        sa.CheckConstraint(
+            "share_pct > 0 AND share_pct <= 100", name=op.f("ck_deal_splits_share_in_range")
+        ),
+        sa.ForeignKeyConstraint(
+            ["client_owner_id"], ["members.id"], name=op.f("fk_deal_splits_client_owner_id")
+        ),
+        sa.ForeignKeyConstraint(["deal_id"], ["deals.id"], name=op.f("fk_deal_splits_deal_id")),
+        sa.ForeignKeyConstraint(
+            ["lead_id"], ["leads.id"], name=op.f("fk_deal_splits_lead_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_deal_splits_member_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["projects.id"], name=op.f("fk_deal_splits_project_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_deal_splits")),
+        sa.UniqueConstraint("deal_id", "member_id", name=op.f("uq_deal_splits_deal_id_member_id")),
+    )
+    op.create_index(op.f("ix_deal_splits_lead_id"), "deal_splits", ["lead_id"], unique=False)
+    op.create_index(
+        op.f("ix_deal_splits_member_id_deal_id"),
+        "deal_splits",
+        ["member_id", "deal_id"],
+        unique=False,
+        postgresql_include=["amount_egp"],
+    )
+    op.create_index(
+        "ix_deal_splits_waiting",
+        "deal_splits",
+        ["client_owner_id"],
+        unique=False,
+        postgresql_where=sa.text("deal_id IS NULL"),
+    )
+    op.create_table(
+        "cobroke_offers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("poster_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("have_client", "have_unit", name="offerkind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("project_id", sa.Uuid(), nullable=True),
+        sa.Column("summary", sa.Text(), nullable=False),
+        sa.Column("split_pct", sa.Numeric(precision=5, scale=2), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("open", "matched", "closed", name="offerstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("taker_id", sa.Uuid(), nullable=True),
+        sa.Column("split_id", sa.Uuid(), nullable=True),
+        sa.Column("matched_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(status = 'matched') = (taker_id IS NOT NULL)",
+            name=op.f("ck_cobroke_offers_match_has_taker"),
+        ),
+        sa.CheckConstraint(
+            "split_pct > 0 AND split_pct < 100", name=op.f("ck_cobroke_offers_split_in_range")
+        ),
+        sa.CheckConstraint(
+            "taker_id <> poster_id", name=op.f("ck_cobroke_offers_taker_is_not_poster")
+        ),
+        sa.ForeignKeyConstraint(
+            ["poster_id"], ["members.id"], name=op.f("fk_cobroke_offers_poster_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["projects.id"], name=op.f("fk_cobroke_offers_project_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["split_id"],
+            ["deal_splits.id"],
+            name=op.f("fk_cobroke_offers_split_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["taker_id"], ["members.id"], name=op.f("fk_cobroke_offers_taker_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cobroke_offers")),
+        sa.UniqueConstraint("split_id", name=op.f("uq_cobroke_offers_split_id")),
+    )
+    op.create_index(
+        op.f("ix_cobroke_offers_created_at_id"),
+        "cobroke_offers",
+        ["created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_cobroke_offers_poster_id"), "cobroke_offers", ["poster_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_cobroke_offers_status_created_at_id"),
+        "cobroke_offers",
+        ["status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "cobroke_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("offer_id", sa.Uuid(), nullable=False),
+        sa.Column("requester_id", sa.Uuid(), nullable=False),
+        sa.Column("lead_id", sa.Uuid(), nullable=True),
+        sa.Column("message", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "accepted",
+                "declined",
+                "withdrawn",
+                name="offerrequeststatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["lead_id"], ["leads.id"], name=op.f("fk_cobroke_requests_lead_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["offer_id"], ["cobroke_offers.id"], name=op.f("fk_cobroke_requests_offer_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["requester_id"], ["members.id"], name=op.f("fk_cobroke_requests_requester_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cobroke_requests")),
+        sa.UniqueConstraint(
+            "offer_id", "requester_id", name=op.f("uq_cobroke_requests_offer_id_requester_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_cobroke_requests_lead_id"), "cobroke_requests", ["lead_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_cobroke_requests_requester_id"), "cobroke_requests", ["requester_id"], unique=False
+    )
+    op.create_index(
+        "uq_cobroke_requests_accepted",
+        "cobroke_requests",
+        ["offer_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'accepted'"),
+    )
