@@ -8,6 +8,7 @@ export const rootKeys = {
   leads: 'leads',
   notifications: 'notifications',
   offers: 'offers',
+  profile: 'profile',
   projects: 'projects',
   quotes: 'quotes',
   units: 'units',
