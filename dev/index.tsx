@@ -1,5 +1,5 @@
 /** The development entry point: the same App, with the local server and stand-ins handed in. */
-import { registerRootComponent } from 'expo';
+import { registerRootComponent, reloadAppAsync } from 'expo';
 import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
@@ -23,7 +23,12 @@ function getApiUrl(): string {
   return `http://${hostname}:${process.env.EXPO_PUBLIC_API_PORT}`;
 }
 
-const phoneServices: AppServices = { ...createDeviceServices(getApiUrl()), push: manualPush };
+const phoneServices: AppServices = {
+  ...createDeviceServices(getApiUrl()),
+  // Metro serves the bundle in development, and expo-updates rejects every call.
+  appUpdates: { downloadUpdate: async () => false, restartApp: reloadAppAsync },
+  push: manualPush,
+};
 
 const browserServices: AppServices = {
   ...phoneServices,

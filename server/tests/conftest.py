@@ -1,17 +1,22 @@
 """Fixtures that run the application on a real database, built by the migrations."""
 
+import asyncio
+
 import hypothesis
 import pytest
 from httpx import ASGITransport, AsyncClient
+from typer.testing import CliRunner
 
 from moftah.app import create_app
 from moftah.auth.dependencies import ADMIN_COOKIE_NAME
 from moftah.auth.service import issue_token
 from moftah.auth.tokens import Audience
+from moftah.cli import cli
 from moftah.core.database import create_database_engine, create_session_factory
 from moftah.core.jobs import JobContext
 from tests.factories.members import create_admin, create_member
 from tests.support.database import create_temporary_database, delete_all_rows
+from tests.support.environment import build_environment
 from tests.support.settings import build_test_settings
 from tests.support.smtp import run_smtp_server
 
@@ -72,6 +77,17 @@ async def session(app, autocommit_engine):
 @pytest.fixture
 def job_context(app, settings):
     return JobContext(settings=settings, session_factory=app.state.session_factory)
+
+
+@pytest.fixture
+def run_command(app, settings):
+    """A function that runs the `moftah` command; keyword arguments are environment variables."""
+
+    async def invoke_cli(arguments, **variables):
+        environment = build_environment(settings) | variables
+        return await asyncio.to_thread(CliRunner().invoke, cli, arguments, env=environment)
+
+    return invoke_cli
 
 
 @pytest.fixture

@@ -1,28 +1,8 @@
-import asyncio
-
 import pytest
-from typer.testing import CliRunner
 
-from moftah.cli import cli
 from tests.factories.members import create_account
 
 CREATE_ADMIN = ["create-admin", "--email=Owner@Example.com", "--full-name=Owner"]
-
-
-@pytest.fixture
-def run_command(settings):
-    async def invoke_cli(arguments, **variables):
-        environment = {
-            "DATABASE_URL": settings.database_url,
-            "MOFTAH_SECRET_KEY": settings.secret_key.get_secret_value(),
-            "MOFTAH_PUBLIC_URL": str(settings.public_url),
-            "MOFTAH_MEDIA_DIRECTORY": str(settings.media_directory),
-        }
-        return await asyncio.to_thread(
-            CliRunner().invoke, cli, arguments, env=environment | variables
-        )
-
-    return invoke_cli
 
 
 async def test_create_admin_creates_an_account_that_can_log_in(run_command, anonymous_client):

@@ -1,3 +1,4 @@
+import { expoAppUpdates } from './appUpdates';
 import { createConnectivityService } from './connectivity';
 import { nativeLayoutDirection } from './layoutDirection';
 import { expoLinks } from './links';
@@ -10,6 +11,7 @@ import type { AppServices } from './types';
 export function createDeviceServices(apiUrl: string): AppServices {
   return {
     apiUrl,
+    appUpdates: expoAppUpdates,
     connectivity: createConnectivityService(apiUrl),
     layoutDirection: nativeLayoutDirection,
     links: expoLinks,

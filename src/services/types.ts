@@ -1,3 +1,4 @@
+import type { AppUpdateService } from './appUpdates';
 import type { ConnectivityService } from './connectivity';
 import type { LayoutDirectionService } from './layoutDirection';
 import type { LinkService } from './links';
@@ -9,6 +10,7 @@ import type { TokenStorage } from './tokenStorage';
 /** Everything that the app needs from its host. The entry point hands it to `App`. */
 export interface AppServices {
   apiUrl: string;
+  appUpdates: AppUpdateService;
   connectivity: ConnectivityService;
   layoutDirection: LayoutDirectionService;
   links: LinkService;

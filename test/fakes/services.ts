@@ -10,6 +10,7 @@ import { createFakeTokenStorage } from './tokenStorage';
 export function createFakeServices() {
   return {
     apiUrl: server.url,
+    appUpdates: { downloadUpdate: jest.fn(async () => false), restartApp: jest.fn(async () => {}) },
     connectivity: createFakeConnectivity(),
     layoutDirection: { setRightToLeft: jest.fn(async (_isRightToLeft: boolean) => {}) },
     links: { openUrl: jest.fn(async (_url: string) => {}), openSettings: jest.fn(async () => {}) },

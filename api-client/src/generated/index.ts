@@ -7,4 +7,5 @@ export * from './catalog';
 export * from './inventory';
 export * from './leads';
 export * from './deals';
+export * from './updates';
 export * from './admin-auth';

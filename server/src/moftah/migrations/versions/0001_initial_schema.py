@@ -20,6 +20,37 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_accounts_email")),
     )
     op.create_table(
+        "app_updates",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum("ios", "android", name="updateplatform", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("runtime_version", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("manifest", "directive", name="updatekind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("signature", sa.Text(), nullable=False),
+        sa.Column("rollback_target_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["rollback_target_id"],
+            ["app_updates.id"],
+            name=op.f("fk_app_updates_rollback_target_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_app_updates")),
+    )
+    op.create_index(
+        op.f("ix_app_updates_platform_runtime_version_created_at"),
+        "app_updates",
+        ["platform", "runtime_version", "created_at"],
+        unique=False,
+    )
+    op.create_table(
         "developers",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
