@@ -6,6 +6,7 @@ export * from './auth';
 export * from './catalog';
 export * from './inventory';
 export * from './leads';
+export * from './cils';
 export * from './deals';
 export * from './updates';
 export * from './admin-auth';

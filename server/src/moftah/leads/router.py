@@ -1,13 +1,26 @@
+from dataclasses import asdict
 from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from moftah.auth.dependencies import CurrentMember
+from moftah.cils.service import build_lead_protection_condition, has_active_cil
 from moftah.core.dependencies import DatabaseSession
 from moftah.core.pagination import Page
-from moftah.leads import service
-from moftah.leads.schemas import LeadCreate, LeadQuery, LeadSummary
+from moftah.leads import notes, service
+from moftah.leads.models import Lead
+from moftah.leads.schemas import (
+    LeadCounts,
+    LeadCreate,
+    LeadDetail,
+    LeadListItem,
+    LeadNoteSave,
+    LeadQuery,
+    LeadSummary,
+    LeadUpdate,
+)
 
 router = APIRouter(tags=["leads"])
 
@@ -15,8 +28,10 @@ router = APIRouter(tags=["leads"])
 @router.get("/leads")
 async def list_leads(
     query: Annotated[LeadQuery, Query()], member: CurrentMember, session: DatabaseSession
-) -> Page[LeadSummary]:
-    return await service.list_leads(session, owner_id=member.id, query=query)
+) -> Page[LeadListItem]:
+    return await service.list_leads(
+        session, owner_id=member.id, query=query, is_protected=build_lead_protection_condition()
+    )
 
 
 @router.post("/leads", status_code=201)
@@ -27,7 +42,53 @@ async def create_lead(
     return LeadSummary.model_validate(lead)
 
 
+@router.get("/lead-counts")
+async def count_leads(member: CurrentMember, session: DatabaseSession) -> LeadCounts:
+    return await service.count_leads(session, owner_id=member.id)
+
+
 @router.get("/leads/{lead_id}")
-async def get_lead(lead_id: UUID, member: CurrentMember, session: DatabaseSession) -> LeadSummary:
+async def get_lead(lead_id: UUID, member: CurrentMember, session: DatabaseSession) -> LeadDetail:
     lead = await service.get_own_lead(session, lead_id=lead_id, owner_id=member.id)
-    return LeadSummary.model_validate(lead)
+    return build_lead_detail(lead, await get_lead_locks(session, lead_id=lead_id))
+
+
+@router.patch("/leads/{lead_id}")
+async def update_lead(
+    lead_id: UUID, body: LeadUpdate, member: CurrentMember, session: DatabaseSession
+) -> LeadDetail:
+    lead = await service.get_own_lead(session, lead_id=lead_id, owner_id=member.id, for_update=True)
+    locks = await get_lead_locks(session, lead_id=lead_id)
+    service.update_lead(lead, body=body, locks=locks)
+    return build_lead_detail(lead, locks)
+
+
+@router.put("/leads/{lead_id}/notes/{note_id}", status_code=204)
+async def save_lead_note(
+    lead_id: UUID,
+    note_id: UUID,
+    body: LeadNoteSave,
+    member: CurrentMember,
+    session: DatabaseSession,
+) -> None:
+    """Create or edit a note. The client generates note_id, so a repeated request adds one note."""
+    lead = await service.get_own_lead(session, lead_id=lead_id, owner_id=member.id)
+    await notes.save_note(session, lead=lead, note_id=note_id, text=body.text)
+
+
+@router.delete("/leads/{lead_id}/notes/{note_id}", status_code=204)
+async def delete_lead_note(
+    lead_id: UUID, note_id: UUID, member: CurrentMember, session: DatabaseSession
+) -> None:
+    lead = await service.get_own_lead(session, lead_id=lead_id, owner_id=member.id)
+    await notes.delete_note(session, lead=lead, note_id=note_id)
+
+
+async def get_lead_locks(session: AsyncSession, *, lead_id: UUID) -> service.LeadLocks:
+    return service.LeadLocks(
+        is_phone_locked=await has_active_cil(session, lead_id=lead_id), is_status_locked=False
+    )
+
+
+def build_lead_detail(lead: Lead, locks: service.LeadLocks) -> LeadDetail:
+    return LeadDetail(**dict(LeadSummary.model_validate(lead)), **asdict(locks))

@@ -381,17 +381,54 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("follow_up_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_follow_up_notified", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["owner_id"], ["members.id"], name=op.f("fk_leads_owner_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_leads")),
     )
     op.create_index(
-        op.f("ix_leads_owner_id_created_at_id"),
+        op.f("ix_leads_owner_id_follow_up_at"),
         "leads",
-        ["owner_id", "created_at", "id"],
+        ["owner_id", "follow_up_at"],
         unique=False,
+        postgresql_where=sa.text("follow_up_at IS NOT NULL"),
     )
     op.create_index(op.f("ix_leads_owner_id_phone"), "leads", ["owner_id", "phone"], unique=False)
+    op.create_index(
+        op.f("ix_leads_owner_id_received_at_id"),
+        "leads",
+        ["owner_id", "received_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_leads_owner_id_status_received_at_id"),
+        "leads",
+        ["owner_id", "status", "received_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_leads_pending_follow_up",
+        "leads",
+        ["follow_up_at"],
+        unique=False,
+        postgresql_where=sa.text("follow_up_at IS NOT NULL AND NOT is_follow_up_notified"),
+    )
+    op.create_index(op.f("ix_leads_received_at_id"), "leads", ["received_at", "id"], unique=False)
+    op.create_index(
+        "ix_leads_search",
+        "leads",
+        ["search_key", "phone"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_key": "gin_trgm_ops", "phone": "gin_trgm_ops"},
+    )
+    op.create_index(
+        op.f("ix_leads_source_received_at_id"),
+        "leads",
+        ["source", "received_at", "id"],
+        unique=False,
+    )
     op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -471,6 +508,72 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "cils",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), sa.Identity(always=False, start=1001), nullable=False),
+        sa.Column("lead_id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("client_name", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "submitted",
+                "approved",
+                "rejected",
+                "expired",
+                "withdrawn",
+                name="cilstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_letter_mailed", sa.Boolean(), nullable=False),
+        sa.Column("is_expiry_warning_sent", sa.Boolean(), nullable=False),
+        sa.Column("rejection_reason", sa.Text(), nullable=True),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("withdrawn_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "status <> 'approved' OR expires_at IS NOT NULL",
+            name=op.f("ck_cils_approved_has_expiry"),
+        ),
+        sa.ForeignKeyConstraint(["lead_id"], ["leads.id"], name=op.f("fk_cils_lead_id")),
+        sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_cils_member_id")),
+        sa.ForeignKeyConstraint(["project_id"], ["projects.id"], name=op.f("fk_cils_project_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cils")),
+        sa.UniqueConstraint("number", name=op.f("uq_cils_number")),
+    )
+    op.create_index(op.f("ix_cils_lead_id"), "cils", ["lead_id"], unique=False)
+    op.create_index(
+        op.f("ix_cils_member_id_submitted_at_id"),
+        "cils",
+        ["member_id", "submitted_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_cils_phone_project_id"), "cils", ["phone", "project_id"], unique=False)
+    op.create_index(op.f("ix_cils_project_id"), "cils", ["project_id"], unique=False)
+    op.create_index(
+        op.f("ix_cils_status_expires_at"), "cils", ["status", "expires_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_cils_status_submitted_at_id"),
+        "cils",
+        ["status", "submitted_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_cils_submitted_at_id"), "cils", ["submitted_at", "id"], unique=False)
+    op.create_index(
+        "uq_cils_active_phone_project",
+        "cils",
+        ["phone", "project_id"],
+        unique=True,
+        postgresql_where=sa.text("status IN ('submitted', 'approved')"),
+    )
+    op.create_table(
         "deals",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("number", sa.Integer(), sa.Identity(always=False, start=1001), nullable=False),
@@ -545,6 +648,26 @@ def upgrade() -> None:
         ["unit_id"],
         unique=True,
         postgresql_where=sa.text("stage IN ('reservation', 'contract', 'closed')"),
+    )
+    op.create_table(
+        "lead_notes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("lead_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["members.id"], name=op.f("fk_lead_notes_author_id")
+        ),
+        sa.ForeignKeyConstraint(["lead_id"], ["leads.id"], name=op.f("fk_lead_notes_lead_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_lead_notes")),
+    )
+    op.create_index(op.f("ix_lead_notes_author_id"), "lead_notes", ["author_id"], unique=False)
+    op.create_index(
+        op.f("ix_lead_notes_lead_id_author_id_created_at_id"),
+        "lead_notes",
+        ["lead_id", "author_id", "created_at", "id"],
+        unique=False,
     )
     op.create_table(
         "deal_splits",
