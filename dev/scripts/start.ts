@@ -3,7 +3,7 @@ import { type ChildProcess, spawn, type SpawnOptions, spawnSync } from 'node:chi
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-import { API_PORT, EXPO_PORT } from './ports';
+import { API_PORT, CONSOLE_PORT, EXPO_PORT } from './ports';
 
 const PYTHON_PATH = path.resolve('server/.venv/bin/python');
 const SERVER_OPTIONS: SpawnOptions = { cwd: 'server', stdio: ['ignore', 'inherit', 'inherit'] };
@@ -34,6 +34,10 @@ process.on('SIGTERM', stopChildren);
 
 startChild(PYTHON_PATH, ['-m', 'dev', 'serve'], SERVER_OPTIONS);
 startChild(PYTHON_PATH, ['-m', 'dev', 'worker'], SERVER_OPTIONS);
+startChild('vite', [`--port=${CONSOLE_PORT}`, '--strictPort', '--logLevel=warn'], {
+  ...SERVER_OPTIONS,
+  cwd: 'admin',
+});
 startChild('expo', ['start', `--port=${EXPO_PORT}`, ...process.argv.slice(2)], {
   cwd: 'dev',
   stdio: 'inherit',
@@ -47,6 +51,7 @@ startChild('expo', ['start', `--port=${EXPO_PORT}`, ...process.argv.slice(2)], {
 
 console.log(`
   Browser preview  http://localhost:${EXPO_PORT}
+  Admin console    http://localhost:${CONSOLE_PORT}/console/
   API              http://localhost:${API_PORT}
   Sheet host       http://localhost:${API_PORT + 1} (serves server/.data/sheets)
   Mail inbox       http://localhost:${API_PORT + 2}

@@ -10,6 +10,7 @@ from fastapi.middleware.gzip import GZipMiddleware
 from moftah import health
 from moftah.auth import admin_router as admin_auth
 from moftah.auth.dependencies import require_admin
+from moftah.console import CONSOLE_PATH, create_console_app
 from moftah.core.body_limit import MEGABYTE, BodyLimitMiddleware
 from moftah.core.database import create_database_engine, create_session_factory
 from moftah.core.error_handlers import register_error_handlers
@@ -58,6 +59,8 @@ def create_api() -> FastAPI:
 def create_app(settings: Settings) -> FastAPI:
     app = create_api()
     app.state.settings = settings
+    if settings.console_directory is not None:
+        app.mount(CONSOLE_PATH, create_console_app(settings.console_directory))
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware, upload_limits=UPLOAD_LIMITS)
     app.add_middleware(GZipMiddleware, compresslevel=4)
