@@ -44,7 +44,13 @@ class Notification(Entity):
     __tablename__ = "notifications"
     __table_args__ = (
         Index(None, "member_id", "created_at", "id"),
-        Index("ix_notifications_unread", "member_id", postgresql_where=text("read_at IS NULL")),
+        Index(
+            "ix_notifications_unread",
+            "member_id",
+            "created_at",
+            "id",
+            postgresql_where=text("read_at IS NULL"),
+        ),
     )
 
     member_id: Mapped[UUID] = mapped_column(ForeignKey("members.id"))
@@ -55,3 +61,20 @@ class Notification(Entity):
     ref_id: Mapped[UUID | None]
     read_at: Mapped[datetime | None]
     created_at: Mapped[InsertTimeColumn]
+
+
+class DevicePlatform(StrEnum):
+    IOS = "ios"
+    ANDROID = "android"
+
+
+class PushDevice(Entity):
+    """The push token of the phone that holds a session. Revoking the session deletes it."""
+
+    __tablename__ = "push_devices"
+
+    auth_session_id: Mapped[UUID] = mapped_column(
+        ForeignKey("auth_sessions.id", ondelete="CASCADE"), index=True
+    )
+    platform: Mapped[DevicePlatform]
+    token: Mapped[str] = mapped_column(unique=True)

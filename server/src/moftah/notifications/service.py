@@ -1,14 +1,20 @@
+"""Creation of notifications. The rows, push messages and event share the caller's transaction."""
+
 from dataclasses import dataclass
 from uuid import UUID
 
+from sqlalchemy import ColumnElement, func, insert, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from moftah.core.clock import get_now
 from moftah.core.language import LocalizedText
+from moftah.members.models import Member, MemberStatus
+from moftah.notifications.devices import select_push_targets
 from moftah.notifications.models import Notification, NotificationKind
 from moftah.outbox.schemas import PushPayload
 from moftah.outbox.service import enqueue_push
-from moftah.realtime.schemas import RealtimeEventType
-from moftah.realtime.service import publish_event
+from moftah.realtime.schemas import DeliveryCommand, RealtimeEvent, RealtimeEventType
+from moftah.realtime.service import publish_command
 
 
 @dataclass(frozen=True)
@@ -24,20 +30,51 @@ class NotificationContent:
 async def notify_member(
     session: AsyncSession, *, member_id: UUID, content: NotificationContent
 ) -> None:
-    """Write a notification, its push message and its realtime event in the caller's transaction."""
-    notification = Notification(
-        member_id=member_id,
-        kind=content.kind,
-        ref_id=content.ref_id,
-        title=content.title.model_dump(),
-        body=content.body.model_dump(),
+    (notification_id,) = await insert_notifications(session, content, Member.id == member_id)
+    event = build_event(content, notification_id=notification_id)
+    await publish_command(session, DeliveryCommand(event=event, member_ids=[member_id]))
+
+
+async def notify_all_members(session: AsyncSession, *, content: NotificationContent) -> None:
+    """Notify every active member, in a number of statements that does not depend on their count."""
+    await insert_notifications(session, content, Member.status == MemberStatus.ACTIVE)
+    event = build_event(content, notification_id=None)
+    await publish_command(session, DeliveryCommand(event=event, member_ids=None))
+
+
+def build_event(content: NotificationContent, *, notification_id: UUID | None) -> RealtimeEvent:
+    return RealtimeEvent(
+        type=RealtimeEventType.NOTIFICATION_CREATED,
+        ref_id=notification_id,
+        notification_kind=content.kind,
     )
-    session.add(notification)
-    await session.flush()
-    enqueue_push(session, PushPayload(notification_id=notification.id))
-    await publish_event(
-        session,
-        event_type=RealtimeEventType.NOTIFICATION_CREATED,
-        ref_id=notification.id,
-        member_ids=[member_id],
+
+
+async def insert_notifications(
+    session: AsyncSession, content: NotificationContent, member_condition: ColumnElement[bool]
+) -> list[UUID]:
+    """Insert one notification per member that meets member_condition, and return their ids.
+
+    A push message is enqueued only for a member who can receive it.
+    """
+    values = {
+        "id": func.gen_random_uuid(),
+        "member_id": Member.id.expression,
+        "kind": literal(content.kind, Notification.kind.type),
+        "ref_id": literal(content.ref_id, Notification.ref_id.type),
+        "title": literal(content.title.model_dump(), Notification.title.type),
+        "body": literal(content.body.model_dump(), Notification.body.type),
+        "created_at": literal(get_now(), Notification.created_at.type),
+    }
+    inserted = (
+        insert(Notification)
+        .from_select(list(values), select(*values.values()).where(member_condition))
+        .returning(Notification.id, Notification.member_id)
+        .cte()
     )
+    has_push_target = select_push_targets().where(Member.id == inserted.c.member_id).exists()
+    rows = (await session.execute(select(inserted.c.id, has_push_target))).all()
+    for notification_id, can_receive_push in rows:
+        if can_receive_push:
+            enqueue_push(session, PushPayload(notification_id=notification_id))
+    return [row.id for row in rows]

@@ -2,7 +2,7 @@ from enum import StrEnum
 from typing import Literal
 from uuid import UUID
 
-from pydantic import BaseModel
+from pydantic import BaseModel, Field
 
 from moftah.core.schemas import ApiModel
 
@@ -17,7 +17,24 @@ class RealtimeEvent(ApiModel):
     """A message to clients that names a changed record; clients refetch the record."""
 
     type: RealtimeEventType
-    ref_id: UUID
+    ref_id: UUID | None = Field(
+        description="Null for a notification to all members, which has one id per member."
+    )
+    notification_kind: str | None = Field(
+        default=None, description="The NotificationKind of a notification.created event."
+    )
+
+
+class RealtimeStatus(ApiModel):
+    """`ready` confirms the token; `heartbeat` confirms that events are still being delivered."""
+
+    type: Literal["ready", "heartbeat"]
+
+
+class RealtimeCredentials(ApiModel):
+    """The first and only message from a client."""
+
+    token: str
 
 
 class DeliveryCommand(BaseModel):

@@ -23,7 +23,7 @@ async def publish_event(
     ref_id: UUID,
     member_ids: Iterable[UUID],
 ) -> None:
-    """Send an event to member_ids. The 8 kB NOTIFY payload holds at most 200 of them."""
+    """Send an event to member_ids. The 8 kB NOTIFY payload holds at most 190 of them."""
     event = RealtimeEvent(type=event_type, ref_id=ref_id)
     await publish_command(session, DeliveryCommand(event=event, member_ids=list(member_ids)))
 

@@ -259,6 +259,28 @@ def upgrade() -> None:
         op.f("ix_payment_plans_project_id"), "payment_plans", ["project_id"], unique=False
     )
     op.create_table(
+        "push_devices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("auth_session_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum("ios", "android", name="deviceplatform", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["auth_session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_push_devices_auth_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_push_devices")),
+        sa.UniqueConstraint("token", name=op.f("uq_push_devices_token")),
+    )
+    op.create_index(
+        op.f("ix_push_devices_auth_session_id"), "push_devices", ["auth_session_id"], unique=False
+    )
+    op.create_table(
         "units",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("project_id", sa.Uuid(), nullable=False),
@@ -482,7 +504,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_notifications_unread",
         "notifications",
-        ["member_id"],
+        ["member_id", "created_at", "id"],
         unique=False,
         postgresql_where=sa.text("read_at IS NULL"),
     )

@@ -1,0 +1,185 @@
+"""The sockets are held by a `moftah serve` subprocess; this process publishes the events."""
+
+import asyncio
+import json
+import os
+import sys
+from contextlib import AsyncExitStack
+from pathlib import Path
+from uuid import uuid4
+
+import pytest
+from sqlalchemy import text
+from websockets import ConnectionClosed, connect
+
+from moftah.members.models import MemberStatus
+from moftah.notifications.service import notify_all_members
+from moftah.realtime.listener import APPLICATION_NAME
+from moftah.realtime.schemas import RealtimeEventType
+from moftah.realtime.service import broadcast_event, publish_event, reauthenticate_sockets
+from tests.factories.members import create_member
+from tests.factories.notifications import build_content, send_notification
+from tests.support.ports import find_free_port
+
+TIMEOUT_SECONDS = 60
+
+
+@pytest.fixture(scope="module")
+async def socket_url(settings):
+    port = find_free_port()
+    environment = os.environ | {
+        "DATABASE_URL": settings.database_url,
+        "MOFTAH_DATABASE_POOL_SIZE": "1",
+        "MOFTAH_SECRET_KEY": settings.secret_key.get_secret_value(),
+        "MOFTAH_PUBLIC_URL": str(settings.public_url),
+        "MOFTAH_MEDIA_DIRECTORY": str(settings.media_directory),
+    }
+    command = [Path(sys.executable).with_name("moftah"), "serve", f"--port={port}"]
+    process = await asyncio.create_subprocess_exec(*command, env=environment)
+    try:
+        await asyncio.wait_for(wait_for_port(port), TIMEOUT_SECONDS)
+        yield f"ws://127.0.0.1:{port}/ws"
+    finally:
+        process.terminate()
+        await process.wait()
+
+
+async def wait_for_port(port):
+    while True:
+        try:
+            _, writer = await asyncio.open_connection("127.0.0.1", port)
+        except ConnectionRefusedError:
+            await asyncio.sleep(0.1)
+        else:
+            writer.close()
+            return
+
+
+@pytest.fixture
+async def open_socket(socket_url):
+    """A function that opens a socket with the session of the given HTTP client."""
+    async with AsyncExitStack() as stack:
+
+        async def open_authenticated_socket(client):
+            socket = await stack.enter_async_context(connect(socket_url, proxy=None))
+            token = client.headers["Authorization"].removeprefix("Bearer ")
+            await socket.send(json.dumps({"token": token}))
+            assert await receive_message(socket) == {"type": "ready"}
+            return socket
+
+        yield open_authenticated_socket
+
+
+async def receive_message(socket):
+    """Return the next message that is not a heartbeat."""
+    async with asyncio.timeout(TIMEOUT_SECONDS):
+        while (message := json.loads(await socket.recv()))["type"] == "heartbeat":
+            pass
+    return message
+
+
+async def receive_close_code(socket):
+    with pytest.raises(ConnectionClosed):
+        await receive_message(socket)
+    return socket.close_code
+
+
+async def broadcast_launch(session):
+    await broadcast_event(session, event_type=RealtimeEventType.LAUNCH_CREATED, ref_id=uuid4())
+
+
+async def test_event_reaches_a_socket_held_by_another_process(session, member, client, open_socket):
+    socket = await open_socket(client)
+    deal_id = uuid4()
+
+    await publish_event(
+        session, event_type=RealtimeEventType.DEAL_UPDATED, ref_id=deal_id, member_ids=[member.id]
+    )
+
+    message = await receive_message(socket)
+    assert (message["type"], message["refId"]) == ("deal.updated", str(deal_id))
+
+
+async def test_member_receives_no_event_of_another_member(session, client, open_socket):
+    socket = await open_socket(client)
+
+    await send_notification(session, member_id=(await create_member(session)).id)
+    await broadcast_launch(session)
+
+    assert (await receive_message(socket))["type"] == "launch.created"
+
+
+async def test_broadcast_reaches_more_sockets_than_the_pool_has_connections(
+    session, sign_in, open_socket
+):
+    sockets = [await open_socket(await sign_in(await create_member(session))) for _ in range(3)]
+
+    await notify_all_members(session, content=build_content(kind="launch_published"))
+
+    kinds = [(await receive_message(socket))["notificationKind"] for socket in sockets]
+    assert kinds == ["launch_published"] * 3
+
+
+async def test_event_of_a_rolled_back_transaction_is_not_sent(
+    app, session, member, client, open_socket
+):
+    socket = await open_socket(client)
+
+    async with app.state.session_factory() as uncommitted_session:
+        await send_notification(uncommitted_session, member_id=member.id)
+    await broadcast_launch(session)
+
+    assert (await receive_message(socket))["type"] == "launch.created"
+
+
+@pytest.mark.parametrize("first_message", ['{"token": "invalid"}', "not JSON", b"binary"])
+async def test_socket_without_a_valid_token_is_closed(socket_url, first_message):
+    async with connect(socket_url, proxy=None) as socket:
+        await socket.send(first_message)
+
+        assert await receive_close_code(socket) == 4401
+
+
+async def test_sign_out_closes_the_socket_of_that_session(client, open_socket):
+    socket = await open_socket(client)
+
+    await client.post("/auth/logout")
+
+    assert await receive_close_code(socket) == 4401
+
+
+async def test_sign_out_keeps_the_socket_of_another_session(
+    session, member, client, sign_in, open_socket
+):
+    socket = await open_socket(await sign_in(member))
+
+    await client.post("/auth/logout")
+    await broadcast_launch(session)
+
+    assert (await receive_message(socket))["type"] == "launch.created"
+
+
+async def test_suspension_closes_the_socket(session, member, client, open_socket):
+    socket = await open_socket(client)
+
+    member.status = MemberStatus.SUSPENDED
+    await reauthenticate_sockets(session, member_id=member.id)
+
+    assert await receive_close_code(socket) == 4401
+
+
+async def test_lost_listen_connection_makes_clients_reconnect(session, client, open_socket):
+    socket = await open_socket(client)
+
+    await session.execute(
+        text(
+            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity "
+            "WHERE datname = current_database() AND application_name = :application_name"
+        ),
+        {"application_name": APPLICATION_NAME},
+    )
+
+    assert await receive_close_code(socket) == 1013
+    new_socket = await open_socket(client)
+    await broadcast_launch(session)
+    assert (await receive_message(new_socket))["type"] == "launch.created"
