@@ -9,7 +9,7 @@ from moftah.core.dependencies import DatabaseSession
 from moftah.core.pagination import Page
 from moftah.inventory.service import calculate_unit_schedule, get_unit
 from moftah.quotes import service
-from moftah.quotes.schemas import QuoteCreate, QuoteDetail, QuoteQuery, QuoteSummary
+from moftah.quotes.schemas import QuoteCreate, QuoteDetail, QuotePdfUpdate, QuoteQuery, QuoteSummary
 
 router = APIRouter(tags=["quotes"], dependencies=[Depends(require_member)])
 
@@ -43,3 +43,22 @@ async def create_quote(
 @router.get("/quotes/{quote_id}")
 async def get_quote(quote_id: UUID, member: CurrentMember, session: DatabaseSession) -> QuoteDetail:
     return await service.get_own_quote(session, quote_id=quote_id, member_id=member.id)
+
+
+@router.put("/quotes/{quote_id}/pdf")
+async def attach_quote_pdf(
+    quote_id: UUID, body: QuotePdfUpdate, member: CurrentMember, session: DatabaseSession
+) -> QuoteDetail:
+    await service.attach_pdf(
+        session,
+        quote_id=quote_id,
+        member_id=member.id,
+        account_id=member.account_id,
+        media_id=body.media_id,
+    )
+    return await service.get_own_quote(session, quote_id=quote_id, member_id=member.id)
+
+
+@router.delete("/quotes/{quote_id}", status_code=204)
+async def delete_quote(quote_id: UUID, member: CurrentMember, session: DatabaseSession) -> None:
+    await service.delete_own_quote(session, quote_id=quote_id, member_id=member.id)

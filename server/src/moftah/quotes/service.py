@@ -18,6 +18,8 @@ from moftah.inventory.schemas import UnitFacts
 from moftah.inventory.service import calculate_unit_schedule, get_unit, require_available_unit
 from moftah.leads.models import Lead
 from moftah.leads.service import get_own_lead
+from moftah.media.models import MediaPurpose
+from moftah.media.service import require_upload
 from moftah.quotes.models import Quote
 from moftah.quotes.schemas import (
     QuoteCreate,
@@ -82,6 +84,29 @@ def build_quoted_unit(unit: Unit) -> QuotedUnit:
         developer_name=unit.project.developer.name,
         city=unit.project.city,
     )
+
+
+async def attach_pdf(
+    session: AsyncSession, *, quote_id: UUID, member_id: UUID, account_id: UUID, media_id: UUID
+) -> None:
+    """Make the upload media_id of account_id the PDF of the quote, replacing any earlier one."""
+    quote = await lock_own_quote(session, quote_id=quote_id, member_id=member_id)
+    await require_upload(
+        session,
+        media_id=media_id,
+        purpose=MediaPurpose.QUOTE_PDF,
+        owner_account_id=account_id,
+        field="mediaId",
+    )
+    quote.pdf_id = media_id
+
+
+async def lock_own_quote(session: AsyncSession, *, quote_id: UUID, member_id: UUID) -> Quote:
+    return await get_record(session, Quote, quote_id, Quote.member_id == member_id, for_update=True)
+
+
+async def delete_own_quote(session: AsyncSession, *, quote_id: UUID, member_id: UUID) -> None:
+    await session.delete(await lock_own_quote(session, quote_id=quote_id, member_id=member_id))
 
 
 def select_own_quotes(member_id: UUID) -> Select[Quote, Unit, Project]:

@@ -375,6 +375,33 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_units_source_id"), "units", ["source_id"], unique=False)
     op.create_table(
+        "visit_slots",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("capacity", sa.Integer(), nullable=False),
+        sa.Column("booked", sa.Integer(), nullable=False),
+        sa.Column("meeting_point", sa.Text(), nullable=False),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "booked BETWEEN 0 AND capacity", name=op.f("ck_visit_slots_booked_within_capacity")
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["projects.id"], name=op.f("fk_visit_slots_project_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_visit_slots")),
+    )
+    op.create_index(
+        op.f("ix_visit_slots_starts_at_id"), "visit_slots", ["starts_at", "id"], unique=False
+    )
+    op.create_index(
+        "uq_visit_slots_project_start",
+        "visit_slots",
+        ["project_id", "starts_at"],
+        unique=True,
+        postgresql_where=sa.text("cancelled_at IS NULL"),
+    )
+    op.create_table(
         "leads",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),
@@ -690,6 +717,99 @@ def upgrade() -> None:
         "lead_notes",
         ["lead_id", "author_id", "created_at", "id"],
         unique=False,
+    )
+    op.create_table(
+        "quotes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), sa.Identity(always=False, start=1001), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("lead_id", sa.Uuid(), nullable=False),
+        sa.Column("unit_id", sa.Uuid(), nullable=False),
+        sa.Column("plan_id", sa.Uuid(), nullable=True),
+        sa.Column("snapshot", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("schedule", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("content_hash", sa.Text(), nullable=False),
+        sa.Column("search_key", sa.Text(), nullable=False),
+        sa.Column("synced_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("pdf_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["lead_id"], ["leads.id"], name=op.f("fk_quotes_lead_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_quotes_member_id")),
+        sa.ForeignKeyConstraint(
+            ["pdf_id"], ["media_files.id"], name=op.f("fk_quotes_pdf_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["plan_id"], ["payment_plans.id"], name=op.f("fk_quotes_plan_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["unit_id"], ["units.id"], name=op.f("fk_quotes_unit_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_quotes")),
+        sa.UniqueConstraint(
+            "lead_id",
+            "member_id",
+            "content_hash",
+            name=op.f("uq_quotes_lead_id_member_id_content_hash"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_quotes_member_id_created_at_id"),
+        "quotes",
+        ["member_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_quotes_pdf_id"), "quotes", ["pdf_id"], unique=False)
+    op.create_index(op.f("ix_quotes_plan_id"), "quotes", ["plan_id"], unique=False)
+    op.create_index(op.f("ix_quotes_unit_id"), "quotes", ["unit_id"], unique=False)
+    op.create_table(
+        "visits",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("slot_id", sa.Uuid(), nullable=False),
+        sa.Column("lead_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "booked", "cancelled", "done", name="visitstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reminder_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["lead_id"], ["leads.id"], name=op.f("fk_visits_lead_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_visits_member_id")),
+        sa.ForeignKeyConstraint(["slot_id"], ["visit_slots.id"], name=op.f("fk_visits_slot_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_visits")),
+    )
+    op.create_index(op.f("ix_visits_lead_id"), "visits", ["lead_id"], unique=False)
+    op.create_index(
+        op.f("ix_visits_member_id_starts_at_id"),
+        "visits",
+        ["member_id", "starts_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_visits_reminder_due_at"),
+        "visits",
+        ["reminder_due_at"],
+        unique=False,
+        postgresql_where=sa.text("reminder_due_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_visits_slot_id_created_at_id"),
+        "visits",
+        ["slot_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_visits_slot_lead",
+        "visits",
+        ["slot_id", "lead_id"],
+        unique=True,
+        postgresql_where=sa.text("status <> 'cancelled'"),
     )
     op.create_table(
         "deal_splits",
