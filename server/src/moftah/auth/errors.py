@@ -1,4 +1,4 @@
-from moftah.core.errors import ApiError
+from moftah.core.errors import ApiError, InvalidInputError
 
 
 class UnauthenticatedError(ApiError):
@@ -19,3 +19,24 @@ class AccessNotActiveError(ApiError):
 
     def __init__(self) -> None:
         super().__init__("Access not active")
+
+
+class RateLimitedError(ApiError):
+    status_code = 429
+    code = "rate_limited"
+
+
+class InvalidCodeError(InvalidInputError):
+    code = "invalid_code"
+
+    def __init__(self) -> None:
+        super().__init__("code is incorrect, expired or already used", field="code")
+
+
+class IncorrectPasswordError(InvalidInputError):
+    """Not a 401, which would sign the caller out."""
+
+    code = "incorrect_password"
+
+    def __init__(self) -> None:
+        super().__init__("currentPassword is incorrect", field="currentPassword")

@@ -1,4 +1,4 @@
-"""Sign-in, and authentication of each request."""
+"""Sessions, and authentication of each request."""
 
 from dataclasses import dataclass
 from datetime import timedelta
@@ -8,15 +8,15 @@ from pydantic import SecretStr
 from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from moftah.auth.errors import AccessNotActiveError, InvalidCredentialsError, UnauthenticatedError
+from moftah.auth.errors import AccessNotActiveError, UnauthenticatedError
 from moftah.auth.models import AuthSession
-from moftah.auth.passwords import verify_password
-from moftah.auth.schemas import Credentials, LoginResponse
+from moftah.auth.schemas import LoginResponse
 from moftah.auth.tokens import Audience, decode_token, encode_token
 from moftah.core.clock import get_now
 from moftah.core.language import Language
-from moftah.members.models import Account, Admin, Member, MemberStatus
+from moftah.members.models import Admin, Member, MemberStatus
 from moftah.members.service import get_member_profile
+from moftah.realtime.service import reauthenticate_sockets
 
 SESSION_LIFETIMES = {Audience.MEMBER: timedelta(days=90), Audience.ADMIN: timedelta(hours=12)}
 
@@ -34,15 +34,6 @@ class AdminIdentity:
     id: UUID
     account_id: UUID
     auth_session_id: UUID
-
-
-async def verify_credentials(session: AsyncSession, credentials: Credentials) -> Account:
-    account = await session.scalar(select(Account).where(Account.email == credentials.email))
-    password_hash = account.password_hash if account else None
-    is_match = await verify_password(credentials.password, password_hash)
-    if account is None or not is_match:
-        raise InvalidCredentialsError("email or password is incorrect")
-    return account
 
 
 async def start_member_session(
@@ -82,6 +73,19 @@ async def issue_token(
 
 async def revoke_session(session: AsyncSession, *, auth_session_id: UUID) -> None:
     await session.execute(delete(AuthSession).where(AuthSession.id == auth_session_id))
+
+
+async def revoke_account_sessions(
+    session: AsyncSession, *, account_id: UUID, kept_session_id: UUID | None = None
+) -> None:
+    """Revoke all sessions of the account except kept_session_id, and close their sockets."""
+    await session.execute(
+        delete(AuthSession).where(
+            AuthSession.account_id == account_id, AuthSession.id.is_distinct_from(kept_session_id)
+        )
+    )
+    if member_id := await session.scalar(select(Member.id).filter_by(account_id=account_id)):
+        await reauthenticate_sockets(session, member_id=member_id)
 
 
 async def authenticate_member(

@@ -1,4 +1,4 @@
-"""JWTs that name a session row."""
+"""JWTs that name a row: the session of a member or an admin, or an application."""
 
 from enum import StrEnum
 from functools import cache
@@ -15,6 +15,7 @@ ALGORITHM = "HS256"
 class Audience(StrEnum):
     MEMBER = "member"
     ADMIN = "admin"
+    APPLICANT = "applicant"
 
 
 @cache
@@ -22,15 +23,15 @@ def load_signing_key(secret_key: SecretStr) -> jwt.Key:
     return jwt.Key.load(secret_key.get_secret_value(), ALGORITHM)
 
 
-def encode_token(auth_session_id: UUID, *, audience: Audience, secret_key: SecretStr) -> str:
-    claims = {"sid": str(auth_session_id), "aud": audience}
+def encode_token(record_id: UUID, *, audience: Audience, secret_key: SecretStr) -> str:
+    claims = {"sub": str(record_id), "aud": audience}
     return jwt.encode(claims, load_signing_key(secret_key), ALGORITHM)
 
 
 def decode_token(token: str, *, audience: Audience, secret_key: SecretStr) -> UUID:
-    """Return the id of the session that token names."""
+    """Return the id of the row that token names."""
     try:
         claims = jwt.decode(token, load_signing_key(secret_key), [ALGORITHM], audience=audience)
     except jwt.InvalidTokenError as error:
         raise UnauthenticatedError(f"token is not valid for audience={audience}") from error
-    return UUID(claims["sid"])
+    return UUID(claims["sub"])

@@ -14,6 +14,9 @@ class MediaPurpose(StrEnum):
     QUOTE_PDF = "quote_pdf"
 
 
+PUBLIC_PURPOSES = (MediaPurpose.PROJECT_PHOTO, MediaPurpose.FIRM_LOGO)
+
+
 class MediaFile(Entity):
     __tablename__ = "media_files"
 

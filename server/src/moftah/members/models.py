@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
 
 from moftah.core.language import Language
@@ -32,29 +32,41 @@ class Account(Entity):
     created_at: Mapped[InsertTimeColumn]
 
 
-class Member(Entity):
-    __tablename__ = "members"
+class MemberDetails:
+    """The columns that a member and an application share."""
 
-    account_id: Mapped[UUID] = mapped_column(ForeignKey("accounts.id"), unique=True)
     type: Mapped[MemberType]
     full_name: Mapped[str]
     search_key: Mapped[str]
     phone: Mapped[str]
     license_no: Mapped[str]
     firm_name: Mapped[str | None]
-    logo_id: Mapped[UUID | None] = mapped_column(ForeignKey("media_files.id"))
-    status: Mapped[MemberStatus] = mapped_column(default=MemberStatus.ACTIVE)
     language: Mapped[Language] = mapped_column(default=Language.ENGLISH)
-    push_opt_in: Mapped[bool] = mapped_column(default=False)
-    deletion_requested_at: Mapped[datetime | None]
-    created_at: Mapped[InsertTimeColumn]
-
-    account: Mapped[Account] = relationship(lazy="raise")
 
     @validates("full_name")
     def update_search_key(self, _: str, full_name: str) -> str:
         self.search_key = build_search_key(full_name)
         return full_name
+
+
+class Member(MemberDetails, Entity):
+    __tablename__ = "members"
+    __table_args__ = (Index(None, "search_key", "id"),)
+
+    account_id: Mapped[UUID] = mapped_column(ForeignKey("accounts.id"), unique=True)
+    logo_id: Mapped[UUID | None] = mapped_column(ForeignKey("media_files.id"), index=True)
+    status: Mapped[MemberStatus] = mapped_column(default=MemberStatus.ACTIVE)
+    push_opt_in: Mapped[bool] = mapped_column(default=False)
+    # Set while a request waits for an admin. Completing it clears this and sets deleted_at.
+    deletion_requested_at: Mapped[datetime | None]
+    deleted_at: Mapped[datetime | None]
+    created_at: Mapped[InsertTimeColumn]
+
+    account: Mapped[Account] = relationship(lazy="raise")
+
+    @property
+    def is_invitation_pending(self) -> bool:
+        return self.status is MemberStatus.ACTIVE and self.account.password_hash is None
 
     @property
     def email(self) -> str:
@@ -78,3 +90,7 @@ class Admin(Entity):
     @property
     def email(self) -> str:
         return self.account.email
+
+    @property
+    def is_invitation_pending(self) -> bool:
+        return self.is_active and self.account.password_hash is None

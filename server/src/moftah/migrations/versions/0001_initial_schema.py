@@ -82,6 +82,13 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "rate_limit_counters",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_counters")),
+    )
+    op.create_table(
         "admins",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("account_id", sa.Uuid(), nullable=False),
@@ -132,6 +139,22 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_media_files_owner_account_id"), "media_files", ["owner_account_id"], unique=False
+    )
+    op.create_table(
+        "one_time_codes",
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum("invitation", "reset", name="codepurpose", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["accounts.id"], name=op.f("fk_one_time_codes_account_id")
+        ),
+        sa.PrimaryKeyConstraint("account_id", "purpose", name=op.f("pk_one_time_codes")),
     )
     op.create_table(
         "projects",
@@ -195,6 +218,16 @@ def upgrade() -> None:
         "members",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("logo_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum("active", "suspended", name="memberstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("push_opt_in", sa.Boolean(), nullable=False),
+        sa.Column("deletion_requested_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column(
             "type",
             sa.Enum("broker", "individual", name="membertype", native_enum=False, length=40),
@@ -205,20 +238,11 @@ def upgrade() -> None:
         sa.Column("phone", sa.Text(), nullable=False),
         sa.Column("license_no", sa.Text(), nullable=False),
         sa.Column("firm_name", sa.Text(), nullable=True),
-        sa.Column("logo_id", sa.Uuid(), nullable=True),
-        sa.Column(
-            "status",
-            sa.Enum("active", "suspended", name="memberstatus", native_enum=False, length=40),
-            nullable=False,
-        ),
         sa.Column(
             "language",
             sa.Enum("en", "ar", name="language", native_enum=False, length=40),
             nullable=False,
         ),
-        sa.Column("push_opt_in", sa.Boolean(), nullable=False),
-        sa.Column("deletion_requested_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["account_id"], ["accounts.id"], name=op.f("fk_members_account_id")
         ),
@@ -226,6 +250,8 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_members")),
         sa.UniqueConstraint("account_id", name=op.f("uq_members_account_id")),
     )
+    op.create_index(op.f("ix_members_logo_id"), "members", ["logo_id"], unique=False)
+    op.create_index(op.f("ix_members_search_key_id"), "members", ["search_key", "id"], unique=False)
     op.create_table(
         "payment_plans",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -400,6 +426,72 @@ def upgrade() -> None:
         ["project_id", "starts_at"],
         unique=True,
         postgresql_where=sa.text("cancelled_at IS NULL"),
+    )
+    op.create_table(
+        "applications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("document_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "approved",
+                "rejected",
+                name="applicationstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("rejection_reason", sa.Text(), nullable=True),
+        sa.Column("member_id", sa.Uuid(), nullable=True),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "type",
+            sa.Enum("broker", "individual", name="membertype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("full_name", sa.Text(), nullable=False),
+        sa.Column("search_key", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("license_no", sa.Text(), nullable=False),
+        sa.Column("firm_name", sa.Text(), nullable=True),
+        sa.Column(
+            "language",
+            sa.Enum("en", "ar", name="language", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["document_id"], ["media_files.id"], name=op.f("fk_applications_document_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_applications_member_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_applications")),
+    )
+    op.create_index(
+        op.f("ix_applications_document_id"), "applications", ["document_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_applications_status_submitted_at_id"),
+        "applications",
+        ["status", "submitted_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_applications_submitted_at_id"),
+        "applications",
+        ["submitted_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_applications_pending_email",
+        "applications",
+        ["email"],
+        unique=True,
+        postgresql_where=sa.text("status = 'pending'"),
     )
     op.create_table(
         "leads",
