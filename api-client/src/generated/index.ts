@@ -19,4 +19,6 @@ export * from './admin-media';
 export * from './admin-members';
 export * from './admin-auth';
 export * from './admin-applications';
+export * from './admin-leads';
+export * from './admin-cils';
 export * from './admin-visits';

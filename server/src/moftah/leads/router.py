@@ -8,7 +8,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from moftah.auth.dependencies import CurrentMember
 from moftah.cils.service import build_lead_protection_condition, has_active_cil
 from moftah.core.dependencies import DatabaseSession
-from moftah.core.pagination import Page
+from moftah.core.pagination import Page, PageQuery
+from moftah.dashboard.timeline import list_timeline
+from moftah.dashboard.timeline_schemas import TimelineEntry
+from moftah.deals.service import has_active_deal
 from moftah.leads import notes, service
 from moftah.leads.models import Lead
 from moftah.leads.schemas import (
@@ -63,6 +66,17 @@ async def update_lead(
     return build_lead_detail(lead, locks)
 
 
+@router.get("/leads/{lead_id}/timeline")
+async def list_lead_timeline(
+    lead_id: UUID,
+    query: Annotated[PageQuery, Query()],
+    member: CurrentMember,
+    session: DatabaseSession,
+) -> Page[TimelineEntry]:
+    lead = await service.get_own_lead(session, lead_id=lead_id, owner_id=member.id)
+    return await list_timeline(session, lead=lead, query=query)
+
+
 @router.put("/leads/{lead_id}/notes/{note_id}", status_code=204)
 async def save_lead_note(
     lead_id: UUID,
@@ -85,8 +99,10 @@ async def delete_lead_note(
 
 
 async def get_lead_locks(session: AsyncSession, *, lead_id: UUID) -> service.LeadLocks:
+    has_deal = await has_active_deal(session, lead_id=lead_id)
     return service.LeadLocks(
-        is_phone_locked=await has_active_cil(session, lead_id=lead_id), is_status_locked=False
+        is_phone_locked=has_deal or await has_active_cil(session, lead_id=lead_id),
+        is_status_locked=has_deal,
     )
 
 

@@ -1,0 +1,95 @@
+"""CILs as the network team lists, approves and rejects them."""
+
+import re
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, or_
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import contains_eager
+
+from moftah.audit.service import write_audit_record
+from moftah.catalog.models import Project
+from moftah.cils.admin_schemas import AdminCilQuery, AdminCilSummary
+from moftah.cils.conditions import build_status_condition
+from moftah.cils.errors import CilAlreadyDecidedError
+from moftah.cils.messages import build_approval_message, build_rejection_message
+from moftah.cils.models import PROTECTION_DURATION, Cil, CilStatus
+from moftah.cils.service import get_cil, select_cils
+from moftah.core.clock import get_now
+from moftah.core.pagination import Page, fetch_page
+from moftah.core.text import build_search_key
+from moftah.leads.models import Lead
+from moftah.leads.search import build_client_condition
+from moftah.members.models import Member
+from moftah.notifications.service import notify_member
+
+NUMBER_SEARCH_KEY = re.compile(r"(?:cil)?(?P<number>[0-9]{1,9})")
+
+
+def build_search_condition(search_key: str) -> ColumnElement[bool]:
+    conditions = [
+        build_client_condition(search_key, name_key_column=Lead.search_key, phone_column=Cil.phone),
+        Member.search_key.contains(search_key),
+        Project.search_key.contains(search_key),
+    ]
+    if match := NUMBER_SEARCH_KEY.fullmatch(search_key):
+        conditions.append(Cil.number == int(match["number"]))
+    return or_(*conditions)
+
+
+async def list_all_cils(session: AsyncSession, query: AdminCilQuery) -> Page[AdminCilSummary]:
+    """Return a page of CILs: the review queue (`submitted`) oldest first, others newest first."""
+    statement = select_cils().join(Cil.member).options(contains_eager(Cil.member))
+    if search_key := build_search_key(query.search_query or ""):
+        statement = statement.where(build_search_condition(search_key))
+    if query.status:
+        statement = statement.where(build_status_condition(query.status))
+    if query.member_id:
+        statement = statement.where(Cil.member_id == query.member_id)
+    if query.project_id:
+        statement = statement.where(Cil.project_id == query.project_id)
+    return await fetch_page(
+        session,
+        statement,
+        query=query,
+        sort_columns=[Cil.submitted_at, Cil.id],
+        is_descending=query.status != CilStatus.SUBMITTED,
+        build_item=lambda row: AdminCilSummary.model_validate(row.Cil),
+    )
+
+
+async def record_decision(
+    session: AsyncSession, *, admin_id: UUID, cil_id: UUID, status: CilStatus
+) -> Cil:
+    cil = await get_cil(session, cil_id, for_update=True)
+    if cil.status != CilStatus.SUBMITTED:
+        raise CilAlreadyDecidedError(f"Cil with id={cil_id} has status={cil.current_status}")
+    await session.refresh(cil, ["member"])
+    cil.status = status
+    cil.decided_at = get_now()
+    write_audit_record(
+        session,
+        admin_id=admin_id,
+        action=f"cil.{status}",
+        target_id=cil.id,
+        details={"number": cil.number, "memberId": cil.member_id, "projectId": cil.project_id},
+    )
+    return cil
+
+
+async def approve_cil(session: AsyncSession, *, admin_id: UUID, cil_id: UUID) -> Cil:
+    cil = await record_decision(
+        session, admin_id=admin_id, cil_id=cil_id, status=CilStatus.APPROVED
+    )
+    cil.expires_at = get_now() + PROTECTION_DURATION
+    await notify_member(session, member_id=cil.member_id, content=build_approval_message(cil))
+    return cil
+
+
+async def reject_cil(session: AsyncSession, *, admin_id: UUID, cil_id: UUID, reason: str) -> Cil:
+    cil = await record_decision(
+        session, admin_id=admin_id, cil_id=cil_id, status=CilStatus.REJECTED
+    )
+    cil.rejection_reason = reason
+    await notify_member(session, member_id=cil.member_id, content=build_rejection_message(cil))
+    return cil

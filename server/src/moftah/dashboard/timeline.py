@@ -1,0 +1,111 @@
+"""The notes, quotes, visits and deals that a lead's current owner created for it, as one list."""
+
+from datetime import datetime
+from typing import Any
+
+from sqlalchemy import Select, SQLColumnExpression, func, select, union_all
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from moftah.catalog.models import Project
+from moftah.core.models import Entity
+from moftah.core.pagination import Page, PageQuery, fetch_page
+from moftah.dashboard.timeline_schemas import TimelineEntry
+from moftah.deals.models import Deal
+from moftah.inventory.models import Unit
+from moftah.leads.models import Lead, LeadNote
+from moftah.quotes.models import Quote
+from moftah.visits.models import Visit, VisitSlot
+
+EntryStatement = Select[*tuple[Any, ...]]
+
+
+def select_entries(
+    model: type[Entity],
+    occurred_at: SQLColumnExpression[datetime],
+    **fields: str | SQLColumnExpression[Any],
+) -> EntryStatement:
+    """Select id, occurred_at and a JSON object of fields, so that all kinds form one union."""
+    keys_and_values = (argument for field in fields.items() for argument in field)
+    return select(
+        model.id,
+        occurred_at.label("occurred_at"),
+        func.jsonb_build_object(*keys_and_values).label("fields"),
+    ).select_from(model)
+
+
+def select_origin(lead: Lead) -> EntryStatement:
+    statement = select_entries(Lead, Lead.received_at, kind="lead", source=Lead.source)
+    return statement.where(Lead.id == lead.id)
+
+
+def select_notes(lead: Lead) -> EntryStatement:
+    statement = select_entries(LeadNote, LeadNote.created_at, kind="note", text=LeadNote.text)
+    return statement.where(LeadNote.lead_id == lead.id, LeadNote.author_id == lead.owner_id)
+
+
+def select_quotes(lead: Lead) -> EntryStatement:
+    statement = select_entries(
+        Quote,
+        Quote.created_at,
+        kind="quote",
+        number=Quote.number,
+        unit_code=Quote.snapshot["unit"]["code"],
+        down_payment_pct=Quote.snapshot["plan"]["down_payment_pct"],
+        years=Quote.snapshot["plan"]["years"],
+    )
+    return statement.where(Quote.lead_id == lead.id, Quote.member_id == lead.owner_id)
+
+
+def select_visits(lead: Lead) -> EntryStatement:
+    statement = select_entries(
+        Visit,
+        Visit.created_at,
+        kind="visit",
+        project_name=Project.name,
+        starts_at=Visit.starts_at,
+        status=Visit.status,
+    )
+    return (
+        statement.join(Visit.slot)
+        .join(VisitSlot.project)
+        .where(Visit.lead_id == lead.id, Visit.member_id == lead.owner_id)
+    )
+
+
+def select_deals(lead: Lead) -> EntryStatement:
+    statement = select_entries(
+        Deal,
+        Deal.created_at,
+        kind="deal",
+        number=Deal.number,
+        project_name=Project.name,
+        unit_code=Unit.code,
+        stage=Deal.stage,
+    )
+    return (
+        statement.join(Deal.unit)
+        .join(Unit.project)
+        .where(Deal.lead_id == lead.id, Deal.owner_id == lead.owner_id)
+    )
+
+
+async def list_timeline(
+    session: AsyncSession, *, lead: Lead, query: PageQuery
+) -> Page[TimelineEntry]:
+    entries = union_all(
+        select_origin(lead),
+        select_notes(lead),
+        select_quotes(lead),
+        select_visits(lead),
+        select_deals(lead),
+    ).subquery()
+    return await fetch_page(
+        session,
+        select(entries),
+        query=query,
+        sort_columns=[entries.c.occurred_at, entries.c.id],
+        is_descending=True,
+        build_item=lambda row: TimelineEntry.model_validate(
+            {"id": row.id, "occurred_at": row.occurred_at, **row.fields}
+        ),
+    )

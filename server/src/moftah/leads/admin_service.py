@@ -1,0 +1,136 @@
+"""Leads as the network team lists, assigns and reassigns them.
+
+has_active_records is a condition, correlated to Lead, for an active CIL, deal or visit. The router
+builds it, because those records belong to higher domains.
+"""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Row, Select, and_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import contains_eager
+
+from moftah.audit.service import write_audit_record
+from moftah.core.clock import get_now
+from moftah.core.pagination import Page, fetch_page
+from moftah.core.records import get_record
+from moftah.leads.admin_schemas import (
+    AdminLeadQuery,
+    AdminLeadSummary,
+    LeadAssignment,
+    LeadReassignment,
+)
+from moftah.leads.errors import (
+    InvalidAssigneeError,
+    LeadHasActiveRecordsError,
+    LeadNotFromNetworkError,
+    LeadOwnerChangedError,
+)
+from moftah.leads.messages import build_assignment_message, build_unassignment_message
+from moftah.leads.models import Lead, LeadSource, LeadStatus
+from moftah.leads.schemas import LeadSummary
+from moftah.leads.service import build_filter_conditions, insert_lead
+from moftah.members.models import Member, MemberStatus
+from moftah.members.schemas import MemberReference
+from moftah.notifications.service import notify_member
+
+
+def select_leads(has_active_records: ColumnElement[bool]) -> Select[Lead, bool]:
+    can_reassign = and_(Lead.source == LeadSource.ASSIGNED, ~has_active_records)
+    return (
+        select(Lead, can_reassign.label("can_reassign"))
+        .join(Lead.owner)
+        .options(contains_eager(Lead.owner))
+    )
+
+
+def build_summary(row: Row[*tuple[Any, ...]]) -> AdminLeadSummary:
+    return AdminLeadSummary(
+        **dict(LeadSummary.model_validate(row.Lead)),
+        owner=MemberReference.model_validate(row.Lead.owner),
+        received_at=row.Lead.received_at,
+        can_reassign=row.can_reassign,
+    )
+
+
+async def get_lead_summary(
+    session: AsyncSession, *, lead_id: UUID, has_active_records: ColumnElement[bool]
+) -> AdminLeadSummary:
+    rows = await session.execute(select_leads(has_active_records).where(Lead.id == lead_id))
+    return build_summary(rows.one())
+
+
+async def list_all_leads(
+    session: AsyncSession, query: AdminLeadQuery, *, has_active_records: ColumnElement[bool]
+) -> Page[AdminLeadSummary]:
+    statement = select_leads(has_active_records).where(*build_filter_conditions(query))
+    if query.owner_id:
+        statement = statement.where(Lead.owner_id == query.owner_id)
+    if query.source:
+        statement = statement.where(Lead.source == query.source)
+    return await fetch_page(
+        session,
+        statement,
+        query=query,
+        sort_columns=[Lead.received_at, Lead.id],
+        is_descending=True,
+        build_item=build_summary,
+    )
+
+
+async def require_active_assignee(session: AsyncSession, *, member_id: UUID) -> None:
+    status = await session.scalar(select(Member.status).where(Member.id == member_id))
+    if status != MemberStatus.ACTIVE:
+        raise InvalidAssigneeError(f"ownerId={member_id} is not an active member", field="ownerId")
+
+
+async def assign_lead(session: AsyncSession, *, admin_id: UUID, body: LeadAssignment) -> None:
+    """Create a lead for body.owner_id. A repeated request with the same body.id changes nothing."""
+    await require_active_assignee(session, member_id=body.owner_id)
+    lead = await insert_lead(session, owner_id=body.owner_id, source=LeadSource.ASSIGNED, body=body)
+    if lead is None:
+        return
+    await notify_member(session, member_id=lead.owner_id, content=build_assignment_message(lead))
+    write_audit_record(
+        session,
+        admin_id=admin_id,
+        action="lead.assigned",
+        target_id=lead.id,
+        details={"ownerId": lead.owner_id},
+    )
+
+
+async def reassign_lead(
+    session: AsyncSession,
+    *,
+    admin_id: UUID,
+    lead_id: UUID,
+    body: LeadReassignment,
+    has_active_records: ColumnElement[bool],
+) -> None:
+    lead = await get_record(session, Lead, lead_id, for_update=True)
+    if lead.source != LeadSource.ASSIGNED:
+        raise LeadNotFromNetworkError(f"Lead with id={lead_id} has source={lead.source}")
+    if lead.owner_id != body.current_owner_id:
+        raise LeadOwnerChangedError(f"Lead with id={lead_id} has owner_id={lead.owner_id}")
+    if lead.owner_id == body.owner_id:
+        raise InvalidAssigneeError("ownerId equals currentOwnerId", field="ownerId")
+    # A statement after the lock sees the records of a transaction that held the lock before.
+    if await session.scalar(select(Lead.id).where(Lead.id == lead_id, has_active_records)):
+        raise LeadHasActiveRecordsError(f"Lead with id={lead_id} has an active CIL, deal or visit")
+    await require_active_assignee(session, member_id=body.owner_id)
+
+    await notify_member(session, member_id=lead.owner_id, content=build_unassignment_message(lead))
+    await notify_member(session, member_id=body.owner_id, content=build_assignment_message(lead))
+    write_audit_record(
+        session,
+        admin_id=admin_id,
+        action="lead.reassigned",
+        target_id=lead.id,
+        details={"previousOwnerId": lead.owner_id, "ownerId": body.owner_id},
+    )
+    lead.owner_id = body.owner_id
+    lead.status = LeadStatus.NEW
+    lead.follow_up_at = None
+    lead.received_at = get_now()
