@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ForeignKey, UniqueConstraint, Uuid
+from sqlalchemy import ARRAY, ForeignKey, Index, UniqueConstraint, Uuid
 from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
 
 from moftah.core.models import EgpColumn, Entity, InsertTimeColumn, JsonObject, PercentColumn
@@ -36,13 +36,18 @@ class Developer(Entity):
 
 class Project(Entity):
     __tablename__ = "projects"
-    __table_args__ = (UniqueConstraint("developer_id", "search_key"),)
+    __table_args__ = (
+        UniqueConstraint("developer_id", "search_key"),
+        Index(None, "search_key", "id"),
+    )
 
     developer_id: Mapped[UUID] = mapped_column(ForeignKey("developers.id"))
     name: Mapped[str]
     search_key: Mapped[str]
     city: Mapped[str]
+    city_search_key: Mapped[str] = mapped_column(default="")
     district: Mapped[str] = mapped_column(default="")
+    district_search_key: Mapped[str] = mapped_column(default="")
     description: Mapped[str] = mapped_column(default="")
     # Ids of media files in display order; the first is the cover.
     photo_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
@@ -59,6 +64,11 @@ class Project(Entity):
     def update_search_key(self, _: str, name: str) -> str:
         self.search_key = build_search_key(name)
         return name
+
+    @validates("city", "district")
+    def update_location_search_key(self, field_name: str, location: str) -> str:
+        setattr(self, f"{field_name}_search_key", build_search_key(location))
+        return location
 
     @property
     def photos(self) -> list[str]:

@@ -4,6 +4,11 @@ from datetime import date
 
 from dateutil.relativedelta import relativedelta
 
+from moftah.catalog.errors import (
+    PlanBalanceUnpaidError,
+    PlanExceedsPriceError,
+    PlanHasNoBalanceError,
+)
 from moftah.catalog.models import PaymentFrequency
 from moftah.catalog.schemas import ExtraPayment, Payment, PaymentKind, PaymentSchedule, PlanTerms
 from moftah.core.money import calculate_percentage
@@ -14,6 +19,18 @@ MONTHS_PER_PERIOD = {
     PaymentFrequency.SEMIANNUAL: 6,
     PaymentFrequency.ANNUAL: 12,
 }
+
+
+def validate_plan_terms(terms: PlanTerms) -> None:
+    """Raise unless the percentages and the instalments of terms pay exactly the whole price."""
+    fixed_pct = terms.down_payment_pct + sum(extra.pct for extra in terms.extra_payments)
+    detail = f"downPaymentPct and extraPayments total {fixed_pct}% with years={terms.years}"
+    if fixed_pct > 100:
+        raise PlanExceedsPriceError(f"{detail}, which exceeds 100%", field="downPaymentPct")
+    if fixed_pct < 100 and terms.years == 0:
+        raise PlanBalanceUnpaidError(f"{detail}; no instalment pays the balance", field="years")
+    if fixed_pct == 100 and terms.years > 0:
+        raise PlanHasNoBalanceError(f"{detail}; the instalments would be 0", field="years")
 
 
 def calculate_schedule(
@@ -67,7 +84,10 @@ def calculate_schedule(
         instalment_egp=instalment_egp,
         instalment_count=instalment_count,
         maintenance_egp=calculate_percentage(total_egp, terms.maintenance_pct),
-        payments=sorted(payments, key=lambda payment: payment.due_date or date.max),
+        payments=sorted(
+            (payment for payment in payments if payment.amount_egp > 0),
+            key=lambda payment: payment.due_date or date.max,
+        ),
     )
 
 

@@ -7,7 +7,7 @@ from pydantic import Field
 
 from moftah.catalog.models import PaymentFrequency
 from moftah.core.pagination import PageQuery
-from moftah.core.schemas import ApiModel, Percent, SearchQuery
+from moftah.core.schemas import ApiModel, Name, Percent, SearchQuery
 
 MAX_PLAN_YEARS = 20
 
@@ -19,16 +19,12 @@ class DeveloperSummary(ApiModel):
 
 
 class ProjectQuery(PageQuery):
+    """Projects are sorted by name, or newest launch first if isHotLaunch is true."""
+
     search_query: SearchQuery | None = None
-
-
-class ProjectSummary(ApiModel):
-    id: UUID
-    name: str
-    city: str
-    thumbnail_url: str | None
-    developer: DeveloperSummary
-    commission_rate: Percent
+    developer_id: UUID | None = None
+    city: Name | None = None
+    is_hot_launch: bool | None = None
 
 
 class ProjectReference(ApiModel):
@@ -38,6 +34,21 @@ class ProjectReference(ApiModel):
     name: str
     city: str
     thumbnail_url: str | None
+
+
+class ProjectFacts(ProjectReference):
+    district: str
+    developer: DeveloperSummary
+    commission_rate: Percent
+    is_hot_launch: bool
+    launched_at: datetime | None
+
+
+class ProjectSummary(ProjectFacts):
+    starting_price_egp: int | None = Field(
+        description="The lowest price of an available unit, or else the launch price."
+    )
+    available_unit_count: int
 
 
 class ExtraPayment(ApiModel):

@@ -35,6 +35,17 @@ class Unit(Entity):
         Index("ix_units_price", "price_egp", "id", postgresql_where=text("is_listed")),
         Index("ix_units_area", "area_m2", "id", postgresql_where=text("is_listed")),
         Index(
+            "ix_units_price_per_m2", "price_per_m2_egp", "id", postgresql_where=text("is_listed")
+        ),
+        Index("ix_units_delivery", "delivery_sort_date", "id", postgresql_where=text("is_listed")),
+        Index(
+            "ix_units_project_availability",
+            "project_id",
+            "status",
+            "price_egp",
+            postgresql_where=text("is_listed"),
+        ),
+        Index(
             "ix_units_search_key",
             "search_key",
             postgresql_using="gin",
@@ -55,10 +66,21 @@ class Unit(Entity):
     finishing: Mapped[str | None]
     area_m2: Mapped[Decimal] = mapped_column(Numeric(10, 2))
     price_egp: Mapped[EgpColumn]
+    price_per_m2_egp: Mapped[EgpColumn] = mapped_column(
+        Computed("round(price_egp / area_m2)", persisted=True)
+    )
     delivery_date: Mapped[date | None]
     # The sheet's own words where they are not a calendar date, such as "4 Years".
     delivery_label: Mapped[str | None]
     is_ready_to_move: Mapped[bool] = mapped_column(default=False)
+    # Sorts ready units first and unknown delivery dates last.
+    delivery_sort_date: Mapped[date] = mapped_column(
+        Computed(
+            "CASE WHEN is_ready_to_move THEN DATE '0001-01-01' "
+            "ELSE COALESCE(delivery_date, DATE '9999-12-31') END",
+            persisted=True,
+        )
+    )
     is_listed: Mapped[bool] = mapped_column(default=True)
 
     # A sync writes only sheet_status and a deal only hold_status; status is the stricter of them.

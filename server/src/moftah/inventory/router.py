@@ -7,8 +7,16 @@ from moftah.auth.dependencies import require_member
 from moftah.catalog.service import list_cities, list_developers
 from moftah.core.dependencies import DatabaseSession
 from moftah.inventory import service
-from moftah.inventory.schemas import UnitDetail, UnitFilterOptions, UnitPage, UnitQuery
-from moftah.inventory.search import search_units
+from moftah.inventory.filters import build_unit_conditions
+from moftah.inventory.schemas import (
+    UnitCount,
+    UnitDetail,
+    UnitFilterOptions,
+    UnitFilters,
+    UnitPage,
+    UnitQuery,
+)
+from moftah.inventory.search import count_units, search_units
 
 router = APIRouter(tags=["inventory"], dependencies=[Depends(require_member)])
 
@@ -16,6 +24,13 @@ router = APIRouter(tags=["inventory"], dependencies=[Depends(require_member)])
 @router.get("/units")
 async def list_units(query: Annotated[UnitQuery, Query()], session: DatabaseSession) -> UnitPage:
     return await search_units(session, query)
+
+
+@router.get("/unit-count")
+async def get_unit_count(
+    filters: Annotated[UnitFilters, Query()], session: DatabaseSession
+) -> UnitCount:
+    return UnitCount(total_count=await count_units(session, build_unit_conditions(filters)))
 
 
 @router.get("/unit-filter-options")

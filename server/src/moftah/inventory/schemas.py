@@ -1,11 +1,11 @@
-from datetime import date
+from datetime import date, datetime
 from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
 
-from moftah.catalog.schemas import DeveloperSummary, PricedPlan
+from moftah.catalog.schemas import DeveloperSummary, PlanSummary, PricedPlan, ProjectSummary
 from moftah.core.pagination import Page, PageQuery
 from moftah.core.schemas import ApiModel, DecimalNumber, Egp, Name, Percent, SearchQuery
 from moftah.inventory.models import UnitStatus, UnitType
@@ -22,6 +22,8 @@ class UnitSort(StrEnum):
     PRICE_DESC = "price_desc"
     AREA_ASC = "area_asc"
     AREA_DESC = "area_desc"
+    PRICE_PER_M2_ASC = "price_per_m2_asc"
+    DELIVERY_ASC = "delivery_asc"
 
 
 class UnitFilters(ApiModel):
@@ -37,7 +39,12 @@ class UnitFilters(ApiModel):
     area_min: Area | None = None
     area_max: Area | None = None
     bedroom_count: BedroomCount | None = None
+    bedroom_count_min: BedroomCount | None = None
     delivery_year: Year | None = None
+    delivery_year_min: Year | None = None
+    is_ready_to_move: bool = Field(
+        default=False, description="Only units that are marked ready or whose delivery is past."
+    )
     status: UnitStatus = UnitStatus.AVAILABLE
 
 
@@ -69,6 +76,7 @@ class UnitSummary(UnitFacts):
     project_name: str
     city: str
     developer_id: UUID
+    is_hot_launch: bool
     thumbnail_url: str | None
     estimated_payout_egp: int
 
@@ -82,8 +90,20 @@ class UnitPage(Page[UnitSummary]):
     )
 
 
+class UnitCount(ApiModel):
+    total_count: int = Field(description="10001 stands for more than 10,000.")
+
+
+class UnitPriceHistoryEntry(ApiModel):
+    previous_price_egp: int
+    price_egp: int
+    changed_at: datetime
+
+
 class UnitDetail(UnitFacts):
     is_listed: bool
+    price_per_m2_egp: int
+    price_history: list[UnitPriceHistoryEntry] = Field(description="The latest changes first.")
     project_name: str
     city: str
     district: str
@@ -98,3 +118,49 @@ class UnitDetail(UnitFacts):
 class UnitFilterOptions(ApiModel):
     cities: list[str]
     developers: list[DeveloperSummary]
+
+
+class UnitTypeAvailability(ApiModel):
+    """The available units of one type in a project."""
+
+    type: UnitType
+    available_unit_count: int
+    starting_price_egp: int
+    area_min: DecimalNumber
+    area_max: DecimalNumber
+
+
+class ProjectDetail(ProjectSummary):
+    description: str
+    photos: list[str]
+    unit_types: list[UnitTypeAvailability]
+    payment_plans: list[PlanSummary]
+
+
+class ProjectPhoto(ApiModel):
+    id: UUID
+    url: str
+    thumbnail_url: str
+
+
+class AdminProjectDetail(ProjectSummary):
+    description: str
+    launch_price_egp: int | None
+    photos: list[ProjectPhoto]
+    payment_plans: list[PlanSummary]
+
+
+class AdminUnitQuery(PageQuery):
+    search_query: SearchQuery | None = None
+    project_id: UUID | None = None
+    status: UnitStatus | None = None
+    is_listed: bool | None = None
+
+
+class AdminUnitSummary(UnitFacts):
+    project_name: str
+    developer_name: str
+    is_listed: bool
+    sheet_status: UnitStatus
+    hold_status: UnitStatus | None
+    updated_at: datetime

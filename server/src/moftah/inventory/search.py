@@ -8,10 +8,19 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from moftah.catalog.models import Developer, Project
 from moftah.catalog.payout import calculate_payout
 from moftah.catalog.schemas import DeveloperSummary
-from moftah.core.pagination import SortColumn, fetch_page
-from moftah.inventory.filters import build_unit_conditions
+from moftah.catalog.search import split_search_terms
+from moftah.core.pagination import Page, SortColumn, fetch_page
+from moftah.inventory.filters import build_term_condition, build_unit_conditions
 from moftah.inventory.models import Unit
-from moftah.inventory.schemas import UnitFacts, UnitPage, UnitQuery, UnitSort, UnitSummary
+from moftah.inventory.schemas import (
+    AdminUnitQuery,
+    AdminUnitSummary,
+    UnitFacts,
+    UnitPage,
+    UnitQuery,
+    UnitSort,
+    UnitSummary,
+)
 from moftah.media.urls import build_thumbnail_url
 
 MAX_EXACT_COUNT = 10_000
@@ -21,14 +30,18 @@ SORT_COLUMNS: dict[UnitSort, SortColumn] = {
     UnitSort.PRICE_DESC: Unit.price_egp,
     UnitSort.AREA_ASC: Unit.area_m2,
     UnitSort.AREA_DESC: Unit.area_m2,
+    UnitSort.PRICE_PER_M2_ASC: Unit.price_per_m2_egp,
+    UnitSort.DELIVERY_ASC: Unit.delivery_sort_date,
 }
 DESCENDING_SORTS = {UnitSort.PRICE_DESC, UnitSort.AREA_DESC}
 
+UNIT_FACT_COLUMNS = [getattr(Unit, field_name) for field_name in UnitFacts.model_fields]
 SELECT_UNIT_SUMMARIES = select(
-    *(getattr(Unit, field_name) for field_name in UnitFacts.model_fields),
+    *UNIT_FACT_COLUMNS,
     Project.name.label("project_name"),
     Project.city,
     Project.developer_id,
+    Project.is_hot_launch,
     Project.commission_rate,
     Project.photo_ids[1].label("cover_photo_id"),
 ).join(Unit.project)
@@ -85,3 +98,30 @@ async def list_developers_of_projects(
         .order_by(Developer.search_key)
     )
     return [DeveloperSummary.model_validate(row) for row in rows]
+
+
+async def search_all_units(session: AsyncSession, query: AdminUnitQuery) -> Page[AdminUnitSummary]:
+    """Return units of any status, unlisted ones included, grouped by project and sorted by code."""
+    conditions = [build_term_condition(term) for term in split_search_terms(query.search_query)]
+    if query.project_id is not None:
+        conditions.append(Unit.project_id == query.project_id)
+    if query.status is not None:
+        conditions.append(Unit.status == query.status)
+    if query.is_listed is not None:
+        conditions.append(Unit.is_listed == query.is_listed)
+    statement = select(
+        *UNIT_FACT_COLUMNS,
+        Unit.is_listed,
+        Unit.sheet_status,
+        Unit.hold_status,
+        Unit.updated_at,
+        Project.name.label("project_name"),
+        Developer.name.label("developer_name"),
+    )
+    return await fetch_page(
+        session,
+        statement.join(Unit.project).join(Project.developer).where(*conditions),
+        query=query,
+        sort_columns=[Unit.project_id, Unit.code],
+        build_item=AdminUnitSummary.model_validate,
+    )

@@ -12,8 +12,14 @@ from moftah.catalog.service import list_plans
 from moftah.core.clock import get_cairo_date
 from moftah.core.errors import NotFoundError
 from moftah.inventory.errors import UnitNotAvailableError, UnitNotListedError
-from moftah.inventory.models import Unit, UnitStatus
-from moftah.inventory.schemas import UnitDetail, UnitFacts
+from moftah.inventory.models import Unit, UnitPriceChange, UnitStatus
+from moftah.inventory.schemas import (
+    UnitDetail,
+    UnitFacts,
+    UnitPriceHistoryEntry,
+)
+
+PRICE_HISTORY_LENGTH = 5
 
 
 async def get_unit(session: AsyncSession, *, unit_id: UUID) -> Unit:
@@ -53,6 +59,8 @@ async def get_unit_detail(session: AsyncSession, *, unit_id: UUID) -> UnitDetail
     return UnitDetail(
         **dict(UnitFacts.model_validate(unit)),
         is_listed=unit.is_listed,
+        price_per_m2_egp=unit.price_per_m2_egp,
+        price_history=await list_price_history(session, unit_id=unit.id),
         project_name=project.name,
         city=project.city,
         district=project.district,
@@ -67,3 +75,15 @@ async def get_unit_detail(session: AsyncSession, *, unit_id: UUID) -> UnitDetail
             PricedPlan(**dict(plan), **dict(calculate_unit_schedule(unit, plan))) for plan in plans
         ],
     )
+
+
+async def list_price_history(
+    session: AsyncSession, *, unit_id: UUID
+) -> list[UnitPriceHistoryEntry]:
+    changes = await session.scalars(
+        select(UnitPriceChange)
+        .where(UnitPriceChange.unit_id == unit_id)
+        .order_by(UnitPriceChange.changed_at.desc())
+        .limit(PRICE_HISTORY_LENGTH)
+    )
+    return [UnitPriceHistoryEntry.model_validate(change) for change in changes]

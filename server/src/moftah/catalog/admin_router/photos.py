@@ -1,0 +1,45 @@
+from uuid import UUID
+
+from fastapi import APIRouter, UploadFile
+
+from moftah.catalog import photos
+from moftah.catalog.admin_router.dependencies import Audit, LockedProject
+from moftah.catalog.admin_schemas import ProjectPhotoOrder
+from moftah.core.dependencies import AppSettings, DatabaseSession
+from moftah.inventory.projects import get_admin_project_detail
+from moftah.inventory.schemas import AdminProjectDetail
+
+router = APIRouter(prefix="/projects/{project_id}/photos")
+
+
+@router.post("", status_code=201)
+async def upload_project_photo(
+    project: LockedProject,
+    file: UploadFile,
+    audit: Audit,
+    session: DatabaseSession,
+    settings: AppSettings,
+) -> AdminProjectDetail:
+    await photos.add_photo(
+        session, project, media_directory=settings.media_directory, content=await file.read()
+    )
+    audit.write_record("project_photo.added", project.id, {"name": project.name})
+    return await get_admin_project_detail(session, project_id=project.id)
+
+
+@router.put("/order")
+async def reorder_project_photos(
+    project: LockedProject, body: ProjectPhotoOrder, audit: Audit, session: DatabaseSession
+) -> AdminProjectDetail:
+    photos.reorder_photos(project, body.photo_ids)
+    audit.write_record("project_photo.reordered", project.id, {"name": project.name})
+    return await get_admin_project_detail(session, project_id=project.id)
+
+
+@router.delete("/{photo_id}")
+async def remove_project_photo(
+    project: LockedProject, photo_id: UUID, audit: Audit, session: DatabaseSession
+) -> AdminProjectDetail:
+    photos.remove_photo(project, photo_id)
+    audit.write_record("project_photo.removed", project.id, {"name": project.name})
+    return await get_admin_project_detail(session, project_id=project.id)

@@ -1,0 +1,43 @@
+"""The gallery of a project. Callers lock the project's row."""
+
+from pathlib import Path
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from moftah.catalog.admin_schemas import MAX_PHOTO_COUNT
+from moftah.catalog.errors import PhotosChangedError, TooManyPhotosError
+from moftah.catalog.models import Project
+from moftah.core.errors import NotFoundError
+from moftah.media.models import MediaPurpose
+from moftah.media.service import store_image
+
+
+async def add_photo(
+    session: AsyncSession, project: Project, *, media_directory: Path, content: bytes
+) -> None:
+    if len(project.photo_ids) >= MAX_PHOTO_COUNT:
+        raise TooManyPhotosError(
+            f"project_id={project.id} has the maximum of {MAX_PHOTO_COUNT} photos", field="file"
+        )
+    photo = await store_image(
+        session,
+        media_directory=media_directory,
+        content=content,
+        purpose=MediaPurpose.PROJECT_PHOTO,
+        owner_account_id=None,
+    )
+    project.photo_ids = [*project.photo_ids, photo.id]
+
+
+def reorder_photos(project: Project, photo_ids: list[UUID]) -> None:
+    if sorted(photo_ids) != sorted(project.photo_ids):
+        raise PhotosChangedError(f"photoIds differs from the photos of project_id={project.id}")
+    project.photo_ids = photo_ids
+
+
+def remove_photo(project: Project, photo_id: UUID) -> None:
+    """Remove photo_id from the gallery. The file stays, because earlier quotes may show it."""
+    if photo_id not in project.photo_ids:
+        raise NotFoundError(f"project_id={project.id} has no photo_id={photo_id}")
+    project.photo_ids = [other_id for other_id in project.photo_ids if other_id != photo_id]
