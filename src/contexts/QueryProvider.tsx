@@ -3,6 +3,7 @@ import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'rea
 import { AppState } from 'react-native';
 
 import { createQueryClient } from '@/lib/queryClient';
+import { clearPersistedQueries, startQueryPersistence } from '@/lib/queryPersistence';
 
 import { useServices } from './ServicesContext';
 import { useSession } from './SessionContext';
@@ -24,10 +25,29 @@ export function QueryProvider({ children }: PropsWithChildren): ReactNode {
     return () => subscription.remove();
   }, []);
 
-  return <MemberCache key={session?.member.id}>{children}</MemberCache>;
+  const memberId = session?.member.id;
+  return (
+    <MemberCache key={memberId} memberId={memberId}>
+      {children}
+    </MemberCache>
+  );
 }
 
-function MemberCache({ children }: PropsWithChildren): ReactNode {
+/** Renders children once the stored queries are restored. Without a member, it deletes them. */
+function MemberCache({ memberId, children }: PropsWithChildren<{ memberId?: string }>): ReactNode {
   const [queryClient] = useState(createQueryClient);
-  return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
+  const [isRestored, setIsRestored] = useState(memberId === undefined);
+
+  useEffect(() => {
+    if (memberId === undefined) {
+      void clearPersistedQueries();
+      return;
+    }
+    const [stopPersistence, restoration] = startQueryPersistence(queryClient, memberId);
+    // If the entries are unreadable they are deleted, and the app starts with an empty cache.
+    void Promise.allSettled([restoration]).then(() => setIsRestored(true));
+    return stopPersistence;
+  }, [queryClient, memberId]);
+
+  return <QueryClientProvider client={queryClient}>{isRestored && children}</QueryClientProvider>;
 }
