@@ -19,6 +19,8 @@ export * from './admin-media';
 export * from './admin-members';
 export * from './admin-auth';
 export * from './admin-applications';
+export * from './admin-catalog';
+export * from './admin-inventory';
 export * from './admin-leads';
 export * from './admin-cils';
 export * from './admin-visits';

@@ -2,7 +2,7 @@ from datetime import date
 from decimal import Decimal
 from itertools import count
 
-from moftah.inventory.models import Unit, UnitType
+from moftah.inventory.models import Unit, UnitPriceChange, UnitType
 from tests.factories.base import insert_record
 from tests.factories.catalog import create_project
 
@@ -21,3 +21,15 @@ async def create_unit(session, *, project_id=None, **overrides):
         "delivery_date": date(2027, 6, 30),
     }
     return await insert_record(session, Unit(**defaults | overrides))
+
+
+async def create_units(session, *, unit_count, **overrides):
+    """Insert unit_count units of one project, priced 1,000,001 and up."""
+    project = await create_project(session)
+    for number in range(1, unit_count + 1):
+        await create_unit(session, project_id=project.id, price_egp=1_000_000 + number, **overrides)
+
+
+async def create_price_change(session, *, unit_id, **overrides):
+    defaults = {"unit_id": unit_id, "previous_price_egp": 4_800_000, "price_egp": 5_000_000}
+    return await insert_record(session, UnitPriceChange(**defaults | overrides))

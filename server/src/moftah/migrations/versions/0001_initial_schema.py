@@ -163,7 +163,9 @@ def upgrade() -> None:
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("search_key", sa.Text(), nullable=False),
         sa.Column("city", sa.Text(), nullable=False),
+        sa.Column("city_search_key", sa.Text(), nullable=False),
         sa.Column("district", sa.Text(), nullable=False),
+        sa.Column("district_search_key", sa.Text(), nullable=False),
         sa.Column("description", sa.Text(), nullable=False),
         sa.Column("photo_ids", sa.ARRAY(sa.Uuid()), nullable=False),
         sa.Column("commission_rate", sa.Numeric(precision=5, scale=2), nullable=False),
@@ -178,6 +180,9 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "developer_id", "search_key", name=op.f("uq_projects_developer_id_search_key")
         ),
+    )
+    op.create_index(
+        op.f("ix_projects_search_key_id"), "projects", ["search_key", "id"], unique=False
     )
     op.create_table(
         "sheet_sources",
@@ -336,9 +341,24 @@ def upgrade() -> None:
         sa.Column("finishing", sa.Text(), nullable=True),
         sa.Column("area_m2", sa.Numeric(precision=10, scale=2), nullable=False),
         sa.Column("price_egp", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "price_per_m2_egp",
+            sa.BigInteger(),
+            sa.Computed("round(price_egp / area_m2)", persisted=True),
+            nullable=False,
+        ),
         sa.Column("delivery_date", sa.Date(), nullable=True),
         sa.Column("delivery_label", sa.Text(), nullable=True),
         sa.Column("is_ready_to_move", sa.Boolean(), nullable=False),
+        sa.Column(
+            "delivery_sort_date",
+            sa.Date(),
+            sa.Computed(
+                "CASE WHEN is_ready_to_move THEN DATE '0001-01-01' ELSE COALESCE(delivery_date, DATE '9999-12-31') END",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.Column("is_listed", sa.Boolean(), nullable=False),
         sa.Column(
             "sheet_status",
@@ -385,9 +405,30 @@ def upgrade() -> None:
         postgresql_where=sa.text("is_listed"),
     )
     op.create_index(
+        "ix_units_delivery",
+        "units",
+        ["delivery_sort_date", "id"],
+        unique=False,
+        postgresql_where=sa.text("is_listed"),
+    )
+    op.create_index(
         "ix_units_price",
         "units",
         ["price_egp", "id"],
+        unique=False,
+        postgresql_where=sa.text("is_listed"),
+    )
+    op.create_index(
+        "ix_units_price_per_m2",
+        "units",
+        ["price_per_m2_egp", "id"],
+        unique=False,
+        postgresql_where=sa.text("is_listed"),
+    )
+    op.create_index(
+        "ix_units_project_availability",
+        "units",
+        ["project_id", "status", "price_egp"],
         unique=False,
         postgresql_where=sa.text("is_listed"),
     )
