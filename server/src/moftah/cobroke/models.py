@@ -77,7 +77,27 @@ class CoBrokeOffer(Entity):
             return None
         if self.split is None:
             return MatchStatus.RELEASED
-        return MatchStatus.WAITING if self.split.deal_id is None else MatchStatus.ATTACHED
+        return MatchStatus.WAITING if self.deal_id is None else MatchStatus.ATTACHED
+
+    @property
+    def deal_id(self) -> UUID | None:
+        return self.split.deal_id if self.split else None
+
+    def get_share_pct(self, member_id: UUID) -> Decimal:
+        """Return the share of member_id, who is the poster or else a possible taker."""
+        return self.poster_pct if member_id == self.poster_id else self.split_pct
+
+    def is_client_side(self, member_id: UUID) -> bool:
+        """Return whether member_id brings the client, and so owns the deal."""
+        if member_id == self.poster_id:
+            return self.kind is OfferKind.HAVE_CLIENT
+        return self.kind is OfferKind.HAVE_UNIT
+
+    def find_counterpart(self, member_id: UUID) -> Member | None:
+        """Return the other party of the match, or None if member_id is not a party to one."""
+        if member_id == self.poster_id:
+            return self.taker
+        return self.poster if member_id == self.taker_id else None
 
 
 class CoBrokeRequest(Entity):

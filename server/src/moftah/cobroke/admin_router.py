@@ -1,0 +1,43 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from moftah.audit.service import write_audit_record
+from moftah.auth.dependencies import CurrentAdmin
+from moftah.cobroke import matches, service, views
+from moftah.cobroke.records import lock_offer
+from moftah.cobroke.schemas import AdminOffer, AdminOfferQuery
+from moftah.core.dependencies import DatabaseSession
+from moftah.core.pagination import Page
+from moftah.deals.rules import Actor
+
+router = APIRouter(prefix="/offers", tags=["admin-cobroke"])
+
+
+@router.get("")
+async def list_all_offers(
+    query: Annotated[AdminOfferQuery, Query()], session: DatabaseSession
+) -> Page[AdminOffer]:
+    return await views.list_all_offers(session, query)
+
+
+@router.post("/{offer_id}/closure")
+async def close_member_offer(
+    offer_id: UUID, admin: CurrentAdmin, session: DatabaseSession
+) -> AdminOffer:
+    offer = await lock_offer(session, offer_id)
+    await service.close_offer(session, offer)
+    write_audit_record(session, admin_id=admin.id, action="offer.closed", target_id=offer_id)
+    return AdminOffer.model_validate(offer)
+
+
+@router.delete("/{offer_id}/split")
+async def release_member_split(
+    offer_id: UUID, admin: CurrentAdmin, session: DatabaseSession
+) -> AdminOffer:
+    offer = await matches.release_split(
+        session, offer_id=offer_id, actor=Actor(admin.id, is_admin=True)
+    )
+    write_audit_record(session, admin_id=admin.id, action="offer.released", target_id=offer_id)
+    return AdminOffer.model_validate(offer)

@@ -1,0 +1,38 @@
+"""The notifications of offers. They name no person, because they outlive an account's deletion."""
+
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from moftah.cobroke.models import CoBrokeOffer
+from moftah.core.language import LocalizedText
+from moftah.notifications.models import NotificationKind
+from moftah.notifications.service import NotificationContent, notify_member
+
+TITLES = {
+    NotificationKind.COBROKE_REQUESTED: LocalizedText(
+        en="New request on your offer", ar="طلب جديد على عرضك"
+    ),
+    NotificationKind.COBROKE_ACCEPTED: LocalizedText(
+        en="Your co-broke request was accepted", ar="تم قبول طلب التعاون"
+    ),
+    NotificationKind.COBROKE_DECLINED: LocalizedText(
+        en="Your co-broke request was not accepted", ar="لم يُقبل طلب التعاون"
+    ),
+    NotificationKind.COBROKE_RELEASED: LocalizedText(
+        en="Co-broke split released", ar="انتهى اتفاق تقسيم العمولة"
+    ),
+}
+
+
+async def notify_about_offer(
+    session: AsyncSession, offer: CoBrokeOffer, *, member_id: UUID, kind: NotificationKind
+) -> None:
+    project_name = offer.project.name if offer.project else None
+    share_pct = f"{offer.get_share_pct(member_id).normalize():f}"
+    body = LocalizedText(
+        en=f"{project_name or 'Any project'} · {share_pct}% share",
+        ar=f"نسبة {share_pct}% في {project_name or 'أي مشروع'}",
+    )
+    content = NotificationContent(kind=kind, ref_id=offer.id, title=TITLES[kind], body=body)
+    await notify_member(session, member_id=member_id, content=content)

@@ -1,0 +1,61 @@
+"""The console's lists of all deals and payouts, newest deal first."""
+
+import re
+
+from sqlalchemy import ColumnElement, or_
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from moftah.catalog.models import Project
+from moftah.core.pagination import Page, fetch_page
+from moftah.core.text import build_search_key
+from moftah.deals.admin_schemas import AdminDeal, AdminDealQuery, AdminPayoutQuery
+from moftah.deals.lists import build_payout_condition, build_stage_conditions
+from moftah.deals.models import Deal
+from moftah.deals.records import build_participant_condition, select_deals
+from moftah.deals.views import build_admin_deal
+from moftah.inventory.models import Unit
+from moftah.leads.models import Lead
+from moftah.members.models import Member
+
+# The search key of a deal number such as "D-1001" or "1001".
+DEAL_NUMBER_PATTERN = re.compile(r"d?(\d{1,9})")
+
+
+async def list_all_deals(session: AsyncSession, query: AdminDealQuery) -> Page[AdminDeal]:
+    return await fetch_admin_page(session, query, *build_stage_conditions(query))
+
+
+async def list_all_payouts(session: AsyncSession, query: AdminPayoutQuery) -> Page[AdminDeal]:
+    return await fetch_admin_page(session, query, build_payout_condition(query))
+
+
+async def fetch_admin_page(
+    session: AsyncSession,
+    query: AdminDealQuery | AdminPayoutQuery,
+    *conditions: ColumnElement[bool],
+) -> Page[AdminDeal]:
+    statement = select_deals(*conditions)
+    if query.member_id is not None:
+        statement = statement.where(build_participant_condition(query.member_id))
+    if search_key := build_search_key(query.search_query or ""):
+        statement = statement.where(build_search_condition(search_key))
+    return await fetch_page(
+        session,
+        statement,
+        query=query,
+        sort_columns=[Deal.number],
+        is_descending=True,
+        build_item=lambda row: build_admin_deal(row.Deal),
+    )
+
+
+def build_search_condition(search_key: str) -> ColumnElement[bool]:
+    conditions = [
+        Deal.owner.has(Member.search_key.contains(search_key)),
+        Deal.lead.has(Lead.search_key.contains(search_key)),
+        Deal.unit.has(Unit.search_key.contains(search_key)),
+        Deal.unit.has(Unit.project.has(Project.search_key.contains(search_key))),
+    ]
+    if number_match := DEAL_NUMBER_PATTERN.fullmatch(search_key):
+        conditions.append(Deal.number == int(number_match[1]))
+    return or_(*conditions)

@@ -1,0 +1,37 @@
+"""The locks that serialize changes to deals, splits and co-broke offers.
+
+A transaction takes those that it needs in this order, so that no two deadlock:
+
+1. The deal owner (lock_owner): guards the owner's waiting splits and the start of a deal.
+2. The offer row: guards the offer and its requests.
+3. The lead row: guards the lead's owner and phone.
+4. The deal row (lock_deal): guards the deal and its attached splits.
+5. The unit row (lock_unit): guards the unit's hold.
+"""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from moftah.core.records import get_record
+from moftah.deals.models import Deal
+from moftah.deals.records import get_deal
+from moftah.inventory.models import Unit
+
+
+async def lock_owner(session: AsyncSession, owner_id: UUID) -> None:
+    lock_key = func.hashtextextended(f"deal-owner:{owner_id}", 0)
+    await session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+
+
+async def lock_deal(session: AsyncSession, deal_id: UUID, *conditions: ColumnElement[bool]) -> Deal:
+    await get_record(session, Deal, deal_id, *conditions, for_update=True)
+    # A separate statement sees what the previous holder of the lock committed to other tables.
+    return await get_deal(session, deal_id)
+
+
+async def lock_unit(session: AsyncSession, unit: Unit) -> None:
+    await session.refresh(
+        unit, ["hold_status", "sheet_status", "is_listed"], with_for_update={"key_share": True}
+    )

@@ -1,0 +1,41 @@
+"""Requests and lookups that the tests of deals and of the co-broke board share."""
+
+from sqlalchemy import select
+
+from moftah.notifications.models import Notification
+
+
+async def post_deal(client, *, lead, unit, **fields):
+    body = {"leadId": str(lead.id), "unitId": str(unit.id)} | fields
+    return await client.post("/deals", json=body)
+
+
+async def post_stage(client, deal_id, stage, **fields):
+    return await client.post(f"/deals/{deal_id}/stage", json={"stage": stage} | fields)
+
+
+async def put_share(client, deal_id, member_id, share_pct):
+    return await client.put(f"/deals/{deal_id}/splits/{member_id}", json={"sharePct": share_pct})
+
+
+async def get_json(client, path, **params):
+    return (await client.get(path, params=params)).raise_for_status().json()
+
+
+async def list_item_ids(client, path, **params):
+    return [item["id"] for item in (await get_json(client, path, **params))["items"]]
+
+
+def get_error(response):
+    return response.status_code, response.json().get("code")
+
+
+def list_amounts(deal):
+    return [split["amountEgp"] for split in deal["splits"]]
+
+
+async def list_notification_kinds(session, member_id):
+    kinds = await session.scalars(
+        select(Notification.kind).filter_by(member_id=member_id).order_by(Notification.created_at)
+    )
+    return kinds.all()
