@@ -16,9 +16,18 @@ import {
   useState,
 } from 'react';
 
-import { deleteSession, loadSession, saveSession } from '@/lib/sessionStorage';
+import { isTokenRefused } from '@/lib/authorization';
+import {
+  deleteMember,
+  deleteSession,
+  loadSession,
+  revokeOrphanedToken,
+  saveMember,
+  saveSession,
+} from '@/lib/sessionStorage';
 
 import { useServices } from './ServicesContext';
+import { useMemberRefresh } from './useMemberRefresh';
 import { useRequiredContext } from './useRequiredContext';
 
 interface SessionContextValue {
@@ -26,13 +35,17 @@ interface SessionContextValue {
   /** The error code with which the server ended the last session, if it did. */
   terminationCode: string | null;
   startSession: (session: LoginResponse) => Promise<void>;
+  /** Forgets a session that the server no longer accepts. */
   endSession: (terminationCode?: string) => Promise<void>;
+  /** Signs out at once. The server revokes the session as soon as it is reachable. */
+  signOut: () => Promise<void>;
+  updateMember: (member: MemberProfile) => void;
 }
 
 const SessionContext = createContext<SessionContextValue | null>(null);
 
 export function SessionProvider({ children }: PropsWithChildren): ReactNode {
-  const { tokenStorage } = useServices();
+  const { connectivity, tokenStorage } = useServices();
   const [isRestored, setIsRestored] = useState(false);
   const [session, setSession] = useState<LoginResponse | null>(null);
   const [terminationCode, setTerminationCode] = useState<string | null>(null);
@@ -43,8 +56,18 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
       .finally(() => setIsRestored(true));
   }, [tokenStorage]);
 
+  useEffect(() => {
+    if (session) void saveMember(session.member);
+  }, [session]);
+
+  useEffect(() => {
+    if (session) return;
+    return connectivity.subscribe((isOnline) => isOnline && revokeOrphanedToken(tokenStorage));
+  }, [session, connectivity, tokenStorage]);
+
   const startSession = useCallback(
     async (newSession: LoginResponse) => {
+      await revokeOrphanedToken(tokenStorage);
       await saveSession(tokenStorage, newSession);
       setTerminationCode(null);
       setSession(newSession);
@@ -61,11 +84,30 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
     [tokenStorage],
   );
 
+  const replaceMember = useCallback((member: MemberProfile) => {
+    setSession((current) => (current?.member.id === member.id ? { ...current, member } : current));
+  }, []);
+
   useAuthorization(session?.token, endSession);
+  const cancelRefresh = useMemberRefresh(session?.token, replaceMember);
+
+  const updateMember = useCallback(
+    (member: MemberProfile) => {
+      cancelRefresh();
+      replaceMember(member);
+    },
+    [cancelRefresh, replaceMember],
+  );
+
+  const signOut = useCallback(async () => {
+    cancelRefresh();
+    await deleteMember();
+    setSession(null);
+  }, [cancelRefresh]);
 
   const value = useMemo(
-    () => ({ session, terminationCode, startSession, endSession }),
-    [session, terminationCode, startSession, endSession],
+    () => ({ session, terminationCode, startSession, endSession, signOut, updateMember }),
+    [session, terminationCode, startSession, endSession, signOut, updateMember],
   );
   return isRestored ? <SessionContext value={value}>{children}</SessionContext> : null;
 }
@@ -79,8 +121,7 @@ function useAuthorization(token: string | undefined, onRefused: (code: string) =
     httpClient.defaults.headers.common.Authorization = authorization;
     const interceptorId = httpClient.interceptors.response.use(null, (error: AxiosError) => {
       const isCurrentToken = error.config?.headers.Authorization === authorization;
-      const isRefused = error.response?.status === 401 || error.response?.status === 403;
-      if (isCurrentToken && isRefused) onRefused(getErrorCode(error));
+      if (isCurrentToken && isTokenRefused(error)) onRefused(getErrorCode(error));
       return Promise.reject(error);
     });
     return () => {

@@ -1,11 +1,19 @@
-import type { Language } from '@moftah/api-client';
+import { type Language, type MemberProfile, updateLanguage } from '@moftah/api-client';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { AxiosRequestConfig } from 'axios';
 import { getLocales } from 'expo-localization';
 
 import { i18n, isRightToLeft } from '@/i18n';
 import type { LayoutDirectionService } from '@/services/layoutDirection';
 
 const STORAGE_KEY = 'language';
+
+/** Each name is in its own language, so that it is readable whichever one is active. */
+export const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', ar: 'العربية' };
+
+export function getAppLanguage(): Language {
+  return i18n.language === 'ar' ? 'ar' : 'en';
+}
 
 /** Applies the language chosen on this phone, or else the phone's own. */
 export async function restoreLanguage(layoutDirection: LayoutDirectionService): Promise<void> {
@@ -21,4 +29,13 @@ export async function switchLanguage(
 ): Promise<void> {
   await AsyncStorage.setItem(STORAGE_KEY, language);
   await restoreLanguage(layoutDirection);
+}
+
+/** Makes the app's language that of the member's mail and notifications. */
+export async function reportAppLanguage(
+  member: MemberProfile,
+  requestOptions: AxiosRequestConfig,
+): Promise<MemberProfile> {
+  const language = getAppLanguage();
+  return member.language === language ? member : updateLanguage({ language }, requestOptions);
 }
