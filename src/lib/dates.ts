@@ -13,8 +13,12 @@ export const CAIRO_TIME_ZONE = 'Africa/Cairo';
 /** A date without a time parses as UTC midnight, which is the same calendar day in Cairo. */
 type Timestamp = string | Date;
 
-export function formatInCairo(timestamp: Timestamp, pattern: string): string {
-  const isArabic = i18n.language === 'ar';
+export function formatInCairo(
+  timestamp: Timestamp,
+  pattern: string,
+  language = i18n.language,
+): string {
+  const isArabic = language === 'ar';
   // Arabic does not abbreviate the names of months.
   const localPattern = isArabic ? pattern.replace(/\bMMM\b/, 'MMMM') : pattern;
   const locale = isArabic ? arEG : enUS;
@@ -34,16 +38,21 @@ export function countDaysFromToday(timestamp: Timestamp): number {
   );
 }
 
-export function formatDate(timestamp: Timestamp): string {
-  return formatInCairo(timestamp, 'd MMM yyyy');
+export function formatDate(timestamp: Timestamp, language = i18n.language): string {
+  return formatInCairo(timestamp, 'd MMM yyyy', language);
 }
 
-export function formatMonth(timestamp: Timestamp): string {
-  return formatInCairo(timestamp, 'MMM yyyy');
+export function formatMonth(timestamp: Timestamp, language = i18n.language): string {
+  return formatInCairo(timestamp, 'MMM yyyy', language);
 }
 
-export function formatTime(timestamp: Timestamp): string {
-  return formatInCairo(timestamp, 'h:mm a');
+export function formatTime(timestamp: Timestamp, language = i18n.language): string {
+  return formatInCairo(timestamp, 'h:mm a', language);
+}
+
+/** Formats as "Monday 11 January". */
+export function formatWeekdayAndDate(timestamp: Timestamp): string {
+  return formatInCairo(timestamp, 'EEEE d MMMM');
 }
 
 /** Formats as "Today", "Yesterday", "Tomorrow", "8 Feb", or "8 Feb 2026" in another year. */

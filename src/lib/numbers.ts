@@ -18,8 +18,8 @@ export function formatCompactNumber(value: number): string {
     : i18n.t('format.millions', { amount: formatNumber(value / 1_000_000) });
 }
 
-export function formatEgp(amountEgp: number): string {
-  return i18n.t('format.egp', { amount: formatNumber(amountEgp) });
+export function formatEgp(amountEgp: number, language = i18n.language): string {
+  return i18n.t('format.egp', { amount: formatNumber(amountEgp), lng: language });
 }
 
 export function formatCompactEgp(amountEgp: number): string {
@@ -30,8 +30,8 @@ export function formatPercent(percent: number): string {
   return isolateLeftToRight(`${formatNumber(percent)}%`);
 }
 
-export function formatArea(areaM2: number): string {
-  return i18n.t('format.area', { area: formatNumber(areaM2) });
+export function formatArea(areaM2: number, language = i18n.language): string {
+  return i18n.t('format.area', { area: formatNumber(areaM2), lng: language });
 }
 
 /** Reads a typed or pasted whole number, ignoring separators, units and a decimal fraction. */

@@ -13,19 +13,27 @@ const MAX_EXACT_COUNT = 10_000;
 type UnitFloor = Pick<UnitSummary, 'floor' | 'floorLabel'>;
 type UnitDelivery = Pick<UnitSummary, 'deliveryDate' | 'deliveryLabel' | 'isReadyToMove'>;
 
-export function formatUnitType(unit: Pick<UnitSummary, 'type' | 'typeLabel'>): string | null {
+export function formatUnitType(
+  unit: Pick<UnitSummary, 'type' | 'typeLabel'>,
+  language = i18n.language,
+): string | null {
   const isLabelRedundant = !unit.typeLabel || unit.typeLabel.toLowerCase() === unit.type;
-  return unit.type && isLabelRedundant ? i18n.t(`unit.type.${unit.type}`) : unit.typeLabel;
+  return unit.type && isLabelRedundant
+    ? i18n.t(`unit.type.${unit.type}`, { lng: language })
+    : unit.typeLabel;
 }
 
-export function formatFloor({ floor, floorLabel }: UnitFloor): string | null {
+export function formatFloor(
+  { floor, floorLabel }: UnitFloor,
+  language = i18n.language,
+): string | null {
   if (floor === null) return floorLabel;
-  return floor === 0 ? i18n.t('unit.groundFloor') : String(floor);
+  return floor === 0 ? i18n.t('unit.groundFloor', { lng: language }) : String(floor);
 }
 
-export function formatDelivery(unit: UnitDelivery): string | null {
-  if (unit.isReadyToMove) return i18n.t('unit.readyToMove');
-  return unit.deliveryLabel ?? (unit.deliveryDate && formatMonth(unit.deliveryDate));
+export function formatDelivery(unit: UnitDelivery, language = i18n.language): string | null {
+  if (unit.isReadyToMove) return i18n.t('unit.readyToMove', { lng: language });
+  return unit.deliveryLabel ?? (unit.deliveryDate && formatMonth(unit.deliveryDate, language));
 }
 
 /** Formats as "3 beds · 145 m² · Floor 2". */
