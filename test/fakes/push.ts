@@ -1,3 +1,5 @@
+import { FakePushService } from '../../dev/standIns/FakePushService';
+
 export function createFakePush() {
-  return {};
+  return new FakePushService();
 }

@@ -1,0 +1,114 @@
+import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RowGroup } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { PagedList } from '@/components/PagedList';
+import { QueryFallback } from '@/components/QueryView';
+import { ScreenScrollView } from '@/components/Screen';
+import { SectionHeader } from '@/components/SectionHeader';
+import { flattenPages, type Page } from '@/lib/paging';
+import { useLeads } from '@/queries/leads';
+import { useProjects } from '@/queries/projects';
+import { useInvalidateResources } from '@/queries/rootKeys';
+import { useUnits } from '@/queries/units';
+
+import type { SearchScope } from '../scopes';
+import { LeadResult, ProjectResult, UnitResult } from './ResultRows';
+
+const PREVIEW_ROW_COUNT = 3;
+
+type ResultQuery<Item> = UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
+
+interface ResultGroup {
+  scope: SearchScope;
+  query: ResultQuery<unknown>;
+  /** Undefined until the query has results for the current text. */
+  previewRows: ReactElement[] | undefined;
+  list: ReactElement;
+}
+
+interface SearchResultsProps {
+  searchQuery: string;
+  scope: SearchScope;
+  onSelectScope: (scope: SearchScope) => void;
+  onClear: () => void;
+}
+
+/** The first results of every scope, or the full list of one. */
+export function SearchResults({
+  searchQuery,
+  scope: selectedScope,
+  onSelectScope,
+  onClear,
+}: SearchResultsProps): ReactNode {
+  const { t } = useTranslation();
+  const leadsQuery = useLeads({ searchQuery });
+  const projectsQuery = useProjects({ searchQuery });
+  const unitsQuery = useUnits({ searchQuery });
+  const refetchResults = useInvalidateResources('leads', 'projects', 'units');
+
+  const emptyState = (
+    <EmptyState
+      icon={SearchX}
+      title={t('search.noResultsTitle', { searchQuery })}
+      message={t('common.noResultsMessage')}
+      action={{ label: t('common.clearSearch'), variant: 'outline', onPress: onClear }}
+    />
+  );
+
+  function buildGroup<Item extends { id: string }>(
+    scope: SearchScope,
+    query: ResultQuery<Item>,
+    renderRow: (item: Item) => ReactElement,
+  ): ResultGroup {
+    // Offline, placeholder data would show the results of the previous text indefinitely.
+    const data = query.isPlaceholderData && query.isPaused ? undefined : query.data;
+    return {
+      scope,
+      query,
+      previewRows: data && flattenPages(data).slice(0, PREVIEW_ROW_COUNT).map(renderRow),
+      list: (
+        <PagedList
+          key={scope}
+          layout="grouped"
+          query={query}
+          renderItem={renderRow}
+          emptyState={emptyState}
+        />
+      ),
+    };
+  }
+
+  const groups = [
+    buildGroup('leads', leadsQuery, (lead) => <LeadResult key={lead.id} lead={lead} />),
+    buildGroup('projects', projectsQuery, (project) => (
+      <ProjectResult key={project.id} project={project} />
+    )),
+    buildGroup('units', unitsQuery, (unit) => <UnitResult key={unit.id} unit={unit} />),
+  ];
+  const selectedGroup = groups.find((group) => group.scope === selectedScope);
+  if (selectedGroup) return selectedGroup.list;
+
+  const matchedGroups = groups.filter((group) => group.previewRows?.length);
+  const unloadedGroup = groups.find((group) => !group.previewRows);
+  return (
+    <ScreenScrollView>
+      {matchedGroups.map(({ scope, previewRows }) => (
+        <Fragment key={scope}>
+          <SectionHeader
+            title={t(`search.scopes.${scope}`)}
+            action={{ label: t('common.seeAll'), onPress: () => onSelectScope(scope) }}
+          />
+          <RowGroup>{previewRows}</RowGroup>
+        </Fragment>
+      ))}
+      {unloadedGroup && (
+        <QueryFallback query={{ ...unloadedGroup.query, refetch: refetchResults }} />
+      )}
+      {!unloadedGroup && matchedGroups.length === 0 && emptyState}
+    </ScreenScrollView>
+  );
+}
