@@ -23,6 +23,7 @@ export * from './admin-auth';
 export * from './admin-applications';
 export * from './admin-catalog';
 export * from './admin-inventory';
+export * from './admin-sheets';
 export * from './admin-leads';
 export * from './admin-cils';
 export * from './admin-visits';

@@ -56,7 +56,7 @@ async def load_records(context: DemoContext) -> None:
             file_name = f"{developer.search_key}.{extension}"
             WRITERS_BY_EXTENSION[extension](SHEET_DIRECTORY / file_name, rows)
             url = f"http://{LOOPBACK_HOST}:{SHEET_HOST_PORT}/{file_name}"
-            session.add(SheetSource(developer_id=developer.id, url=url))
+            session.add(SheetSource(developer_id=developer.id, name="Availability", url=url))
 
     await sync_due_sources(context)
     async with context.session_factory.begin() as session:

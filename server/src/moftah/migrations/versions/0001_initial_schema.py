@@ -185,22 +185,6 @@ def upgrade() -> None:
         op.f("ix_projects_search_key_id"), "projects", ["search_key", "id"], unique=False
     )
     op.create_table(
-        "sheet_sources",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("developer_id", sa.Uuid(), nullable=False),
-        sa.Column("url", sa.Text(), nullable=False),
-        sa.Column("next_sync_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("last_synced_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["developer_id"], ["developers.id"], name=op.f("fk_sheet_sources_developer_id")
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_sheet_sources")),
-    )
-    op.create_index(
-        op.f("ix_sheet_sources_developer_id"), "sheet_sources", ["developer_id"], unique=False
-    )
-    op.create_table(
         "audit_records",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("admin_id", sa.Uuid(), nullable=False),
@@ -312,135 +296,35 @@ def upgrade() -> None:
         op.f("ix_push_devices_auth_session_id"), "push_devices", ["auth_session_id"], unique=False
     )
     op.create_table(
-        "units",
+        "sheet_sources",
         sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("project_id", sa.Uuid(), nullable=False),
-        sa.Column("source_id", sa.Uuid(), nullable=True),
-        sa.Column("code", sa.Text(), nullable=False),
-        sa.Column("search_key", sa.Text(), nullable=False),
-        sa.Column(
-            "type",
-            sa.Enum(
-                "apartment",
-                "villa",
-                "townhouse",
-                "duplex",
-                "chalet",
-                "office",
-                "retail",
-                name="unittype",
-                native_enum=False,
-                length=40,
-            ),
-            nullable=True,
-        ),
-        sa.Column("type_label", sa.Text(), nullable=True),
-        sa.Column("bedroom_count", sa.Integer(), nullable=True),
-        sa.Column("floor", sa.Integer(), nullable=True),
-        sa.Column("floor_label", sa.Text(), nullable=True),
-        sa.Column("finishing", sa.Text(), nullable=True),
-        sa.Column("area_m2", sa.Numeric(precision=10, scale=2), nullable=False),
-        sa.Column("price_egp", sa.BigInteger(), nullable=False),
-        sa.Column(
-            "price_per_m2_egp",
-            sa.BigInteger(),
-            sa.Computed("round(price_egp / area_m2)", persisted=True),
-            nullable=False,
-        ),
-        sa.Column("delivery_date", sa.Date(), nullable=True),
-        sa.Column("delivery_label", sa.Text(), nullable=True),
-        sa.Column("is_ready_to_move", sa.Boolean(), nullable=False),
-        sa.Column(
-            "delivery_sort_date",
-            sa.Date(),
-            sa.Computed(
-                "CASE WHEN is_ready_to_move THEN DATE '0001-01-01' ELSE COALESCE(delivery_date, DATE '9999-12-31') END",
-                persisted=True,
-            ),
-            nullable=False,
-        ),
-        sa.Column("is_listed", sa.Boolean(), nullable=False),
-        sa.Column(
-            "sheet_status",
-            sa.Enum(
-                "available", "reserved", "sold", name="unitstatus", native_enum=False, length=40
-            ),
-            nullable=False,
-        ),
-        sa.Column(
-            "hold_status",
-            sa.Enum(
-                "available", "reserved", "sold", name="unitstatus", native_enum=False, length=40
-            ),
-            nullable=True,
-        ),
-        sa.Column(
-            "status",
-            sa.Enum(
-                "available", "reserved", "sold", name="unitstatus", native_enum=False, length=40
-            ),
-            sa.Computed(
-                "CASE WHEN sheet_status = 'sold' THEN 'sold' ELSE COALESCE(hold_status, sheet_status) END",
-                persisted=True,
-            ),
-            nullable=False,
-        ),
+        sa.Column("developer_id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("url", sa.Text(), nullable=True),
+        sa.Column("host", sa.Text(), nullable=True),
+        sa.Column("mapping", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=True),
+        sa.Column("file_content", sa.LargeBinary(), nullable=True),
+        sa.Column("next_sync_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_synced_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("content_changed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("retired_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
-        sa.CheckConstraint(
-            "price_egp > 0 AND area_m2 > 0", name=op.f("ck_units_positive_price_and_area")
-        ),
-        sa.ForeignKeyConstraint(["project_id"], ["projects.id"], name=op.f("fk_units_project_id")),
         sa.ForeignKeyConstraint(
-            ["source_id"], ["sheet_sources.id"], name=op.f("fk_units_source_id")
+            ["developer_id"], ["developers.id"], name=op.f("fk_sheet_sources_developer_id")
         ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_units")),
-        sa.UniqueConstraint("project_id", "code", name=op.f("uq_units_project_id_code")),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_sheet_sources_project_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sheet_sources")),
     )
     op.create_index(
-        "ix_units_area",
-        "units",
-        ["area_m2", "id"],
-        unique=False,
-        postgresql_where=sa.text("is_listed"),
+        op.f("ix_sheet_sources_developer_id"), "sheet_sources", ["developer_id"], unique=False
     )
-    op.create_index(
-        "ix_units_delivery",
-        "units",
-        ["delivery_sort_date", "id"],
-        unique=False,
-        postgresql_where=sa.text("is_listed"),
-    )
-    op.create_index(
-        "ix_units_price",
-        "units",
-        ["price_egp", "id"],
-        unique=False,
-        postgresql_where=sa.text("is_listed"),
-    )
-    op.create_index(
-        "ix_units_price_per_m2",
-        "units",
-        ["price_per_m2_egp", "id"],
-        unique=False,
-        postgresql_where=sa.text("is_listed"),
-    )
-    op.create_index(
-        "ix_units_project_availability",
-        "units",
-        ["project_id", "status", "price_egp"],
-        unique=False,
-        postgresql_where=sa.text("is_listed"),
-    )
-    op.create_index(
-        "ix_units_search_key",
-        "units",
-        ["search_key"],
-        unique=False,
-        postgresql_using="gin",
-        postgresql_ops={"search_key": "gin_trgm_ops"},
-    )
-    op.create_index(op.f("ix_units_source_id"), "units", ["source_id"], unique=False)
     op.create_table(
         "visit_slots",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -669,26 +553,205 @@ def upgrade() -> None:
         postgresql_where=sa.text("read_at IS NULL"),
     )
     op.create_table(
-        "unit_price_changes",
+        "sheet_runs",
         sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("unit_id", sa.Uuid(), nullable=False),
-        sa.Column("previous_price_egp", sa.BigInteger(), nullable=False),
-        sa.Column("price_egp", sa.BigInteger(), nullable=False),
-        sa.Column("changed_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["unit_id"], ["units.id"], name=op.f("fk_unit_price_changes_unit_id")
+        sa.Column("source_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "trigger",
+            sa.Enum(
+                "schedule",
+                "manual",
+                "upload",
+                "mapping",
+                name="sheetruntrigger",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
         ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_unit_price_changes")),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "queued",
+                "running",
+                "needs_review",
+                "applied",
+                "failed",
+                "discarded",
+                "superseded",
+                name="sheetrunstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("file_name", sa.Text(), nullable=True),
+        sa.Column("file_content", sa.LargeBinary(), nullable=True),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("lease_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("unit_count", sa.Integer(), nullable=False),
+        sa.Column("new_count", sa.Integer(), nullable=False),
+        sa.Column("repriced_count", sa.Integer(), nullable=False),
+        sa.Column("updated_count", sa.Integer(), nullable=False),
+        sa.Column("unlisted_count", sa.Integer(), nullable=False),
+        sa.Column("row_error_count", sa.Integer(), nullable=False),
+        sa.Column("unknown_value_count", sa.Integer(), nullable=False),
+        sa.Column("review_reasons", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("error_code", sa.Text(), nullable=True),
+        sa.Column("error_message", sa.Text(), nullable=True),
+        sa.Column("report", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("confirmed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["source_id"], ["sheet_sources.id"], name=op.f("fk_sheet_runs_source_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sheet_runs")),
     )
     op.create_index(
-        op.f("ix_unit_price_changes_changed_at"), "unit_price_changes", ["changed_at"], unique=False
-    )
-    op.create_index(
-        op.f("ix_unit_price_changes_unit_id_changed_at"),
-        "unit_price_changes",
-        ["unit_id", "changed_at"],
+        op.f("ix_sheet_runs_source_id_created_at_id"),
+        "sheet_runs",
+        ["source_id", "created_at", "id"],
         unique=False,
     )
+    op.create_index(
+        "uq_sheet_runs_open_source_id",
+        "sheet_runs",
+        ["source_id"],
+        unique=True,
+        postgresql_where=sa.text("status IN ('queued', 'running', 'needs_review')"),
+    )
+    op.create_table(
+        "units",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("source_id", sa.Uuid(), nullable=True),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("search_key", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "apartment",
+                "villa",
+                "townhouse",
+                "duplex",
+                "chalet",
+                "office",
+                "retail",
+                name="unittype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("type_label", sa.Text(), nullable=True),
+        sa.Column("bedroom_count", sa.Integer(), nullable=True),
+        sa.Column("floor", sa.Integer(), nullable=True),
+        sa.Column("floor_label", sa.Text(), nullable=True),
+        sa.Column("finishing", sa.Text(), nullable=True),
+        sa.Column("area_m2", sa.Numeric(precision=10, scale=2), nullable=False),
+        sa.Column("price_egp", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "price_per_m2_egp",
+            sa.BigInteger(),
+            sa.Computed("round(price_egp / area_m2)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("delivery_date", sa.Date(), nullable=True),
+        sa.Column("delivery_label", sa.Text(), nullable=True),
+        sa.Column("is_ready_to_move", sa.Boolean(), nullable=False),
+        sa.Column(
+            "delivery_sort_date",
+            sa.Date(),
+            sa.Computed(
+                "CASE WHEN is_ready_to_move THEN DATE '0001-01-01' ELSE COALESCE(delivery_date, DATE '9999-12-31') END",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_listed", sa.Boolean(), nullable=False),
+        sa.Column(
+            "sheet_status",
+            sa.Enum(
+                "available", "reserved", "sold", name="unitstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "hold_status",
+            sa.Enum(
+                "available", "reserved", "sold", name="unitstatus", native_enum=False, length=40
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "available", "reserved", "sold", name="unitstatus", native_enum=False, length=40
+            ),
+            sa.Computed(
+                "CASE WHEN sheet_status = 'sold' THEN 'sold' ELSE COALESCE(hold_status, sheet_status) END",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "price_egp > 0 AND area_m2 > 0", name=op.f("ck_units_positive_price_and_area")
+        ),
+        sa.ForeignKeyConstraint(["project_id"], ["projects.id"], name=op.f("fk_units_project_id")),
+        sa.ForeignKeyConstraint(
+            ["source_id"], ["sheet_sources.id"], name=op.f("fk_units_source_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_units")),
+        sa.UniqueConstraint("project_id", "code", name=op.f("uq_units_project_id_code")),
+    )
+    op.create_index(
+        "ix_units_area",
+        "units",
+        ["area_m2", "id"],
+        unique=False,
+        postgresql_where=sa.text("is_listed"),
+    )
+    op.create_index(
+        "ix_units_delivery",
+        "units",
+        ["delivery_sort_date", "id"],
+        unique=False,
+        postgresql_where=sa.text("is_listed"),
+    )
+    op.create_index(
+        "ix_units_price",
+        "units",
+        ["price_egp", "id"],
+        unique=False,
+        postgresql_where=sa.text("is_listed"),
+    )
+    op.create_index(
+        "ix_units_price_per_m2",
+        "units",
+        ["price_per_m2_egp", "id"],
+        unique=False,
+        postgresql_where=sa.text("is_listed"),
+    )
+    op.create_index(
+        "ix_units_project_availability",
+        "units",
+        ["project_id", "status", "price_egp"],
+        unique=False,
+        postgresql_where=sa.text("is_listed"),
+    )
+    op.create_index(
+        "ix_units_search_key",
+        "units",
+        ["search_key"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_key": "gin_trgm_ops"},
+    )
+    op.create_index(op.f("ix_units_source_id"), "units", ["source_id"], unique=False)
     op.create_table(
         "cils",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -894,6 +957,27 @@ def upgrade() -> None:
     op.create_index(op.f("ix_quotes_pdf_id"), "quotes", ["pdf_id"], unique=False)
     op.create_index(op.f("ix_quotes_plan_id"), "quotes", ["plan_id"], unique=False)
     op.create_index(op.f("ix_quotes_unit_id"), "quotes", ["unit_id"], unique=False)
+    op.create_table(
+        "unit_price_changes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("unit_id", sa.Uuid(), nullable=False),
+        sa.Column("previous_price_egp", sa.BigInteger(), nullable=False),
+        sa.Column("price_egp", sa.BigInteger(), nullable=False),
+        sa.Column("changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["unit_id"], ["units.id"], name=op.f("fk_unit_price_changes_unit_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_unit_price_changes")),
+    )
+    op.create_index(
+        op.f("ix_unit_price_changes_changed_at"), "unit_price_changes", ["changed_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_unit_price_changes_unit_id_changed_at"),
+        "unit_price_changes",
+        ["unit_id", "changed_at"],
+        unique=False,
+    )
     op.create_table(
         "visits",
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -1,0 +1,1 @@
+"""From a link to the bytes of a file."""

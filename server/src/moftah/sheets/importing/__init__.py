@@ -1,0 +1,1 @@
+"""From parsed units to the inventory: stage, compare, apply."""

@@ -1,0 +1,46 @@
+"""Reads each file in a child process, so that no file can stall or exhaust the worker."""
+
+import asyncio
+import gc
+import multiprocessing
+import resource
+import signal
+import sys
+from concurrent.futures.process import BrokenProcessPool, ProcessPoolExecutor
+
+from moftah.core.body_limit import MEGABYTE
+from moftah.sheets.failures import SheetTooLargeError
+from moftah.sheets.importing.batch import UnitBatch, build_batch
+from moftah.sheets.reading.reader import ReadOptions
+
+MAX_MEMORY_BYTES = 1_536 * MEGABYTE
+TIMEOUT_SECONDS = 300
+
+PROCESS_CONTEXT = multiprocessing.get_context("forkserver")
+# A child imports the main script again. With its modules preloaded, it starts in milliseconds.
+PROCESS_CONTEXT.set_forkserver_preload(["moftah.cli", __name__])
+
+
+async def build_batch_in_subprocess(content: bytes, options: ReadOptions) -> UnitBatch:
+    try:
+        return await asyncio.to_thread(run_subprocess, content, options)
+    except (BrokenProcessPool, MemoryError) as error:
+        raise SheetTooLargeError(
+            f"Reading the file takes more than {MAX_MEMORY_BYTES // MEGABYTE:,} MB of memory or "
+            f"{TIMEOUT_SECONDS} seconds. Delete any stray values far below or beside the table."
+        ) from error
+
+
+def run_subprocess(content: bytes, options: ReadOptions) -> UnitBatch:
+    with ProcessPoolExecutor(1, PROCESS_CONTEXT, initializer=configure_subprocess) as executor:
+        return executor.submit(build_batch, content, options).result()
+
+
+def configure_subprocess() -> None:
+    # The process ends after one file, so collecting reference cycles would only cost time.
+    gc.disable()
+    # The default action of SIGALRM ends the process, also after its worker was killed.
+    signal.alarm(TIMEOUT_SECONDS)
+    resource.setrlimit(resource.RLIMIT_CORE, (0, 0))
+    if sys.platform == "linux":
+        resource.setrlimit(resource.RLIMIT_DATA, (MAX_MEMORY_BYTES, MAX_MEMORY_BYTES))
