@@ -1,3 +1,4 @@
+import { getErrorCode } from '@moftah/api-client';
 import type { UseQueryResult } from '@tanstack/react-query';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
@@ -43,6 +44,9 @@ interface QueryViewProps<Data> {
 
 /** Renders children with the query's data, cached or fresh, or else the query's state. */
 export function QueryView<Data>({ query, skeleton, children }: QueryViewProps<Data>): ReactNode {
-  if (query.data === undefined) return <QueryFallback query={query} skeleton={skeleton} />;
+  // A record that the member can no longer open is not shown from the cache.
+  if (query.data === undefined || getErrorCode(query.error) === 'not_found') {
+    return <QueryFallback query={query} skeleton={skeleton} />;
+  }
   return children(query.data);
 }
