@@ -1,4 +1,4 @@
-import type { PricedPlan } from '@moftah/api-client';
+import type { PlanSummary, PricedPlan } from '@moftah/api-client';
 
 import { i18n } from '@/i18n';
 
@@ -12,4 +12,19 @@ export function formatPlanTerms(plan: Pick<PricedPlan, 'downPaymentPct' | 'years
     i18n.t('plan.downPaymentPct', { percent: formatPercent(plan.downPaymentPct) }),
     plan.years > 0 && i18n.t('plan.years', { count: plan.years }),
   ]);
+}
+
+/** Returns the discount, each extra payment and the maintenance deposit that plan has. */
+export function listPlanConditions(plan: PlanSummary): string[] {
+  const extraPayments = plan.extraPayments.map(({ pct, afterMonths }) =>
+    afterMonths === null
+      ? i18n.t('plan.onDelivery', { percent: formatPercent(pct) })
+      : i18n.t('plan.afterMonths', { percent: formatPercent(pct), count: afterMonths }),
+  );
+  return [
+    plan.discountPct > 0 && i18n.t('plan.discount', { percent: formatPercent(plan.discountPct) }),
+    ...extraPayments,
+    plan.maintenancePct > 0 &&
+      i18n.t('plan.maintenance', { percent: formatPercent(plan.maintenancePct) }),
+  ].filter((condition) => condition !== false);
 }

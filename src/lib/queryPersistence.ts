@@ -9,17 +9,25 @@ import { MAX_QUERY_AGE_MS, serializeQueries } from './querySerialization';
 
 const STORAGE_KEY_PREFIX = 'queries/';
 
+interface PersistenceOptions {
+  gcTime: number;
+  meta: QueryMeta;
+}
+
 /**
  * Returns the options that keep a query readable offline after a restart.
  *
  * A pinned query is evicted last. Pin what a tab shows when it opens, so that a series of searches
  * does not evict it.
  */
-export function getPersistenceOptions({ isPinned = false } = {}): {
-  gcTime: number;
-  meta: QueryMeta;
-} {
+export function getPersistenceOptions({ isPinned = false } = {}): PersistenceOptions {
   return { gcTime: MAX_QUERY_AGE_MS, meta: { isPersisted: true, isPinned } };
+}
+
+/** Returns the persistence options of a list, which is pinned while none of its params is set. */
+export function getListPersistenceOptions(params: object): PersistenceOptions {
+  const isPinned = Object.values(params).every((value) => (value ?? '') === '');
+  return getPersistenceOptions({ isPinned });
 }
 
 /** Deletes the stored queries of every member. Queries in memory are not affected. */

@@ -49,6 +49,12 @@ export function formatUnitLayout(
   ]);
 }
 
+/** Formats as "Delivery Jun 2027" or "Ready to move". */
+export function formatLabeledDelivery(unit: UnitDelivery): string | null {
+  const delivery = formatDelivery(unit);
+  return delivery && !unit.isReadyToMove ? i18n.t('unit.deliveryOn', { date: delivery }) : delivery;
+}
+
 export function formatSyncTime({ lastSyncedAt }: DeveloperSummary): string | null {
   return lastSyncedAt && i18n.t('unit.synced', { time: formatTimeAgo(lastSyncedAt) });
 }
@@ -57,10 +63,18 @@ export function isStale({ lastSyncedAt }: DeveloperSummary): boolean {
   return lastSyncedAt === null || Date.now() - Date.parse(lastSyncedAt) > STALE_AFTER_MS;
 }
 
+/** Formats a search's totalCount, which the server does not count past MAX_EXACT_COUNT. */
+export function formatTotalCount(count: number): string {
+  return count > MAX_EXACT_COUNT
+    ? isolateLeftToRight(`${formatNumber(MAX_EXACT_COUNT)}+`)
+    : formatNumber(count);
+}
+
 export function formatUnitCount(count: number): string {
-  const formattedCount =
-    count > MAX_EXACT_COUNT
-      ? isolateLeftToRight(`${formatNumber(MAX_EXACT_COUNT)}+`)
-      : formatNumber(count);
-  return i18n.t('inventory.unitCount', { count, formattedCount });
+  return i18n.t('inventory.unitCount', { count, formattedCount: formatTotalCount(count) });
+}
+
+/** Formats as "Lotus Park · B-204". */
+export function formatUnitTitle(unit: Pick<UnitSummary, 'projectName' | 'code'>): string {
+  return joinParts([unit.projectName, isolateLeftToRight(unit.code)]);
 }

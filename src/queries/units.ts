@@ -1,8 +1,12 @@
 import {
   getUnit,
+  getUnitCount,
+  type GetUnitCountParams,
+  getUnitFilterOptions,
   listUnits,
   type ListUnitsParams,
   type UnitDetail,
+  type UnitFilterOptions,
   type UnitPage,
 } from '@moftah/api-client';
 import {
@@ -16,6 +20,7 @@ import {
 } from '@tanstack/react-query';
 
 import { cursorPaging } from '@/lib/paging';
+import { getListPersistenceOptions, getPersistenceOptions } from '@/lib/queryPersistence';
 
 import { rootKeys } from './rootKeys';
 
@@ -25,6 +30,7 @@ export function useUnits(params: ListUnitsParams): UseInfiniteQueryResult<Infini
     queryFn: ({ pageParam, signal }) => listUnits({ ...params, cursor: pageParam }, { signal }),
     placeholderData: keepPreviousData,
     ...cursorPaging,
+    ...getListPersistenceOptions(params),
   });
 }
 
@@ -32,5 +38,24 @@ export function useUnit(unitId: string | undefined): UseQueryResult<UnitDetail> 
   return useQuery({
     queryKey: [rootKeys.units, 'detail', unitId],
     queryFn: unitId ? () => getUnit(unitId) : skipToken,
+    ...getPersistenceOptions(),
+  });
+}
+
+/** Returns the number of units that match params, or undefined if it cannot be fetched. */
+export function useUnitCount(params: GetUnitCountParams): number | undefined {
+  const { data, isPaused } = useQuery({
+    queryKey: [rootKeys.units, 'count', params],
+    queryFn: ({ signal }) => getUnitCount(params, { signal }),
+    placeholderData: keepPreviousData,
+  });
+  return isPaused ? undefined : data?.totalCount;
+}
+
+export function useUnitFilterOptions(): UseQueryResult<UnitFilterOptions> {
+  return useQuery({
+    queryKey: [rootKeys.projects, 'filterOptions'],
+    queryFn: () => getUnitFilterOptions(),
+    ...getPersistenceOptions({ isPinned: true }),
   });
 }

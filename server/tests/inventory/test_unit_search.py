@@ -63,6 +63,7 @@ async def test_cursor_pages_through_equal_prices_without_repetition(client, sess
         ({"bedroomCount": 0}, {"bedroom_count": 0}, {"bedroom_count": None}),
         ({"bedroomCountMin": 5}, {"bedroom_count": 7}, {"bedroom_count": 4}),
         ({"status": "reserved"}, {"hold_status": "reserved"}, {}),
+        ({"status": ["reserved", "sold"]}, {"sheet_status": "sold"}, {}),
         ({"status": "sold"}, {"sheet_status": "sold", "hold_status": "reserved"}, {}),
         (
             {"deliveryYearMin": 2030},

@@ -1,9 +1,9 @@
 import type { DeveloperSummary, UnitSummary } from '@moftah/api-client';
 import type { LucideIcon } from 'lucide-react-native';
-import Clock from 'lucide-react-native/icons/clock';
+import Flame from 'lucide-react-native/icons/flame';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,8 +14,11 @@ import { Icon } from '@/components/Icon';
 import { Thumbnail } from '@/components/Photo';
 import { formatCompactNumber, formatEgp } from '@/lib/numbers';
 import { isolateLeftToRight, joinParts } from '@/lib/text';
-import { formatDelivery, formatSyncTime, formatUnitLayout, isStale } from '@/lib/units';
+import { formatLabeledDelivery, formatSyncTime, formatUnitLayout, isStale } from '@/lib/units';
 import { globalStyles, spacing } from '@/theme';
+
+import { StaleBadge } from './StaleBadge';
+import { UnitStatusBadge } from './UnitStatusBadge';
 
 export const UNIT_THUMBNAIL_SIZE = 84;
 
@@ -25,9 +28,8 @@ interface UnitCardProps {
   onPress: (unit: UnitSummary) => void;
 }
 
-export const UnitCard = memo(function UnitCard({ unit, developer, onPress }: UnitCardProps) {
-  const { t } = useTranslation();
-  const delivery = formatDelivery(unit);
+export function UnitCard({ unit, developer, onPress }: UnitCardProps): ReactNode {
+  const delivery = formatLabeledDelivery(unit);
 
   return (
     <Card onPress={() => onPress(unit)} style={styles.card}>
@@ -38,9 +40,7 @@ export const UnitCard = memo(function UnitCard({ unit, developer, onPress }: Uni
             <AppText variant="title" numberOfLines={1} style={globalStyles.shrink}>
               {unit.projectName}
             </AppText>
-            {developer && isStale(developer) && (
-              <Badge label={t('unit.stale')} tone="warning" icon={Clock} />
-            )}
+            <PriorityBadge unit={unit} developer={developer} />
           </View>
           <AppText variant="caption" color="secondary" numberOfLines={1}>
             {joinParts([isolateLeftToRight(unit.code), unit.city])}
@@ -50,21 +50,17 @@ export const UnitCard = memo(function UnitCard({ unit, developer, onPress }: Uni
             <AppText variant="section" color="brand">
               {formatEgp(unit.priceEgp)}
             </AppText>
-            <Badge
-              label={t('unit.earn', { amount: formatCompactNumber(unit.estimatedPayoutEgp) })}
-              tone="success"
-            />
+            {unit.status === 'available' ? (
+              <PayoutBadge payoutEgp={unit.estimatedPayoutEgp} />
+            ) : (
+              <UnitStatusBadge status={unit.status} />
+            )}
           </View>
         </View>
       </View>
       <Divider />
       <View style={styles.wrappingRow}>
-        {delivery !== null && (
-          <Footnote
-            icon={KeyRound}
-            text={unit.isReadyToMove ? delivery : t('unit.deliveryOn', { date: delivery })}
-          />
-        )}
+        {delivery !== null && <Footnote icon={KeyRound} text={delivery} />}
         {developer && (
           <Footnote
             icon={RefreshCw}
@@ -74,7 +70,21 @@ export const UnitCard = memo(function UnitCard({ unit, developer, onPress }: Uni
       </View>
     </Card>
   );
-});
+}
+
+/** The title has room for one badge, and a stale price matters more than a launch. */
+function PriorityBadge({ unit, developer }: Omit<UnitCardProps, 'onPress'>): ReactNode {
+  const { t } = useTranslation();
+  if (developer && isStale(developer)) return <StaleBadge />;
+  return unit.isHotLaunch && <Badge label={t('unit.launch')} tone="info" icon={Flame} />;
+}
+
+function PayoutBadge({ payoutEgp }: { payoutEgp: number }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Badge label={t('unit.earn', { amount: formatCompactNumber(payoutEgp) })} tone="success" />
+  );
+}
 
 function Footnote({ icon, text }: { icon: LucideIcon; text: string }): ReactNode {
   return (

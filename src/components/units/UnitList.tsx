@@ -9,11 +9,12 @@ import { UNIT_THUMBNAIL_SIZE, UnitCard } from './UnitCard';
 
 interface UnitListProps {
   query: ReturnType<typeof useUnits>;
+  header?: ReactElement;
   emptyState: ReactElement;
   onPressUnit: (unit: UnitSummary) => void;
 }
 
-export function UnitList({ query, emptyState, onPressUnit }: UnitListProps): ReactNode {
+export function UnitList({ query, header, emptyState, onPressUnit }: UnitListProps): ReactNode {
   const developers = useMemo(
     () => query.data?.pages.flatMap((page) => page.developers) ?? [],
     [query.data],
@@ -21,6 +22,7 @@ export function UnitList({ query, emptyState, onPressUnit }: UnitListProps): Rea
   return (
     <PagedList
       query={query}
+      header={header}
       emptyState={emptyState}
       skeleton={<CardListSkeleton imageSize={UNIT_THUMBNAIL_SIZE} />}
       renderItem={(unit) => (

@@ -1,58 +1,77 @@
+import type { UnitDetail } from '@moftah/api-client';
+import Clock from 'lucide-react-native/icons/clock';
+import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { RowGroup } from '@/components/Card';
-import { Photo } from '@/components/Photo';
-import { QueryView } from '@/components/QueryView';
-import { Screen, ScreenScrollView } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
-import { SectionHeader } from '@/components/SectionHeader';
+import { IconButton } from '@/components/IconButton';
+import { Notice } from '@/components/Notice';
+import { useContactLinks } from '@/hooks/useContactLinks';
+import { formatEgp, formatPercent } from '@/lib/numbers';
+import { joinParts } from '@/lib/text';
+import { formatUnitTitle, isStale } from '@/lib/units';
 import type { ScreenProps } from '@/navigation/types';
 import { useUnit } from '@/queries/units';
-import { spacing } from '@/theme';
 
-import { EstimatedPayoutCard } from './components/EstimatedPayoutCard';
-import { PricedPlanRow } from './components/PricedPlanRow';
+import { CommissionCard } from './components/CommissionCard';
+import { UnitActionBar } from './components/UnitActionBar';
+import {
+  PriceHistorySection,
+  UnitDetailsSection,
+  UnitPlansSection,
+} from './components/UnitSections';
 import { UnitSummaryCard } from './components/UnitSummaryCard';
+import { GalleryScreen } from './gallery/GalleryScreen';
+import { buildShareText } from './unitText';
 
-export function UnitDetailScreen({ navigation, route }: ScreenProps<'UnitDetail'>): ReactNode {
+export function UnitDetailScreen({ route }: ScreenProps<'UnitDetail'>): ReactNode {
   const { t } = useTranslation();
-  const { unitId } = route.params;
-  const unitQuery = useUnit(unitId);
-
-  const footer = unitQuery.data && (
-    <Button
-      label={t('unitDetail.startDeal')}
-      isDisabled={!unitQuery.data.isListed || unitQuery.data.status !== 'available'}
-      onPress={() => navigation.navigate('StartDeal', { unitId })}
-    />
-  );
+  const unitQuery = useUnit(route.params.unitId);
+  const { data } = unitQuery;
 
   return (
-    <Screen header={<ScreenHeader title={t('unitDetail.title')} />} footer={footer}>
-      <ScreenScrollView onRefresh={unitQuery.refetch}>
-        <QueryView query={unitQuery}>
-          {(unit) => (
-            <>
-              <Photo url={unit.photos[0]} style={styles.cover} />
-              <UnitSummaryCard unit={unit} />
-              <EstimatedPayoutCard unit={unit} />
-              <SectionHeader title={t('unitDetail.paymentPlans')} />
-              <RowGroup>
-                {unit.paymentPlans.map((plan) => (
-                  <PricedPlanRow key={plan.id} plan={plan} />
-                ))}
-              </RowGroup>
-            </>
+    <GalleryScreen
+      query={unitQuery}
+      title={data ? formatUnitTitle(data) : t('unitDetail.title')}
+      headerAction={data && <ShareButton unit={data} />}
+      footer={data && <UnitActionBar unit={data} />}
+    >
+      {(unit) => (
+        <>
+          <UnitSummaryCard unit={unit} />
+          {isStale(unit.developer) && (
+            <Notice
+              tone="warning"
+              icon={Clock}
+              title={t('unitDetail.staleTitle')}
+              message={t('unitDetail.staleMessage')}
+            />
           )}
-        </QueryView>
-      </ScreenScrollView>
-    </Screen>
+          <CommissionCard
+            title={t('unitDetail.estimatedPayout')}
+            caption={joinParts([formatPercent(unit.commissionRate), t('unitDetail.beforeTax')])}
+            value={formatEgp(unit.estimatedPayoutEgp)}
+          />
+          <UnitPlansSection unit={unit} />
+          <PriceHistorySection unit={unit} />
+          <UnitDetailsSection unit={unit} />
+        </>
+      )}
+    </GalleryScreen>
   );
 }
 
-const styles = StyleSheet.create({
-  cover: { height: 220, margin: -spacing.lg, marginBottom: -spacing.xxl },
-});
+/** Only a unit that a client can still buy is offered for sharing. */
+function ShareButton({ unit }: { unit: UnitDetail }): ReactNode {
+  const { t } = useTranslation();
+  const { openWhatsApp } = useContactLinks();
+  if (!unit.isListed || unit.status !== 'available') return null;
+
+  return (
+    <IconButton
+      icon={Share2}
+      label={t('unitDetail.share')}
+      onPress={() => openWhatsApp(null, buildShareText(unit))}
+    />
+  );
+}

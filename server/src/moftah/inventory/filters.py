@@ -29,7 +29,7 @@ TYPES_BY_SEARCH_TERM = {
 
 def build_unit_conditions(filters: UnitFilters) -> list[ColumnElement[bool]]:
     """Return conditions on the units table that select the listed units matching filters."""
-    conditions = [Unit.is_listed.expression, Unit.status == filters.status]
+    conditions = [Unit.is_listed.expression, Unit.status.in_(filters.status)]
     if filters.project is not None:
         conditions.append(Unit.project_id == filters.project)
     if filters.developer:

@@ -45,7 +45,7 @@ class UnitFilters(ApiModel):
     is_ready_to_move: bool = Field(
         default=False, description="Only units that are marked ready or whose delivery is past."
     )
-    status: UnitStatus = UnitStatus.AVAILABLE
+    status: list[UnitStatus] = Field(default=[UnitStatus.AVAILABLE], max_length=MAX_FILTER_VALUES)
 
 
 class UnitQuery(UnitFilters, PageQuery):

@@ -1,0 +1,84 @@
+import type { ProjectDetail } from '@moftah/api-client';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { SectionHeader } from '@/components/SectionHeader';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { formatPercent } from '@/lib/numbers';
+import type { ScreenProps } from '@/navigation/types';
+import { useProject } from '@/queries/projects';
+import { globalStyles } from '@/theme';
+
+import { CommissionCard } from './components/CommissionCard';
+import {
+  ProjectPlansSection,
+  ProjectSummaryCard,
+  UnitTypesSection,
+} from './components/ProjectSections';
+import { GalleryScreen } from './gallery/GalleryScreen';
+import { useOpenProjectUnits } from './hooks/useOpenProjectUnits';
+
+export function ProjectDetailScreen({ route }: ScreenProps<'ProjectDetail'>): ReactNode {
+  const { t } = useTranslation();
+  const projectQuery = useProject(route.params.projectId);
+
+  return (
+    <GalleryScreen
+      query={projectQuery}
+      title={projectQuery.data?.name ?? t('projectDetail.title')}
+      footer={projectQuery.data && <ProjectActionBar project={projectQuery.data} />}
+    >
+      {(project) => (
+        <>
+          <ProjectSummaryCard project={project} />
+          <CommissionCard
+            title={t('projectDetail.commission')}
+            caption={t('projectDetail.commissionBasis')}
+            value={formatPercent(project.commissionRate)}
+          />
+          {project.description !== '' && (
+            <>
+              <SectionHeader title={t('projectDetail.about')} />
+              <AppText selectable color="onTint">
+                {project.description}
+              </AppText>
+            </>
+          )}
+          <UnitTypesSection project={project} />
+          <ProjectPlansSection project={project} />
+        </>
+      )}
+    </GalleryScreen>
+  );
+}
+
+function ProjectActionBar({ project }: { project: ProjectDetail }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const openUnits = useOpenProjectUnits(project);
+  const hasUnits = project.availableUnitCount > 0;
+
+  return (
+    <View style={globalStyles.row}>
+      <Button
+        label={t('unitDetail.bookVisit')}
+        variant={hasUnits ? 'secondary' : 'primary'}
+        isDisabled={!isOnline}
+        onPress={() => navigation.navigate('BookVisit', { projectId: project.id })}
+        style={globalStyles.fill}
+      />
+      {hasUnits && (
+        <Button
+          label={t('projectDetail.viewUnits')}
+          onPress={openUnits}
+          style={globalStyles.fill}
+        />
+      )}
+    </View>
+  );
+}

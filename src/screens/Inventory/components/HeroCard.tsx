@@ -1,0 +1,60 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { colors, radius, shadows, spacing } from '@/theme';
+
+const MIN_WIDTH_FOR_ONE_ROW = 350;
+
+interface Fact {
+  icon: LucideIcon;
+  label: string;
+  value: string | number | null;
+}
+
+/** The card that overlaps a gallery: children, then a tile for each fact whose value is known. */
+export function HeroCard({ facts, children }: PropsWithChildren<{ facts: Fact[] }>): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const hasTwoColumns = width / fontScale < MIN_WIDTH_FOR_ONE_ROW;
+  const knownFacts = facts.filter((fact) => fact.value !== null);
+
+  return (
+    <Card style={styles.card}>
+      <View>{children}</View>
+      <View style={styles.facts}>
+        {knownFacts.map(({ icon, label, value }) => (
+          <View key={label} accessible style={[styles.fact, hasTwoColumns && styles.halfWidth]}>
+            <Icon icon={icon} size={18} color={colors.text.brand} />
+            <AppText weight="bold" align="center">
+              {value}
+            </AppText>
+            <AppText variant="footnote" color="secondary" align="center">
+              {label}
+            </AppText>
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: radius.hero, ...shadows.raised },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  fact: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xxs,
+    paddingHorizontal: spacing.xxs,
+    paddingVertical: spacing.sm,
+    borderWidth: 1,
+    borderColor: colors.border.default,
+    borderRadius: radius.thumbnail,
+    backgroundColor: colors.background.screen,
+  },
+  halfWidth: { minWidth: '45%' },
+});

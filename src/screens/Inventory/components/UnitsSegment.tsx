@@ -1,0 +1,110 @@
+import { useNavigation } from '@react-navigation/native';
+import BuildingComplex from 'lucide-react-native/icons/building-complex';
+import SearchX from 'lucide-react-native/icons/search-x';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { EmptyState, NoSearchResults } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { ListToolbar } from '@/components/Screen';
+import { SearchField } from '@/components/SearchField';
+import { UnitList } from '@/components/units/UnitList';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { buildUnitParams } from '@/lib/unitFilters';
+import { useUnits } from '@/queries/units';
+import { globalStyles } from '@/theme';
+
+import { ActiveFilterChips } from '../filters/ActiveFilterChips';
+import { FilterSheet } from '../filters/FilterSheet';
+import { DEFAULT_UNIT_SORT, type InventoryStore } from '../hooks/useInventoryState';
+import { UnitResultsBar } from './UnitResultsBar';
+
+export function UnitsSegment({ state, updateState }: InventoryStore): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
+  const params = {
+    ...buildUnitParams(state.unitFilters, useDebouncedValue(state.searchText)),
+    sort: state.unitSort === DEFAULT_UNIT_SORT ? undefined : state.unitSort,
+  };
+  const unitsQuery = useUnits(params);
+
+  return (
+    <>
+      <ListToolbar>
+        <View style={globalStyles.row}>
+          <SearchField
+            label={t('inventory.searchPlaceholder')}
+            value={state.searchText}
+            onChange={(searchText) => updateState({ searchText })}
+            style={globalStyles.fill}
+          />
+          <IconButton
+            icon={SlidersHorizontal}
+            label={t('filters.title')}
+            variant="primary"
+            onPress={() => setIsFilterSheetOpen(true)}
+          />
+        </View>
+      </ListToolbar>
+      <UnitList
+        // A new search starts at the top of the list.
+        key={JSON.stringify(params)}
+        query={unitsQuery}
+        header={
+          <>
+            <ActiveFilterChips
+              filters={state.unitFilters}
+              onChange={(unitFilters) => updateState({ unitFilters })}
+            />
+            <UnitResultsBar
+              query={unitsQuery}
+              sort={state.unitSort}
+              onChangeSort={(unitSort) => updateState({ unitSort })}
+            />
+          </>
+        }
+        emptyState={<NoUnits state={state} updateState={updateState} />}
+        onPressUnit={(unit) => navigation.navigate('UnitDetail', { unitId: unit.id })}
+      />
+      {isFilterSheetOpen && (
+        <FilterSheet
+          filters={state.unitFilters}
+          searchText={state.searchText}
+          onApply={(unitFilters) => updateState({ unitFilters })}
+          onClose={() => setIsFilterSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function NoUnits({ state, updateState }: InventoryStore): ReactNode {
+  const { t } = useTranslation();
+  const clearFilters = (): void => updateState({ searchText: '', unitFilters: {} });
+
+  if (Object.keys(state.unitFilters).length > 0) {
+    return (
+      <EmptyState
+        icon={SearchX}
+        title={t('inventory.noResultsTitle')}
+        message={t('inventory.noResultsMessage')}
+        action={{ label: t('common.clearFilters'), variant: 'outline', onPress: clearFilters }}
+      />
+    );
+  }
+  if (state.searchText) return <NoSearchResults onClear={clearFilters} />;
+  return (
+    <EmptyState
+      icon={BuildingComplex}
+      title={t('inventory.emptyTitle')}
+      message={t('inventory.emptyMessage')}
+      action={{
+        label: t('inventory.browseCatalog'),
+        onPress: () => updateState({ segment: 'catalog' }),
+      }}
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import type { UnitSort } from '@moftah/api-client';
+import { useState } from 'react';
+
+import type { UnitFilters } from '@/lib/unitFilters';
+import type { InventoryTabParams } from '@/navigation/routes/inventory';
+
+export const DEFAULT_UNIT_SORT: UnitSort = 'price_asc';
+
+interface InventoryState {
+  segment: 'units' | 'catalog';
+  searchText: string;
+  unitFilters: UnitFilters;
+  unitSort: UnitSort;
+  catalogFilters: { city?: string; isHotLaunch?: true };
+}
+
+export interface InventoryStore {
+  state: InventoryState;
+  updateState: (changes: Partial<InventoryState>) => void;
+}
+
+function buildInitialState(params: InventoryTabParams = {}): InventoryState {
+  return {
+    segment: params.segment ?? (params.isHotLaunch ? 'catalog' : 'units'),
+    searchText: params.searchQuery ?? '',
+    unitFilters: params.unitFilters ?? {},
+    unitSort: DEFAULT_UNIT_SORT,
+    catalogFilters: params.isHotLaunch ? { isHotLaunch: true } : {},
+  };
+}
+
+/** Holds the state of both segments, and resets it each time another screen passes params. */
+export function useInventoryState(params: InventoryTabParams | undefined): InventoryStore {
+  const [state, setState] = useState(() => buildInitialState(params));
+  const [appliedParams, setAppliedParams] = useState(params);
+
+  if (params && params !== appliedParams) {
+    setAppliedParams(params);
+    setState(buildInitialState(params));
+  }
+
+  return { state, updateState: (changes) => setState((current) => ({ ...current, ...changes })) };
+}
