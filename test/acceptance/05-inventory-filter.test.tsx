@@ -3,6 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { fillField, openTab, pressControl, renderApp } from '@test/renderApp';
 import { server } from '@test/server';
 
+// The filter offers delivery years from the current year on.
+beforeEach(() => {
+  const getRealTime = Date.now;
+  const offsetMs = Date.parse('2027-06-01') - getRealTime();
+  jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() + offsetMs);
+});
+
 test('delivery in 2027 and a price up to 8,000,000 list only matching available units', async () => {
   for (const fields of [
     { code: 'UNIT-MATCH', priceEgp: 8_000_000, deliveryDate: '2027-12-31' },

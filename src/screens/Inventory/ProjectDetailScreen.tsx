@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { SectionHeader } from '@/components/SectionHeader';
+import { ProjectVisitSlots } from '@/components/visits/ProjectVisitSlots';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { formatPercent } from '@/lib/numbers';
 import type { ScreenProps } from '@/navigation/types';
@@ -50,6 +51,7 @@ export function ProjectDetailScreen({ route }: ScreenProps<'ProjectDetail'>): Re
           )}
           <UnitTypesSection project={project} />
           <ProjectPlansSection project={project} />
+          <ProjectVisitSlots projectId={project.id} />
         </>
       )}
     </GalleryScreen>

@@ -43,6 +43,7 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
             <ScrollView maximumZoomScale={MAX_ZOOM_SCALE} alwaysBounceVertical={false}>
               <Image
                 accessible
+                role="img"
                 accessibilityLabel={t('gallery.photo', { number: index + 1, total: photos.length })}
                 source={resolveMediaUrl(url)}
                 contentFit="contain"
