@@ -8,6 +8,7 @@ import { createDeviceServices } from '@/services/deviceServices';
 import type { AppServices } from '@/services/types';
 
 import { App } from '../App';
+import { browserDateTimePicker } from './standIns/browserDateTimePicker';
 import { BrowserFrame, browserLayoutDirection } from './standIns/browserLayout';
 import { browserTokenStorage } from './standIns/browserTokenStorage';
 import { browserDocuments } from './standIns/browserDocuments';
@@ -32,6 +33,7 @@ const phoneServices: AppServices = {
 
 const browserServices: AppServices = {
   ...phoneServices,
+  dateTimePicker: browserDateTimePicker,
   layoutDirection: browserLayoutDirection,
   documents: browserDocuments,
   photoPicker: browserPhotoPicker,

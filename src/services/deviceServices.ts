@@ -1,5 +1,6 @@
 import { expoAppUpdates } from './appUpdates';
 import { createConnectivityService } from './connectivity';
+import { nativeDateTimePicker } from './dateTimePicker';
 import { nativeLayoutDirection } from './layoutDirection';
 import { expoLinks } from './links';
 import { expoDocuments } from './documents';
@@ -13,6 +14,7 @@ export function createDeviceServices(apiUrl: string): AppServices {
     apiUrl,
     appUpdates: expoAppUpdates,
     connectivity: createConnectivityService(apiUrl),
+    dateTimePicker: nativeDateTimePicker,
     layoutDirection: nativeLayoutDirection,
     links: expoLinks,
     documents: expoDocuments,

@@ -1,5 +1,6 @@
 import type { AppUpdateService } from './appUpdates';
 import type { ConnectivityService } from './connectivity';
+import type { DateTimePickerService } from './dateTimePicker';
 import type { LayoutDirectionService } from './layoutDirection';
 import type { LinkService } from './links';
 import type { DocumentService } from './documents';
@@ -12,6 +13,7 @@ export interface AppServices {
   apiUrl: string;
   appUpdates: AppUpdateService;
   connectivity: ConnectivityService;
+  dateTimePicker: DateTimePickerService;
   layoutDirection: LayoutDirectionService;
   links: LinkService;
   documents: DocumentService;

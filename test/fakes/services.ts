@@ -2,6 +2,7 @@ import type { AppServices } from '@/services/types';
 
 import { server } from '../server';
 import { createFakeConnectivity } from './connectivity';
+import { fakeDateTimePicker } from './dateTimePicker';
 import { createFakeDocuments } from './documents';
 import { createFakePhotoPicker } from './photoPicker';
 import { createFakePush } from './push';
@@ -12,6 +13,7 @@ export function createFakeServices() {
     apiUrl: server.url,
     appUpdates: { downloadUpdate: jest.fn(async () => false), restartApp: jest.fn(async () => {}) },
     connectivity: createFakeConnectivity(),
+    dateTimePicker: fakeDateTimePicker,
     layoutDirection: { setRightToLeft: jest.fn(async (_isRightToLeft: boolean) => {}) },
     links: { openUrl: jest.fn(async (_url: string) => {}), openSettings: jest.fn(async () => {}) },
     documents: createFakeDocuments(),

@@ -1,21 +1,20 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod/mini';
 
 import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { ErrorNotice } from '@/components/Notice';
-import { PhoneField } from '@/components/PhoneField';
-import { TextField } from '@/components/TextField';
-import { getFieldProps, nameSchema, phoneSchema, showFieldErrors } from '@/lib/forms';
+import { showFieldErrors } from '@/lib/forms';
 import { useCreateLead } from '@/queries/leads';
 
-const leadSchema = z.object({ name: nameSchema, phone: phoneSchema });
+import { DuplicateLeadNotice } from './DuplicateLeadNotice';
+import { LeadContactFields } from './LeadContactFields';
+import { useLeadForm } from './useLeadForm';
 
 interface NewLeadSheetProps {
+  /** Receives the new lead, or the existing duplicate that the member chose instead. */
   onCreate: (leadId: string) => void;
   onClose: () => void;
 }
@@ -23,59 +22,49 @@ interface NewLeadSheetProps {
 export function NewLeadSheet({ onCreate, onClose }: NewLeadSheetProps): ReactNode {
   const { t } = useTranslation();
   const [leadId] = useState(randomUUID);
+  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const createLead = useCreateLead();
-  const form = useForm({
-    resolver: zodResolver(leadSchema),
-    defaultValues: { name: '', phone: '' },
-  });
+  const form = useLeadForm();
+
+  function selectLead(selectedLeadId: string): void {
+    onClose();
+    onCreate(selectedLeadId);
+  }
 
   const submitForm = form.handleSubmit((values) =>
     createLead.mutate(
       { id: leadId, ...values },
-      {
-        onSuccess() {
-          onClose();
-          onCreate(leadId);
-        },
-        onError: (error) => showFieldErrors(form, error),
-      },
+      { onSuccess: () => selectLead(leadId), onError: (error) => showFieldErrors(form, error) },
     ),
   );
 
+  if (isConfirmingClose) {
+    return (
+      <ConfirmSheet
+        title={t('leadQueue.discardTitle')}
+        message={t('common.discardMessage')}
+        confirmLabel={t('common.discard')}
+        dismissLabel={t('common.keepEditing')}
+        isDestructive
+        onConfirm={onClose}
+        onClose={() => setIsConfirmingClose(false)}
+      />
+    );
+  }
   return (
     <BottomSheet
       title={t('leadPicker.newLead')}
-      onClose={onClose}
+      onClose={form.formState.isDirty ? () => setIsConfirmingClose(true) : onClose}
       footer={
         <Button label={t('common.save')} isLoading={createLead.isPending} onPress={submitForm} />
       }
     >
-      <Controller
-        control={form.control}
-        name="name"
-        render={(controller) => (
-          <TextField
-            {...getFieldProps(controller)}
-            label={t('leadPicker.name')}
-            autoFocus
-            autoCapitalize="words"
-            returnKeyType="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => form.setFocus('phone')}
-          />
-        )}
-      />
-      <Controller
-        control={form.control}
-        name="phone"
-        render={(controller) => (
-          <PhoneField
-            {...getFieldProps(controller)}
-            label={t('leadPicker.phone')}
-            returnKeyType="done"
-            onSubmitEditing={() => submitForm()}
-          />
-        )}
+      <LeadContactFields form={form} onSubmit={submitForm} />
+      <DuplicateLeadNotice
+        form={form}
+        leadId={leadId}
+        actionLabel={t('leadForm.useDuplicate')}
+        onSelect={selectLead}
       />
       <ErrorNotice error={createLead.error} />
     </BottomSheet>

@@ -1,9 +1,31 @@
+import { Stack } from '@/navigation/Stack';
+import { CilDetailScreen } from '@/screens/Leads/CilDetailScreen';
+import { EditLeadScreen } from '@/screens/Leads/EditLeadScreen';
+import { LeadDetailScreen } from '@/screens/Leads/LeadDetailScreen';
+import { LeadNoteScreen } from '@/screens/Leads/LeadNoteScreen';
+import { MyCilsScreen } from '@/screens/Leads/MyCilsScreen';
+import { NewLeadScreen } from '@/screens/Leads/NewLeadScreen';
+import { RegisterCilScreen } from '@/screens/Leads/RegisterCilScreen';
+
 export type LeadParamList = {
-  NewLead: undefined;
+  /** rejectedLeadId opens a queued lead that the server refused, for correction. */
+  NewLead: { rejectedLeadId: string } | undefined;
   LeadDetail: { leadId: string };
+  EditLead: { leadId: string };
+  LeadNote: { leadId: string; note?: { id: string; text: string } };
   RegisterCil: { leadId: string; projectId?: string };
   CilDetail: { cilId: string };
   MyCils: undefined;
 };
 
-export const leadRoutes = <></>;
+export const leadRoutes = (
+  <>
+    <Stack.Screen name="NewLead" component={NewLeadScreen} />
+    <Stack.Screen name="LeadDetail" component={LeadDetailScreen} />
+    <Stack.Screen name="EditLead" component={EditLeadScreen} />
+    <Stack.Screen name="LeadNote" component={LeadNoteScreen} />
+    <Stack.Screen name="RegisterCil" component={RegisterCilScreen} />
+    <Stack.Screen name="CilDetail" component={CilDetailScreen} />
+    <Stack.Screen name="MyCils" component={MyCilsScreen} />
+  </>
+);

@@ -1,10 +1,85 @@
-import type { ReactNode } from 'react';
+import type { LeadStatus } from '@moftah/api-client';
+import Users from 'lucide-react-native/icons/users';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '@/components/Screen';
+import { EmptyState, NoSearchResults } from '@/components/EmptyState';
+import { FLOATING_BUTTON_INSET, FloatingButton } from '@/components/FloatingButton';
+import { LeadRow } from '@/components/leads/LeadRow';
+import { PagedList } from '@/components/PagedList';
+import { ListToolbar, Screen } from '@/components/Screen';
+import { SearchField } from '@/components/SearchField';
 import { TabHeader } from '@/components/TabHeader';
+import type { TabScreenProps } from '@/navigation/types';
 
-export function LeadsScreen(): ReactNode {
+import { LeadStatusChips } from './components/LeadStatusChips';
+import { UnreadableLeadsNotice } from './components/UnreadableLeadsNotice';
+import { useLeadList } from './hooks/useLeadList';
+
+export function LeadsScreen({ navigation }: TabScreenProps<'Leads'>): ReactNode {
   const { t } = useTranslation();
-  return <Screen header={<TabHeader title={t('tabs.Leads')} />} />;
+  const [searchText, setSearchText] = useState('');
+  const [status, setStatus] = useState<LeadStatus>();
+  const { query, leads, counts, pendingCount, refetchList } = useLeadList(searchText, status);
+
+  function clearFilters(): void {
+    setSearchText('');
+    setStatus(undefined);
+  }
+
+  function openNewLead(): void {
+    // A filter could hide the new lead.
+    clearFilters();
+    navigation.navigate('NewLead');
+  }
+
+  const emptyList = status ? (
+    <EmptyState
+      icon={Users}
+      title={t('leadList.emptyStatusTitle')}
+      message={t(`lead.statusDescription.${status}`)}
+      action={{ label: t('common.clearFilters'), variant: 'outline', onPress: clearFilters }}
+    />
+  ) : (
+    <EmptyState
+      icon={Users}
+      title={t('leadPicker.emptyTitle')}
+      message={t('leadPicker.emptyMessage')}
+      action={{ label: t('leadList.addFirstLead'), onPress: openNewLead }}
+    />
+  );
+
+  return (
+    <Screen
+      header={<TabHeader title={t('tabs.Leads')} />}
+      offlineMessage={pendingCount ? t('leadQueue.offline', { count: pendingCount }) : undefined}
+    >
+      <ListToolbar>
+        <SearchField
+          label={t('leadPicker.searchPlaceholder')}
+          value={searchText}
+          onChange={setSearchText}
+        />
+        <LeadStatusChips counts={counts} selectedStatus={status} onSelect={setStatus} />
+        <UnreadableLeadsNotice />
+      </ListToolbar>
+      <PagedList
+        // A new key scrolls the list of another status to its top.
+        key={status}
+        query={query}
+        items={leads}
+        layout="grouped"
+        bottomInset={FLOATING_BUTTON_INSET}
+        onRefresh={refetchList}
+        emptyState={searchText ? <NoSearchResults onClear={clearFilters} /> : emptyList}
+        renderItem={(lead) => (
+          <LeadRow
+            lead={lead}
+            onPress={() => navigation.navigate('LeadDetail', { leadId: lead.id })}
+          />
+        )}
+      />
+      <FloatingButton label={t('leadPicker.newLead')} onPress={openNewLead} />
+    </Screen>
+  );
 }

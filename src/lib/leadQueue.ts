@@ -1,0 +1,79 @@
+/** Delivery of queued leads. `POST /leads` is idempotent, so sending a lead again is safe. */
+import {
+  createLead,
+  getErrorCode,
+  getErrorStatus,
+  getFieldErrors,
+  type LeadSummary,
+} from '@moftah/api-client';
+
+import {
+  buildQueuedLead,
+  deleteQueuedLeads,
+  type LeadDraft,
+  loadLeadQueue,
+  type QueuedLead,
+  saveQueuedLead,
+} from './leadQueueStorage';
+
+/** The API's refusals of a lead's content. Every other failure is retried. */
+const REJECTION_CODES = ['invalid_input', 'payload_too_large'];
+const SESSION_FAILURE_STATUSES = [401, 403];
+
+export interface LeadSender {
+  memberId: string;
+  token: string;
+  /** Runs once the server has the lead, and before the lead leaves the queue. */
+  onSent: (lead: LeadSummary) => Promise<void>;
+}
+
+async function sendLead(sender: LeadSender, lead: LeadDraft): Promise<void> {
+  // The default header could belong to another member by the time this request starts.
+  const headers = { Authorization: `Bearer ${sender.token}` };
+  const savedLead = await createLead(lead, { headers });
+  // A captive portal answers 200 without forwarding the request.
+  if (savedLead.id !== lead.id) throw new Error(`the response does not contain id=${lead.id}`);
+  await sender.onSent(savedLead);
+}
+
+/** Stores lead, or sends it at once if storage is full. Rejects if neither is possible. */
+export async function enqueueLead(sender: LeadSender, lead: LeadDraft): Promise<void> {
+  try {
+    await saveQueuedLead(sender.memberId, buildQueuedLead(lead));
+  } catch {
+    await sendLead(sender, lead);
+  }
+}
+
+async function sendQueuedLead(sender: LeadSender, entry: QueuedLead): Promise<void> {
+  try {
+    await sendLead(sender, entry.lead);
+  } catch (error) {
+    if (!REJECTION_CODES.includes(getErrorCode(error))) throw error;
+    const rejectionCode = getFieldErrors(error)[0]?.code ?? getErrorCode(error);
+    await saveQueuedLead(sender.memberId, { ...entry, rejectionCode });
+    return;
+  }
+  await deleteQueuedLeads(sender.memberId, [entry.lead.id]);
+}
+
+function affectsEveryLead(error: unknown): boolean {
+  const isSessionFailure = SESSION_FAILURE_STATUSES.includes(getErrorStatus(error) ?? 0);
+  return isSessionFailure || getErrorCode(error) === 'network_error';
+}
+
+export function isPendingEntry(entry: QueuedLead): boolean {
+  return entry.rejectionCode === null;
+}
+
+/** Sends the member's pending leads, oldest first. A lead that fails stays for the next call. */
+export async function sendQueuedLeads(sender: LeadSender): Promise<void> {
+  const { entries } = await loadLeadQueue(sender.memberId);
+  for (const entry of entries.filter(isPendingEntry)) {
+    try {
+      await sendQueuedLead(sender, entry);
+    } catch (error) {
+      if (affectsEveryLead(error)) return;
+    }
+  }
+}

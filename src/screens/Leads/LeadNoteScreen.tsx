@@ -1,0 +1,91 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { randomUUID } from 'expo-crypto';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactNode, useState } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod/mini';
+
+import { Button } from '@/components/Button';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { DiscardChangesGuard } from '@/components/DiscardChangesGuard';
+import { IconButton } from '@/components/IconButton';
+import { ErrorNotice } from '@/components/Notice';
+import { Screen, ScreenScrollView } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { TextField } from '@/components/TextField';
+import { getFieldProps, longTextSchema } from '@/lib/forms';
+import type { ScreenProps } from '@/navigation/types';
+import { useDeleteNote, useSaveNote } from '@/queries/leadTimeline';
+
+import { useCloseOnSuccess } from './hooks/useCloseOnSuccess';
+
+const noteSchema = z.object({ text: longTextSchema });
+
+export function LeadNoteScreen({ route }: ScreenProps<'LeadNote'>): ReactNode {
+  const { t } = useTranslation();
+  const { leadId, note } = route.params;
+  const [noteId] = useState(() => note?.id ?? randomUUID());
+  const [isDeleting, setIsDeleting] = useState(false);
+  const saveNote = useSaveNote(leadId, noteId);
+  const deleteNote = useDeleteNote(leadId, noteId);
+  const form = useForm({
+    resolver: zodResolver(noteSchema),
+    defaultValues: { text: note?.text ?? '' },
+  });
+  const isClosing = saveNote.isSuccess || deleteNote.isSuccess;
+  useCloseOnSuccess(isClosing, saveNote.isSuccess ? t('leadNote.saved') : t('leadNote.deleted'));
+
+  const deleteButton = note && (
+    <IconButton icon={Trash} label={t('leadNote.delete')} onPress={() => setIsDeleting(true)} />
+  );
+  const footer = (
+    <>
+      <ErrorNotice error={saveNote.error} />
+      <Button
+        label={t('common.save')}
+        isLoading={saveNote.isPending || saveNote.isSuccess}
+        onPress={form.handleSubmit(({ text }) => saveNote.mutate(text))}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader title={t(note ? 'leadNote.edit' : 'leadNote.add')} trailing={deleteButton} />
+      }
+      footer={footer}
+      offlineMessage={t('errors.network_error')}
+    >
+      <ScreenScrollView>
+        <Controller
+          control={form.control}
+          name="text"
+          render={(controller) => (
+            <TextField
+              {...getFieldProps(controller)}
+              label={t('leadNote.label')}
+              placeholder={t('leadNote.placeholder')}
+              hint={t('leadNote.hint')}
+              multiline
+              autoFocus
+            />
+          )}
+        />
+      </ScreenScrollView>
+      {isDeleting && !isClosing && (
+        <ConfirmSheet
+          title={t('leadNote.deleteTitle')}
+          message={t('leadNote.deleteMessage')}
+          confirmLabel={t('leadNote.delete')}
+          isDestructive
+          mutation={deleteNote}
+          onConfirm={deleteNote.mutate}
+          onClose={() => setIsDeleting(false)}
+        />
+      )}
+      <DiscardChangesGuard hasChanges={form.formState.isDirty && !isClosing} />
+    </Screen>
+  );
+}

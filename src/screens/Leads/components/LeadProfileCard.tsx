@@ -1,0 +1,57 @@
+import type { LeadSummary } from '@moftah/api-client';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Avatar } from '@/components/Avatar';
+import { Card, Divider } from '@/components/Card';
+import { ContactButtons } from '@/components/ContactButtons';
+import { DetailRow } from '@/components/DetailRow';
+import { formatEgp } from '@/lib/numbers';
+import { formatPhone } from '@/lib/phone';
+import { globalStyles, spacing } from '@/theme';
+
+interface LeadProfileCardProps extends PropsWithChildren {
+  lead: LeadSummary;
+  statusControl?: ReactNode;
+}
+
+export function LeadProfileCard({
+  lead,
+  statusControl,
+  children,
+}: LeadProfileCardProps): ReactNode {
+  const { t } = useTranslation();
+  const hasDetails = Boolean(lead.interest ?? lead.budgetEgp ?? children);
+  return (
+    <Card style={globalStyles.stack}>
+      <View style={styles.header}>
+        <Avatar name={lead.name} size="large" variant="solid" />
+        <View style={[globalStyles.rowBetween, styles.identity]}>
+          <View style={globalStyles.shrink}>
+            <AppText role="heading" variant="headline">
+              {lead.name}
+            </AppText>
+            <AppText selectable variant="caption" color="secondary">
+              {formatPhone(lead.phone)}
+            </AppText>
+          </View>
+          {statusControl}
+        </View>
+      </View>
+      <ContactButtons phone={lead.phone} />
+      {hasDetails && <Divider />}
+      {lead.interest !== null && <DetailRow label={t('lead.interest')} value={lead.interest} />}
+      {lead.budgetEgp !== null && (
+        <DetailRow label={t('lead.budget')} value={formatEgp(lead.budgetEgp)} />
+      )}
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  identity: { flex: 1, flexWrap: 'wrap' },
+});

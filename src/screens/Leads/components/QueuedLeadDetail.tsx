@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/Notice';
+import { Screen, ScreenScrollView } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { translateErrorCode } from '@/lib/errors';
+import type { ListedLead } from '@/lib/leads';
+
+import { ButtonRow } from './ButtonRow';
+import { DiscardLeadsSheet } from './DiscardLeadsSheet';
+import { LeadProfileCard } from './LeadProfileCard';
+
+/** A lead that is only on the phone: waiting to be sent, or refused by the server. */
+export function QueuedLeadDetail({ lead }: { lead: ListedLead }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [isDiscarding, setIsDiscarding] = useState(false);
+  const rejectionCode = lead.queueEntry?.rejectionCode;
+
+  const rejectionActions = (
+    <ButtonRow
+      buttons={[
+        { label: t('leadQueue.discard'), variant: 'outline', onPress: () => setIsDiscarding(true) },
+        {
+          label: t('leadQueue.fix'),
+          onPress: () => navigation.navigate('NewLead', { rejectedLeadId: lead.id }),
+        },
+      ]}
+    />
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('lead.title')} />}
+      footer={rejectionCode ? rejectionActions : undefined}
+    >
+      <ScreenScrollView>
+        <LeadProfileCard lead={lead} />
+        {rejectionCode ? (
+          <Notice
+            tone="danger"
+            title={t('leadQueue.rejectedTitle')}
+            message={translateErrorCode(rejectionCode, 'invalid_input')}
+          />
+        ) : (
+          <Notice
+            tone="warning"
+            icon={CloudUpload}
+            title={t('leadQueue.pending')}
+            message={t('leadQueue.pendingMessage')}
+          />
+        )}
+      </ScreenScrollView>
+      {isDiscarding && (
+        <DiscardLeadsSheet
+          title={t('leadQueue.discardTitle')}
+          leadIds={[lead.id]}
+          onDiscarded={navigation.goBack}
+          onClose={() => setIsDiscarding(false)}
+        />
+      )}
+    </Screen>
+  );
+}
