@@ -15,31 +15,28 @@ import { formatPhone } from '@/lib/phone';
 import type { ScreenProps } from '@/navigation/types';
 import { useRegisterCil } from '@/queries/cils';
 import { useLead } from '@/queries/leads';
-import { useProject } from '@/queries/projects';
 
 import { CilAvailabilityNotice } from './components/CilAvailabilityNotice';
 
 export function RegisterCilScreen({ navigation, route }: ScreenProps<'RegisterCil'>): ReactNode {
   const { t } = useTranslation();
   const toast = useToast();
-  const { leadId, projectId: initialProjectId } = route.params;
+  const { leadId } = route.params;
   const lead = useLead(leadId).data;
-  const initialProject = useProject(initialProjectId).data;
-  const [selectedProject, setSelectedProject] = useState<ProjectReference>();
-  const project = selectedProject ?? initialProject;
+  const [projectId, setProjectId] = useState(route.params.projectId);
   const registerCil = useRegisterCil();
 
-  function selectProject(newProject: ProjectReference): void {
+  function selectProject(project: ProjectReference): void {
     if (registerCil.isPending) return;
     Keyboard.dismiss();
     registerCil.reset();
-    setSelectedProject(newProject);
+    setProjectId(project.id);
   }
 
   function submitCil(): void {
-    if (!project) return;
+    if (!projectId) return;
     registerCil.mutate(
-      { leadId, projectId: project.id },
+      { leadId, projectId },
       {
         onSuccess(cil) {
           toast.showSuccess(t('registerCil.submitted'));
@@ -51,12 +48,12 @@ export function RegisterCilScreen({ navigation, route }: ScreenProps<'RegisterCi
 
   const footer = (
     <>
-      {project && (
-        <CilAvailabilityNotice leadId={leadId} project={project} submitError={registerCil.error} />
+      {projectId !== undefined && (
+        <CilAvailabilityNotice leadId={leadId} projectId={projectId} submitError={registerCil.error} />
       )}
       <Button
-        label={project ? t('registerCil.submit') : t('registerCil.chooseProject')}
-        isDisabled={!project}
+        label={projectId ? t('registerCil.submit') : t('registerCil.chooseProject')}
+        isDisabled={!projectId}
         isLoading={registerCil.isPending}
         onPress={submitCil}
       />
@@ -80,7 +77,7 @@ export function RegisterCilScreen({ navigation, route }: ScreenProps<'RegisterCi
           </RowGroup>
         </ListToolbar>
       )}
-      <ProjectPicker selectedProjectId={project?.id} onSelect={selectProject} />
+      <ProjectPicker selectedProjectId={projectId} onSelect={selectProject} />
     </Screen>
   );
 }

@@ -23,10 +23,11 @@ from moftah.outbox.service import enqueue_mail
 async def check_conflict(
     session: AsyncSession, *, lead: Lead, project_id: UUID
 ) -> CilConflictCheck:
+    project = await get_record(session, Project, project_id)
     cil = await find_active_cil(session, phone=lead.phone, project_id=project_id)
     if cil and cil.member_id == lead.owner_id:
-        return CilConflictCheck(has_conflict=False, own_cil_id=cil.id)
-    return CilConflictCheck(has_conflict=cil is not None, own_cil_id=None)
+        return CilConflictCheck(project_name=project.name, has_conflict=False, own_cil_id=cil.id)
+    return CilConflictCheck(project_name=project.name, has_conflict=bool(cil), own_cil_id=None)
 
 
 async def register_cil(session: AsyncSession, *, member_id: UUID, body: CilCreate) -> Cil:

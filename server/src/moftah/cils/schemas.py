@@ -17,6 +17,7 @@ class CilCreate(ApiModel):
 class CilConflictCheck(ApiModel):
     """hasConflict is true if another member holds the active CIL; ownCilId is the caller's."""
 
+    project_name: str
     has_conflict: bool
     own_cil_id: UUID | None
 

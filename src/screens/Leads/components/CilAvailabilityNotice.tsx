@@ -1,4 +1,3 @@
-import type { ProjectReference } from '@moftah/api-client';
 import { useNavigation } from '@react-navigation/native';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -13,24 +12,24 @@ import { useCilConflictCheck } from '@/queries/cils';
 
 interface CilAvailabilityNoticeProps {
   leadId: string;
-  project: ProjectReference;
+  projectId: string;
   submitError: Error | null;
 }
 
-/** Says whether the lead can be registered at project, or why submitting failed. */
+/** Says whether the lead can be registered at projectId, or why submitting failed. */
 export function CilAvailabilityNotice({
   leadId,
-  project,
+  projectId,
   submitError,
 }: CilAvailabilityNoticeProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const check = useCilConflictCheck({ leadId, projectId: project.id }).data;
+  const check = useCilConflictCheck({ leadId, projectId }).data;
   const ownCilId = check?.ownCilId;
 
   if (ownCilId) {
     return (
-      <Notice icon={ShieldCheck} message={t('registerCil.ownMessage', { project: project.name })}>
+      <Notice icon={ShieldCheck} message={t('registerCil.ownMessage', { project: check.projectName })}>
         <TextButton
           label={t('registerCil.openOwnCil')}
           onPress={() => navigation.navigate('CilDetail', { cilId: ownCilId })}
@@ -53,7 +52,7 @@ export function CilAvailabilityNotice({
         tone="danger"
         icon={ShieldAlert}
         title={t('registerCil.conflictTitle')}
-        message={t('registerCil.conflictMessage', { project: project.name })}
+        message={t('registerCil.conflictMessage', { project: check.projectName })}
       />
     );
   }
@@ -61,7 +60,7 @@ export function CilAvailabilityNotice({
     <Notice
       tone={check ? 'success' : 'neutral'}
       icon={check ? ShieldCheck : ShieldEllipsis}
-      title={check ? t('registerCil.availableTitle', { project: project.name }) : project.name}
+      title={check && t('registerCil.availableTitle', { project: check.projectName })}
       message={t('registerCil.availableMessage')}
     />
   );
