@@ -20,8 +20,8 @@ function BrowserPicker({ mode, value, timeZone, onChange }: DateTimePickerProps)
 
   function handleInput(text: string): void {
     if (!text) return;
-    const { date, time } = { ...parts, [mode]: text };
-    onChange(fromZonedTime(`${date}T${time}`, timeZone));
+    const newParts = { ...parts, [mode]: text };
+    onChange(fromZonedTime(`${newParts.date}T${newParts.time}`, timeZone));
   }
 
   return (

@@ -25,6 +25,8 @@ interface PagedListProps<Item> {
   /** `cards` spaces the items apart; `grouped` draws them as the rows of one card. */
   layout?: 'cards' | 'grouped';
   bottomInset?: number;
+  /** Replaces the query's refetch, for a screen that refreshes more than the list. */
+  onRefresh?: () => Promise<unknown>;
 }
 
 /** A virtualised list with infinite scroll, pull to refresh and every query state. */
@@ -37,8 +39,9 @@ export function PagedList<Item extends { id: string }>({
   header,
   layout = 'cards',
   bottomInset = spacing.lg,
+  onRefresh = query.refetch,
 }: PagedListProps<Item>): ReactNode {
-  const refreshProps = usePullToRefresh(query.refetch);
+  const refreshProps = usePullToRefresh(onRefresh);
   // Offline, the results of the previous filters would stay on screen as if they matched.
   const data = query.isPlaceholderData && query.isPaused ? undefined : query.data;
   const rows = useMemo(() => items ?? flattenPages(data), [items, data]);

@@ -72,16 +72,19 @@ test('a lead whose response was lost is saved once', async () => {
   expect(await listQueuedNames()).toEqual([]);
 });
 
-test.each([200, 404, 429, 500, 503])('a lead is sent again after a proxy answers %i', async (status) => {
-  await enqueueLead(sender, buildLead('Mona'));
-  interceptLeadRequests(buildProxyAdapter(status));
-  await sendQueuedLeads(sender);
+test.each([200, 404, 429, 500, 503])(
+  'a lead is sent again after a proxy answers %i',
+  async (status) => {
+    await enqueueLead(sender, buildLead('Mona'));
+    interceptLeadRequests(buildProxyAdapter(status));
+    await sendQueuedLeads(sender);
 
-  restoreLeadRequests();
-  await sendQueuedLeads(sender);
+    restoreLeadRequests();
+    await sendQueuedLeads(sender);
 
-  expect(await listSavedLeadNames(session)).toEqual(['Mona']);
-});
+    expect(await listSavedLeadNames(session)).toEqual(['Mona']);
+  },
+);
 
 test('a lead that causes a 500 does not block the next one', async () => {
   await enqueueLead(sender, buildLead('Mona'));

@@ -1,12 +1,7 @@
 /** Delivery of queued leads. `POST /leads` is idempotent, so sending a lead again is safe. */
-import {
-  createLead,
-  getErrorCode,
-  getErrorStatus,
-  getFieldErrors,
-  type LeadSummary,
-} from '@moftah/api-client';
+import { createLead, getErrorCode, getFieldErrors, type LeadSummary } from '@moftah/api-client';
 
+import { buildBearerOptions, isTokenRefused } from './authorization';
 import {
   buildQueuedLead,
   deleteQueuedLeads,
@@ -18,7 +13,6 @@ import {
 
 /** The API's refusals of a lead's content. Every other failure is retried. */
 const REJECTION_CODES = ['invalid_input', 'payload_too_large'];
-const SESSION_FAILURE_STATUSES = [401, 403];
 
 export interface LeadSender {
   memberId: string;
@@ -29,8 +23,7 @@ export interface LeadSender {
 
 async function sendLead(sender: LeadSender, lead: LeadDraft): Promise<void> {
   // The default header could belong to another member by the time this request starts.
-  const headers = { Authorization: `Bearer ${sender.token}` };
-  const savedLead = await createLead(lead, { headers });
+  const savedLead = await createLead(lead, buildBearerOptions(sender.token));
   // A captive portal answers 200 without forwarding the request.
   if (savedLead.id !== lead.id) throw new Error(`the response does not contain id=${lead.id}`);
   await sender.onSent(savedLead);
@@ -58,8 +51,7 @@ async function sendQueuedLead(sender: LeadSender, entry: QueuedLead): Promise<vo
 }
 
 function affectsEveryLead(error: unknown): boolean {
-  const isSessionFailure = SESSION_FAILURE_STATUSES.includes(getErrorStatus(error) ?? 0);
-  return isSessionFailure || getErrorCode(error) === 'network_error';
+  return isTokenRefused(error) || getErrorCode(error) === 'network_error';
 }
 
 export function isPendingEntry(entry: QueuedLead): boolean {

@@ -117,7 +117,11 @@ async def test_check_reports_a_conflict_until_expiry(
 
     response = await client.get("/cil-conflicts", params=registration)
 
-    assert response.json() == {"projectName": "Lotus Park", "hasConflict": expected, "ownCilId": None}
+    assert response.json() == {
+        "projectName": "Lotus Park",
+        "hasConflict": expected,
+        "ownCilId": None,
+    }
 
 
 async def test_check_returns_the_callers_own_cil(client, session, lead, project, registration):
@@ -125,4 +129,8 @@ async def test_check_returns_the_callers_own_cil(client, session, lead, project,
 
     response = await client.get("/cil-conflicts", params=registration)
 
-    assert response.json() == {"projectName": "Lotus Park", "hasConflict": False, "ownCilId": str(cil.id)}
+    assert response.json() == {
+        "projectName": "Lotus Park",
+        "hasConflict": False,
+        "ownCilId": str(cil.id),
+    }

@@ -49,7 +49,11 @@ export function RegisterCilScreen({ navigation, route }: ScreenProps<'RegisterCi
   const footer = (
     <>
       {projectId !== undefined && (
-        <CilAvailabilityNotice leadId={leadId} projectId={projectId} submitError={registerCil.error} />
+        <CilAvailabilityNotice
+          leadId={leadId}
+          projectId={projectId}
+          submitError={registerCil.error}
+        />
       )}
       <Button
         label={projectId ? t('registerCil.submit') : t('registerCil.chooseProject')}

@@ -29,7 +29,10 @@ export function CilAvailabilityNotice({
 
   if (ownCilId) {
     return (
-      <Notice icon={ShieldCheck} message={t('registerCil.ownMessage', { project: check.projectName })}>
+      <Notice
+        icon={ShieldCheck}
+        message={t('registerCil.ownMessage', { project: check.projectName })}
+      >
         <TextButton
           label={t('registerCil.openOwnCil')}
           onPress={() => navigation.navigate('CilDetail', { cilId: ownCilId })}
