@@ -1,9 +1,8 @@
 """Everything that a member's Home screen shows."""
 
 from datetime import datetime, time, timedelta
-from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, func, select
+from sqlalchemy import bindparam, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from moftah.auth.service import MemberIdentity
@@ -25,23 +24,69 @@ MAX_VISITS = 20
 MAX_FOLLOW_UPS = 4
 MAX_RECENT_UPDATES = 5
 
+# The statements are built once, because a launch makes every open app request Home at once.
+MEMBER_ID = bindparam("member_id", type_=Lead.owner_id.type)
+DAY_START = bindparam("day_start", type_=Visit.starts_at.type)
+DAY_END = bindparam("day_end", type_=Visit.starts_at.type)
+
+IS_OWN_LEAD = Lead.owner_id == MEMBER_ID
+IS_FOLLOW_UP_DUE = IS_OWN_LEAD & (Lead.status != LeadStatus.LOST) & (Lead.follow_up_at < DAY_END)
+IS_OPEN_LEAD = IS_OWN_LEAD & Lead.status.in_(OPEN_LEAD_STATUSES)
+IS_DEAL_SHARE = (DealSplit.member_id == MEMBER_ID) & DealSplit.deal_id.is_not(None)
+
+SELECT_AGGREGATES = select(
+    select(func.count()).where(IS_OPEN_LEAD).label("open_lead_count"),
+    select(func.count()).where(IS_FOLLOW_UP_DUE).label("due_follow_up_count"),
+    exists().where(IS_OWN_LEAD).label("has_lead"),
+    exists().where(Cil.member_id == MEMBER_ID).label("has_cil"),
+    exists().where(Quote.member_id == MEMBER_ID).label("has_quote"),
+    exists().where(IS_DEAL_SHARE).label("has_deal"),
+)
+
+# Latest first, so that long overdue follow-ups do not hide today's.
+SELECT_DUE_FOLLOW_UPS = (
+    select(
+        Lead.id.label("lead_id"),
+        Lead.name.label("lead_name"),
+        Lead.phone.label("lead_phone"),
+        Lead.follow_up_at.label("due_at"),
+    )
+    .where(IS_FOLLOW_UP_DUE)
+    .order_by(Lead.follow_up_at.desc(), Lead.id)
+    .limit(MAX_FOLLOW_UPS)
+)
+
+SELECT_VISITS_OF_DAY = (
+    select(
+        Visit.id,
+        Visit.starts_at,
+        Project.name.label("project_name"),
+        Lead.name.label("lead_name"),
+        Lead.phone.label("lead_phone"),
+    )
+    .join(Visit.lead)
+    .join(Visit.slot)
+    .join(VisitSlot.project)
+    .where(
+        Visit.member_id == MEMBER_ID,
+        Visit.status == VisitStatus.BOOKED,
+        Visit.starts_at >= DAY_START,
+        Visit.starts_at < DAY_END,
+    )
+    .order_by(Visit.starts_at, Visit.id)
+    .limit(MAX_VISITS)
+)
+
 
 async def get_home_summary(session: AsyncSession, *, member: MemberIdentity) -> HomeSummary:
-    is_own_lead = Lead.owner_id == member.id
-    open_lead_count = select(func.count()).where(is_own_lead, Lead.status.in_(OPEN_LEAD_STATUSES))
-    due_follow_up_count = select(func.count()).where(build_due_follow_up_condition(member.id))
-    is_deal_share = (DealSplit.member_id == member.id) & DealSplit.deal_id.is_not(None)
-    result = await session.execute(
-        select(
-            open_lead_count.label("open_lead_count"),
-            due_follow_up_count.label("due_follow_up_count"),
-            exists().where(is_own_lead).label("has_lead"),
-            exists().where(Cil.member_id == member.id).label("has_cil"),
-            exists().where(Quote.member_id == member.id).label("has_quote"),
-            exists().where(is_deal_share).label("has_deal"),
-        )
-    )
-    aggregates = result.one()
+    day_start = datetime.combine(get_cairo_date(), time.min, CAIRO)
+    # Arithmetic in CAIRO follows the wall clock, so day_end is midnight on a day of 23 or 25 hours.
+    day_end = day_start + timedelta(days=1)
+    parameters = {"member_id": member.id, "day_start": day_start, "day_end": day_end}
+
+    aggregates = (await session.execute(SELECT_AGGREGATES, parameters)).one()
+    visits = await session.execute(SELECT_VISITS_OF_DAY, parameters)
+    follow_ups = (await session.execute(SELECT_DUE_FOLLOW_UPS, parameters)).all()
     earnings = await get_earnings_totals(session, member_id=member.id)
     notifications = await list_notifications(
         session, member=member, query=NotificationQuery(limit=MAX_RECENT_UPDATES)
@@ -52,62 +97,9 @@ async def get_home_summary(session: AsyncSession, *, member: MemberIdentity) -> 
         active_deal_count=await count_active_deals(session, member_id=member.id),
         pending_payout_egp=earnings.expected_egp + earnings.invoiced_egp,
         invoiced_payout_egp=earnings.invoiced_egp,
-        visits=await list_visits_today(session, member_id=member.id),
-        follow_ups=await list_due_follow_ups(session, member_id=member.id),
+        visits=[HomeVisit.model_validate(row) for row in visits],
+        follow_ups=[HomeFollowUp.model_validate(row) for row in reversed(follow_ups)],
         due_follow_up_count=aggregates.due_follow_up_count,
         recent_updates=notifications.items,
         milestones=MemberMilestones.model_validate(aggregates),
     )
-
-
-def get_cairo_day_start(*, days_from_today: int) -> datetime:
-    return datetime.combine(get_cairo_date() + timedelta(days=days_from_today), time.min, CAIRO)
-
-
-def build_due_follow_up_condition(member_id: UUID) -> ColumnElement[bool]:
-    """Match the member's leads whose follow-up is today or overdue."""
-    return (
-        (Lead.owner_id == member_id)
-        & (Lead.status != LeadStatus.LOST)
-        & (Lead.follow_up_at < get_cairo_day_start(days_from_today=1))
-    )
-
-
-async def list_due_follow_ups(session: AsyncSession, *, member_id: UUID) -> list[HomeFollowUp]:
-    """Return the latest due follow-ups in chronological order, so old ones do not hide today's."""
-    rows = await session.execute(
-        select(
-            Lead.id.label("lead_id"),
-            Lead.name.label("lead_name"),
-            Lead.phone.label("lead_phone"),
-            Lead.follow_up_at.label("due_at"),
-        )
-        .where(build_due_follow_up_condition(member_id))
-        .order_by(Lead.follow_up_at.desc(), Lead.id)
-        .limit(MAX_FOLLOW_UPS)
-    )
-    return [HomeFollowUp.model_validate(row) for row in reversed(rows.all())]
-
-
-async def list_visits_today(session: AsyncSession, *, member_id: UUID) -> list[HomeVisit]:
-    rows = await session.execute(
-        select(
-            Visit.id,
-            Visit.starts_at,
-            Project.name.label("project_name"),
-            Lead.name.label("lead_name"),
-            Lead.phone.label("lead_phone"),
-        )
-        .join(Visit.lead)
-        .join(Visit.slot)
-        .join(VisitSlot.project)
-        .where(
-            Visit.member_id == member_id,
-            Visit.status == VisitStatus.BOOKED,
-            Visit.starts_at >= get_cairo_day_start(days_from_today=0),
-            Visit.starts_at < get_cairo_day_start(days_from_today=1),
-        )
-        .order_by(Visit.starts_at, Visit.id)
-        .limit(MAX_VISITS)
-    )
-    return [HomeVisit.model_validate(row) for row in rows]

@@ -1,8 +1,9 @@
 """A member's list of notifications."""
 
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select, update
+from sqlalchemy import ColumnElement, Select, bindparam, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from moftah.auth.service import MemberIdentity
@@ -31,7 +32,7 @@ def build_summary(notification: Notification, language: Language) -> Notificatio
     )
 
 
-def build_unread_condition(member_id: UUID) -> ColumnElement[bool]:
+def build_unread_condition(member_id: UUID | ColumnElement[UUID]) -> ColumnElement[bool]:
     return (Notification.member_id == member_id) & Notification.read_at.is_(None)
 
 
@@ -53,19 +54,24 @@ async def list_notifications(
     )
 
 
-async def get_unread_notifications(
-    session: AsyncSession, *, member: MemberIdentity
-) -> UnreadNotifications:
-    is_unread = build_unread_condition(member.id)
+@cache
+def build_unread_statement() -> Select[Notification, int]:
+    """Select the newest unread notification of the parameter member_id, with the unread count."""
+    is_unread = build_unread_condition(bindparam("member_id"))
     counted_rows = select(Notification.id).where(is_unread).limit(MAX_UNREAD_COUNT).subquery()
     unread_count = select(func.count()).select_from(counted_rows).label("unread_count")
-    result = await session.execute(
+    return (
         select(Notification, unread_count)
         .where(is_unread)
         .order_by(Notification.created_at.desc(), Notification.id.desc())
         .limit(1)
     )
-    row = result.first()
+
+
+async def get_unread_notifications(
+    session: AsyncSession, *, member: MemberIdentity
+) -> UnreadNotifications:
+    row = (await session.execute(build_unread_statement(), {"member_id": member.id})).first()
     if row is None:
         return UnreadNotifications(unread_count=0, newest=None)
     return UnreadNotifications(

@@ -1,4 +1,3 @@
-import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +8,7 @@ import { PagedList } from '@/components/PagedList';
 import { QueryFallback } from '@/components/QueryView';
 import { ScreenScrollView } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
-import { flattenPages, type Page } from '@/lib/paging';
+import { flattenPages, getDisplayableData, type PagedQuery } from '@/lib/paging';
 import { useLeads } from '@/queries/leads';
 import { useProjects } from '@/queries/projects';
 import { useInvalidateResources } from '@/queries/rootKeys';
@@ -20,11 +19,9 @@ import { LeadResult, ProjectResult, UnitResult } from './ResultRows';
 
 const PREVIEW_ROW_COUNT = 3;
 
-type ResultQuery<Item> = UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
-
 interface ResultGroup {
   scope: SearchScope;
-  query: ResultQuery<unknown>;
+  query: PagedQuery<unknown>;
   /** Undefined until the query has results for the current text. */
   previewRows: ReactElement[] | undefined;
   list: ReactElement;
@@ -61,11 +58,10 @@ export function SearchResults({
 
   function buildGroup<Item extends { id: string }>(
     scope: SearchScope,
-    query: ResultQuery<Item>,
+    query: PagedQuery<Item>,
     renderRow: (item: Item) => ReactElement,
   ): ResultGroup {
-    // Offline, placeholder data would show the results of the previous text indefinitely.
-    const data = query.isPlaceholderData && query.isPaused ? undefined : query.data;
+    const data = getDisplayableData(query);
     return {
       scope,
       query,
