@@ -10,11 +10,19 @@ export function isolateLeftToRight(text: string): string {
   return isRightToLeft() ? `${LEFT_TO_RIGHT_ISOLATE}${text}${POP_ISOLATE}` : text;
 }
 
+/** Lets text that a member wrote keep its own direction, whatever the app's language. */
+export function isolateDirection(text: string): string {
+  return isBidirectional(text) ? FIRST_STRONG_ISOLATE + text + POP_ISOLATE : text;
+}
+
+function isBidirectional(text: string): boolean {
+  return isRightToLeft() || /[\u0600-\u06ff]/.test(text);
+}
+
 /** Joins the non-empty parts with middle dots, in the reading order of the app's language. */
 export function joinParts(parts: (string | false | null | undefined)[]): string {
   const presentParts = parts.filter((part): part is string => Boolean(part));
-  const isBidirectional = isRightToLeft() || /[\u0600-\u06ff]/.test(presentParts.join());
-  if (!isBidirectional) return presentParts.join(' · ');
+  if (!isBidirectional(presentParts.join())) return presentParts.join(' · ');
 
   const text = presentParts.map((part) => FIRST_STRONG_ISOLATE + part + POP_ISOLATE).join(' · ');
   return isRightToLeft() ? RIGHT_TO_LEFT_MARK + text : text;

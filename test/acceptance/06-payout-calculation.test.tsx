@@ -19,6 +19,7 @@ test('a deal on a 5,000,000 unit at 2.5% shows a payout of EGP 125,000', async (
   await fillField('Name', 'Test Client');
   await fillField('Phone', '01000000001');
   await pressControl('Save');
+  await pressControl('Next');
   await pressControl('Start deal');
 
   await screen.findByRole('heading', { name: /^Deal D-/ });

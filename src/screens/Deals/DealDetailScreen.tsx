@@ -1,74 +1,99 @@
-import type { DealStage } from '@moftah/api-client';
+import type { DealDetail, MemberReference } from '@moftah/api-client';
+import { useNavigation } from '@react-navigation/native';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Card, RowGroup } from '@/components/Card';
-import { DetailRow } from '@/components/DetailRow';
-import { ListRow } from '@/components/ListRow';
-import { Overline } from '@/components/Overline';
-import { Thumbnail } from '@/components/Photo';
+import { Card } from '@/components/Card';
 import { QueryView } from '@/components/QueryView';
 import { Screen, ScreenScrollView } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { StepIndicator } from '@/components/StepIndicator';
-import { formatDayAndTime } from '@/lib/dates';
-import { formatArea } from '@/lib/numbers';
-import { isolateLeftToRight, joinParts } from '@/lib/text';
+import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
+import { TextButton } from '@/components/TextButton';
+import { formatDealNumber, isPayoutVoided } from '@/lib/deals';
 import type { ScreenProps } from '@/navigation/types';
 import { useDeal } from '@/queries/deals';
-import { spacing } from '@/theme';
 
+import { AdvanceStageButton } from './components/AdvanceStageButton';
+import { DealClientCard } from './components/DealClientCard';
+import { DealHistoryCard } from './components/DealHistoryCard';
+import { DealMenu } from './components/DealMenu';
+import { DealNotices } from './components/DealNotices';
+import { DealStageCard } from './components/DealStageCard';
 import { PayoutCard } from './components/PayoutCard';
+import { PayoutCardPlaceholder } from './components/PayoutPreview';
+import { PayoutTrackerCard } from './components/PayoutTrackerCard';
 
-const STAGE_ORDER: DealStage[] = ['eoi', 'reservation', 'contract', 'closed'];
-
-export function DealDetailScreen({ navigation, route }: ScreenProps<'DealDetail'>): ReactNode {
+export function DealDetailScreen({ route }: ScreenProps<'DealDetail'>): ReactNode {
   const { t } = useTranslation();
   const dealQuery = useDeal(route.params.dealId);
-  const title = dealQuery.data
-    ? t('deal.numberedTitle', { number: isolateLeftToRight(`D-${dealQuery.data.number}`) })
+  const deal = dealQuery.data;
+  const title = deal
+    ? t('deal.numberedTitle', { number: formatDealNumber(deal) })
     : t('deal.title');
 
   return (
-    <Screen header={<ScreenHeader title={title} />}>
+    <Screen
+      header={
+        <ScreenHeader title={title} trailing={deal && <DealMenu title={title} deal={deal} />} />
+      }
+      footer={
+        deal?.actions.nextStage && (
+          <AdvanceStageButton deal={deal} nextStage={deal.actions.nextStage} />
+        )
+      }
+    >
       <ScreenScrollView onRefresh={dealQuery.refetch}>
-        <QueryView query={dealQuery}>
-          {(deal) => (
-            <>
-              <RowGroup>
-                <ListRow
-                  title={joinParts([deal.unit.project.name, isolateLeftToRight(deal.unit.code)])}
-                  subtitle={joinParts([deal.lead.name, formatArea(deal.unit.areaM2)])}
-                  leading={<Thumbnail url={deal.unit.project.thumbnailUrl} />}
-                  onPress={() => navigation.navigate('UnitDetail', { unitId: deal.unit.id })}
-                />
-                <View style={styles.stages}>
-                  <StepIndicator
-                    labels={STAGE_ORDER.map((stage) => t(`deal.stage.${stage}`))}
-                    currentIndex={STAGE_ORDER.indexOf(deal.stage)}
-                  />
-                </View>
-              </RowGroup>
-              <PayoutCard {...deal} />
-              <Card>
-                <Overline>{t('deal.stageHistory')}</Overline>
-                {deal.stageHistory.map(({ stage, changedAt }) => (
-                  <DetailRow
-                    key={stage}
-                    label={t(`deal.stage.${stage}`)}
-                    value={formatDayAndTime(changedAt)}
-                  />
-                ))}
-              </Card>
-            </>
-          )}
+        <QueryView query={dealQuery} skeleton={<DealSkeleton />}>
+          {(loadedDeal) => <DealCards deal={loadedDeal} />}
         </QueryView>
       </ScreenScrollView>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  stages: { padding: spacing.lg },
-});
+function DealCards({ deal }: { deal: DealDetail }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { canEditShares } = deal.actions;
+
+  const addPartner = (): void => navigation.navigate('ChoosePartner', { dealId: deal.id });
+  const editShare = (partner: MemberReference): void =>
+    navigation.navigate('DealSplit', { dealId: deal.id, partner });
+
+  return (
+    <>
+      <DealNotices deal={deal} />
+      <DealStageCard deal={deal} />
+      <PayoutCard
+        calculation={deal}
+        isVoided={isPayoutVoided(deal)}
+        headerAction={
+          canEditShares && (
+            <TextButton label={t('dealSplit.addPartner')} icon={UserPlus} onPress={addPartner} />
+          )
+        }
+        onEditShare={canEditShares ? editShare : undefined}
+      />
+      {!isPayoutVoided(deal) && <PayoutTrackerCard deal={deal} />}
+      <DealHistoryCard deal={deal} />
+      {deal.clientPhone ? <DealClientCard lead={deal.lead} phone={deal.clientPhone} /> : null}
+    </>
+  );
+}
+
+function DealSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <Card>
+        <SkeletonBlock width="70%" height={52} />
+        <SkeletonBlock height={48} />
+      </Card>
+      <PayoutCardPlaceholder />
+      <Card>
+        <SkeletonBlock width="25%" />
+        <SkeletonBlock height={48} />
+      </Card>
+    </Skeleton>
+  );
+}

@@ -1,103 +1,107 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RowGroup } from '@/components/Card';
+import type { ButtonProps } from '@/components/Button';
 import { LeadPicker } from '@/components/leads/LeadPicker';
-import { ListRow } from '@/components/ListRow';
-import { Thumbnail } from '@/components/Photo';
+import { Notice } from '@/components/Notice';
 import { QueryView } from '@/components/QueryView';
 import { ScreenScrollView } from '@/components/Screen';
 import { UnitPicker } from '@/components/units/UnitPicker';
 import { WizardScreen } from '@/components/WizardScreen';
 import { useToast } from '@/contexts/ToastContext';
-import { useWizard } from '@/hooks/useWizard';
-import { isolateLeftToRight, joinParts } from '@/lib/text';
 import type { ScreenProps } from '@/navigation/types';
 import { useCreateDeal } from '@/queries/deals';
-import { useLead } from '@/queries/leads';
-import { useUnit } from '@/queries/units';
+import { isPreviewRefused } from '@/queries/payoutPreviews';
 
-import { PayoutCard } from './components/PayoutCard';
-
-const STEPS = ['unit', 'client', 'review'] as const;
+import { BlockedDealNotice } from './components/BlockedDealNotice';
+import { DealSelection } from './components/DealSelection';
+import { PayoutPreview } from './components/PayoutPreview';
+import { SalePriceOptions } from './components/SalePriceOptions';
+import { type DealDraft, useDealDraft } from './hooks/useDealDraft';
 
 export function StartDealScreen({ navigation, route }: ScreenProps<'StartDeal'>): ReactNode {
   const { t } = useTranslation();
   const toast = useToast();
-  const [unitId, setUnitId] = useState(route.params.unitId);
-  const [leadId, setLeadId] = useState(route.params.leadId);
-  const wizard = useWizard(STEPS, {
-    unit: Boolean(route.params.unitId),
-    client: Boolean(route.params.leadId),
-  });
-  const unitQuery = useUnit(unitId);
-  const leadQuery = useLead(leadId);
+  const draft = useDealDraft(route.params);
+  const { wizard, deal, previewQuery } = draft;
   const createDeal = useCreateDeal();
 
   function submitDeal(): void {
-    if (!unitId || !leadId) return;
-    createDeal.mutate(
-      { unitId, leadId },
-      {
-        onSuccess(deal) {
-          toast.showSuccess(t('startDeal.started'));
-          navigation.replace('DealDetail', { dealId: deal.id });
-        },
+    if (!deal) return;
+    createDeal.mutate(deal, {
+      onSuccess({ id: dealId }) {
+        toast.showSuccess(t('startDeal.started'));
+        navigation.replace('DealDetail', { dealId });
       },
-    );
+    });
   }
+
+  const primaryActions: Partial<Record<typeof wizard.step, ButtonProps>> = {
+    price: {
+      label: t('common.next'),
+      isDisabled: !deal || isPreviewRefused(previewQuery),
+      onPress() {
+        createDeal.reset();
+        wizard.goToNextStep();
+      },
+    },
+    review: {
+      label: t('startDeal.title'),
+      isDisabled: !previewQuery.isSuccess,
+      isLoading: createDeal.isPending,
+      onPress: submitDeal,
+    },
+  };
 
   return (
     <WizardScreen
       title={t('startDeal.title')}
       wizard={wizard}
       getStepLabel={(step) => t(`startDeal.steps.${step}`)}
-      error={createDeal.error}
-      primaryAction={
-        wizard.step === 'review'
-          ? { label: t('startDeal.title'), isLoading: createDeal.isPending, onPress: submitDeal }
-          : undefined
-      }
+      error={wizard.step === 'review' && createDeal.error}
+      primaryAction={primaryActions[wizard.step]}
     >
-      {wizard.step === 'unit' && (
-        <UnitPicker
-          onSelect={(unit) => {
-            setUnitId(unit.id);
-            wizard.goToNextStep();
-          }}
-        />
-      )}
-      {wizard.step === 'client' && (
-        <LeadPicker
-          selectedLeadId={leadId}
-          onSelect={(selectedLeadId) => {
-            setLeadId(selectedLeadId);
-            wizard.goToNextStep();
-          }}
-        />
-      )}
-      {wizard.step === 'review' && (
-        <ScreenScrollView>
-          <QueryView query={unitQuery}>
-            {(unit) => (
-              <>
-                <RowGroup>
-                  <ListRow
-                    title={joinParts([unit.projectName, isolateLeftToRight(unit.code)])}
-                    subtitle={leadQuery.data?.name}
-                    leading={<Thumbnail url={unit.thumbnailUrl} />}
-                  />
-                </RowGroup>
-                <PayoutCard
-                  salePriceEgp={unit.priceEgp}
-                  commissionRate={unit.commissionRate}
-                  payoutEgp={unit.estimatedPayoutEgp}
-                />
-              </>
-            )}
-          </QueryView>
-        </ScreenScrollView>
-      )}
+      <CurrentStep draft={draft} />
     </WizardScreen>
+  );
+}
+
+function CurrentStep({ draft }: { draft: DealDraft }): ReactNode {
+  const { t } = useTranslation();
+  const { step } = draft.wizard;
+
+  if (step === 'unit') return <UnitPicker onSelect={(unit) => draft.selectUnit(unit.id)} />;
+  if (step === 'client') {
+    return <LeadPicker selectedLeadId={draft.leadId} onSelect={draft.selectLead} />;
+  }
+  if (isPreviewRefused(draft.previewQuery)) {
+    return (
+      <ScreenScrollView>
+        <BlockedDealNotice error={draft.previewQuery.error} />
+        <DealSelection draft={draft} />
+      </ScreenScrollView>
+    );
+  }
+  if (step === 'price') {
+    return (
+      <ScreenScrollView>
+        <QueryView query={draft.unitQuery}>
+          {(unit) => (
+            <SalePriceOptions
+              unit={unit}
+              priceEgp={draft.salePriceEgp}
+              onChange={draft.selectPrice}
+            />
+          )}
+        </QueryView>
+      </ScreenScrollView>
+    );
+  }
+  return (
+    <ScreenScrollView>
+      <DealSelection draft={draft} />
+      <PayoutPreview query={draft.previewQuery} />
+      <Notice message={t('startDeal.terms')} />
+    </ScreenScrollView>
   );
 }

@@ -1,0 +1,30 @@
+import type {
+  DealStage,
+  DealSummary,
+  DealUnit,
+  MemberReference,
+  PayoutStatus,
+} from '@moftah/api-client';
+
+import { i18n } from '@/i18n';
+
+import { isolateLeftToRight, joinParts } from './text';
+
+export const STAGE_STEPS: DealStage[] = ['eoi', 'reservation', 'contract', 'closed'];
+export const PAYOUT_STEPS: PayoutStatus[] = ['expected', 'invoiced', 'paid'];
+
+export function formatDealNumber({ number }: Pick<DealSummary, 'number'>): string {
+  return isolateLeftToRight(`D-${number}`);
+}
+
+export function formatDealUnit({ project, code }: DealUnit): string {
+  return joinParts([project.name, isolateLeftToRight(code)]);
+}
+
+export function formatAffiliation({ firmName, type }: MemberReference): string {
+  return firmName ?? i18n.t(`dealSplit.memberType.${type}`);
+}
+
+export function isPayoutVoided({ stage, payoutStatus }: DealSummary): boolean {
+  return stage === 'cancelled' && payoutStatus === null;
+}

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/AppText';
+import { Avatar } from '@/components/Avatar';
+import { RowGroup } from '@/components/Card';
+import { ListRow } from '@/components/ListRow';
+import { Thumbnail } from '@/components/Photo';
+import { formatArea } from '@/lib/numbers';
+import { formatPhone } from '@/lib/phone';
+import { isolateLeftToRight, joinParts } from '@/lib/text';
+import { useLead } from '@/queries/leads';
+
+import type { DealDraft } from '../hooks/useDealDraft';
+
+/** The chosen unit and client. Pressing one returns to its step. */
+export function DealSelection({ draft }: { draft: DealDraft }): ReactNode {
+  const { t } = useTranslation();
+  const { data: unit } = draft.unitQuery;
+  const { data: lead } = useLead(draft.leadId);
+  const changeLabel = (
+    <AppText variant="caption" weight="semibold" color="brand">
+      {t('common.change')}
+    </AppText>
+  );
+
+  return (
+    <RowGroup>
+      {unit && (
+        <ListRow
+          title={joinParts([unit.projectName, isolateLeftToRight(unit.code)])}
+          subtitle={joinParts([unit.city, formatArea(unit.areaM2)])}
+          leading={<Thumbnail url={unit.thumbnailUrl} size={44} />}
+          trailing={changeLabel}
+          onPress={() => draft.wizard.goToStep('unit')}
+        />
+      )}
+      {lead && (
+        <ListRow
+          title={lead.name}
+          subtitle={formatPhone(lead.phone)}
+          leading={<Avatar name={lead.name} />}
+          trailing={changeLabel}
+          onPress={() => draft.wizard.goToStep('client')}
+        />
+      )}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,38 @@
+import type { MemberReference } from '@moftah/api-client';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Avatar } from '@/components/Avatar';
+import { formatTimeAgo } from '@/lib/dates';
+import { formatAffiliation } from '@/lib/deals';
+import { joinParts } from '@/lib/text';
+import { globalStyles } from '@/theme';
+
+interface MemberLineProps {
+  member: MemberReference;
+  timestamp?: string;
+  trailing?: ReactNode;
+}
+
+export function MemberLine({ member, timestamp, trailing }: MemberLineProps): ReactNode {
+  return (
+    <View style={[globalStyles.rowWrap, styles.line]}>
+      <Avatar name={member.fullName} size="small" />
+      <View style={styles.names}>
+        <AppText variant="caption" weight="semibold" numberOfLines={2}>
+          {member.fullName}
+        </AppText>
+        <AppText variant="caption" color="secondary">
+          {joinParts([formatAffiliation(member), timestamp && formatTimeAgo(timestamp)])}
+        </AppText>
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { justifyContent: 'flex-end' },
+  names: { flexGrow: 1, flexBasis: 100 },
+});
