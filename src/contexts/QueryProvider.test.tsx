@@ -2,14 +2,14 @@ import { logOutMember } from '@moftah/api-client';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { openTab, renderApp } from '@test/renderApp';
+import { openTab, pressControl, renderApp } from '@test/renderApp';
 import { server } from '@test/server';
 
 async function readStoredText() {
   return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 }
 
-test('deletes the stored queries when the server ends the session', async () => {
+test('deletes the stored queries when the server refuses the session', async () => {
   await server.callFactory('inventory/create_unit', { code: 'B-204' });
   const session = await server.createMemberSession();
   await renderApp({ session });
@@ -18,6 +18,7 @@ test('deletes the stored queries when the server ends the session', async () => 
   expect(await readStoredText()).toContain('B-204');
 
   await logOutMember(session.requestOptions);
+  await pressControl(/B-204/);
 
   await waitFor(async () => expect(await readStoredText()).not.toContain('B-204'));
 });
