@@ -1,3 +1,0 @@
-import type { DocumentService } from '@/services/documents';
-
-export const browserDocuments: DocumentService = {};

@@ -1,0 +1,75 @@
+import type { Language, QuoteDetail } from '@moftah/api-client';
+import { useMutation } from '@tanstack/react-query';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ButtonProps } from '@/components/Button';
+import { useServices } from '@/contexts/ServicesContext';
+import { useMember } from '@/contexts/SessionContext';
+import { useToast } from '@/contexts/ToastContext';
+import { isRightToLeft } from '@/i18n';
+import { useUploadQuotePdf } from '@/queries/quotes';
+
+import { buildQuoteHtml } from '../document/buildQuoteHtml';
+import { buildQuoteFileName } from '../quoteText';
+import { useQuoteAssets } from './useQuoteAssets';
+
+export interface QuoteSharing {
+  /** The document that is previewed and printed; undefined while the quote or an asset loads. */
+  html: string | undefined;
+  language: Language;
+  setLanguage: (language: Language) => void;
+  shareAction: ButtonProps;
+  /** Set if an asset failed to load. */
+  retryAssets: (() => void) | undefined;
+  /** Set if the upload of this quote's PDF failed. */
+  retryUpload: (() => void) | undefined;
+}
+
+export function useQuoteSharing(quote: QuoteDetail | undefined): QuoteSharing {
+  const { t } = useTranslation();
+  const { documents } = useServices();
+  const toast = useToast();
+  const member = useMember();
+  const [language, setLanguage] = useState<Language>(isRightToLeft() ? 'ar' : 'en');
+  const { assets, retryAssets } = useQuoteAssets(quote?.photoUrl ?? null, member.logoUrl);
+  const html = useMemo(
+    () => quote && assets && buildQuoteHtml({ quote, member, assets, language }),
+    [quote, member, assets, language],
+  );
+
+  const uploadPdf = useUploadQuotePdf();
+  const sharePdf = useMutation({
+    async mutationFn() {
+      if (!quote || !html) return;
+      const pdf = await documents.printPdf(html, buildQuoteFileName(quote));
+      uploadPdf.mutate({ quoteId: quote.id, file: pdf.file });
+      await pdf.openShareSheet();
+    },
+    onError: () => toast.showError(t('quote.shareFailed')),
+  });
+
+  function retryUpload(): void {
+    if (!uploadPdf.isError) return;
+    uploadPdf.mutate(uploadPdf.variables, {
+      onSuccess: () => toast.showSuccess(t('quote.uploaded')),
+    });
+  }
+
+  const hasFailedUpload = uploadPdf.isError && uploadPdf.variables.quoteId === quote?.id;
+  return {
+    html,
+    language,
+    setLanguage,
+    shareAction: {
+      label: t('quote.sharePdf'),
+      icon: Share2,
+      isDisabled: html === undefined,
+      isLoading: sharePdf.isPending,
+      onPress: sharePdf.mutate,
+    },
+    retryAssets,
+    retryUpload: hasFailedUpload ? retryUpload : undefined,
+  };
+}

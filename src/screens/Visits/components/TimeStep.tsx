@@ -1,0 +1,102 @@
+import type { VisitSlotSummary } from '@moftah/api-client';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/EmptyState';
+import { QueryFallback } from '@/components/QueryView';
+import { RadioCard } from '@/components/RadioCard';
+import { ScreenScrollView } from '@/components/Screen';
+import { SectionHeader } from '@/components/SectionHeader';
+import { CardListSkeleton } from '@/components/Skeleton';
+import { FreeSeatCount } from '@/components/visits/FreeSeatCount';
+import { formatInCairo, formatTime, getCairoDate } from '@/lib/dates';
+import { flattenPages } from '@/lib/paging';
+import type { OpenSlotsQuery } from '@/queries/visits';
+
+import { DayPicker, type DaySlots } from './DayPicker';
+import { VisitHint } from './VisitHint';
+import { SelectedProjectCard } from './VisitProjectCard';
+
+interface TimeStepProps {
+  projectId: string;
+  slotsQuery: OpenSlotsQuery;
+  selectedSlot: VisitSlotSummary | undefined;
+  onSelectSlot: (slotId: string) => void;
+  onChangeProject: () => void;
+}
+
+function groupSlotsByDay(slots: VisitSlotSummary[]): DaySlots[] {
+  const slotsByDate = new Map<string, DaySlots>();
+  for (const slot of slots) {
+    const date = getCairoDate(slot.startsAt);
+    const earlierSlots = slotsByDate.get(date);
+    slotsByDate.set(date, earlierSlots ? [...earlierSlots, slot] : [slot]);
+  }
+  return [...slotsByDate.values()];
+}
+
+export function TimeStep({
+  projectId,
+  slotsQuery,
+  selectedSlot,
+  onSelectSlot,
+  onChangeProject,
+}: TimeStepProps): ReactNode {
+  const { t } = useTranslation();
+  const days = useMemo(() => groupSlotsByDay(flattenPages(slotsQuery.data)), [slotsQuery.data]);
+  const selectedDay = selectedSlot && days.find((day) => day.includes(selectedSlot));
+
+  function loadLaterDays(): void {
+    if (slotsQuery.hasNextPage) void slotsQuery.fetchNextPage({ cancelRefetch: false });
+  }
+
+  return (
+    <ScreenScrollView onRefresh={slotsQuery.refetch}>
+      <SelectedProjectCard
+        projectId={projectId}
+        meetingPoint={selectedSlot?.meetingPoint}
+        onChange={onChangeProject}
+      />
+      {!slotsQuery.data && (
+        <QueryFallback
+          query={slotsQuery}
+          skeleton={<CardListSkeleton cardCount={3} imageSize={0} />}
+        />
+      )}
+      {slotsQuery.data && days.length === 0 && (
+        <EmptyState
+          icon={CalendarX}
+          title={t('visitSlots.emptyTitle')}
+          message={t('visitSlots.emptyMessage')}
+          action={{
+            label: t('bookVisit.chooseAnotherProject'),
+            variant: 'outline',
+            onPress: onChangeProject,
+          }}
+        />
+      )}
+      {selectedDay && (
+        <>
+          <SectionHeader title={formatInCairo(selectedSlot.startsAt, 'MMMM')} />
+          <DayPicker
+            days={days}
+            selectedDay={selectedDay}
+            onSelect={([firstSlot]) => onSelectSlot(firstSlot.id)}
+            onEndReached={loadLaterDays}
+          />
+          {selectedDay.map((slot) => (
+            <RadioCard
+              key={slot.id}
+              title={formatTime(slot.startsAt)}
+              trailing={<FreeSeatCount count={slot.freeSeatCount} />}
+              isSelected={slot === selectedSlot}
+              onPress={() => onSelectSlot(slot.id)}
+            />
+          ))}
+          <VisitHint message={t('bookVisit.policy')} />
+        </>
+      )}
+    </ScreenScrollView>
+  );
+}
