@@ -18,6 +18,8 @@ interface WizardScreenProps<Step extends string> extends PropsWithChildren {
   getStepLabel: (step: Step) => string;
   /** Omitted on a step that advances as soon as a row is chosen. */
   primaryAction?: ButtonProps;
+  /** Shown above primaryAction. */
+  secondaryAction?: ButtonProps;
   error?: unknown;
 }
 
@@ -26,6 +28,7 @@ export function WizardScreen<Step extends string>({
   wizard,
   getStepLabel,
   primaryAction,
+  secondaryAction,
   error,
   children,
 }: WizardScreenProps<Step>): ReactNode {
@@ -35,6 +38,7 @@ export function WizardScreen<Step extends string>({
   const footer = primaryAction && (
     <>
       <ErrorNotice error={error} />
+      {secondaryAction && <Button {...secondaryAction} />}
       <View style={globalStyles.row}>
         {wizard.hasPreviousStep && (
           <Button

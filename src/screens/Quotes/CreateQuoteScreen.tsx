@@ -29,6 +29,7 @@ export function CreateQuoteScreen({ route }: ScreenProps<'CreateQuote'>): ReactN
       wizard={wizard}
       getStepLabel={(step) => t(`createQuote.steps.${step}`)}
       primaryAction={actionsByStep[wizard.step]}
+      secondaryAction={sharing.messageAction}
     >
       {wizard.step === 'unit' && <UnitPicker onSelect={({ id }) => quoteWizard.selectUnit(id)} />}
       {wizard.step === 'plan' && (

@@ -28,7 +28,14 @@ export function QuoteDetailScreen({ route }: ScreenProps<'QuoteDetail'>): ReactN
       header={
         <ScreenHeader title={title} trailing={quote && <QuoteMenu quote={quote} title={title} />} />
       }
-      footer={quote && <Button {...sharing.shareAction} />}
+      footer={
+        sharing.messageAction && (
+          <>
+            <Button {...sharing.messageAction} />
+            <Button {...sharing.shareAction} />
+          </>
+        )
+      }
     >
       {quote ? (
         <QuotePreview quote={quote} sharing={sharing} />

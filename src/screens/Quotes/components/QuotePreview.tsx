@@ -1,20 +1,16 @@
 import { Language, type QuoteDetail } from '@moftah/api-client';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { ScreenScrollView } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { useServices } from '@/contexts/ServicesContext';
-import { useContactLinks } from '@/hooks/useContactLinks';
 import { colors, globalStyles, spacing } from '@/theme';
 
 import type { QuoteSharing } from '../hooks/useQuoteSharing';
-import { buildQuoteMessage } from '../quoteText';
 import { QuoteNotices } from './QuoteNotices';
 import { DocumentSkeleton } from './DocumentSkeleton';
 import { ScheduleSheet } from './ScheduleSheet';
@@ -27,7 +23,6 @@ interface QuotePreviewProps {
 export function QuotePreview({ quote, sharing }: QuotePreviewProps): ReactNode {
   const { t } = useTranslation();
   const { HtmlPreview } = useServices().documents;
-  const { openWhatsApp } = useContactLinks();
   const [isScheduleOpen, setIsScheduleOpen] = useState(false);
 
   return (
@@ -62,17 +57,6 @@ export function QuotePreview({ quote, sharing }: QuotePreviewProps): ReactNode {
           </ScreenScrollView>
         )}
       </View>
-      <View style={styles.secondaryAction}>
-        <Button
-          label={t('quote.messageOnWhatsApp')}
-          icon={MessageCircle}
-          variant="success"
-          size="compact"
-          onPress={() =>
-            openWhatsApp(quote.clientPhone, buildQuoteMessage(quote, sharing.language))
-          }
-        />
-      </View>
       {isScheduleOpen && (
         <ScheduleSheet schedule={quote.schedule} onClose={() => setIsScheduleOpen(false)} />
       )}
@@ -83,11 +67,6 @@ export function QuotePreview({ quote, sharing }: QuotePreviewProps): ReactNode {
 const styles = StyleSheet.create({
   toolbar: {
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-    backgroundColor: colors.background.surface,
-  },
-  secondaryAction: {
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     backgroundColor: colors.background.surface,

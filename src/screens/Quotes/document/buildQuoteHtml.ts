@@ -18,9 +18,9 @@ import { buildFontFace, STYLESHEET, VIEWPORT_WIDTH } from './stylesheet';
 const CONTENT_SECURITY_POLICY =
   "default-src 'none'; img-src data:; font-src data:; style-src 'unsafe-inline'";
 const FIRST_PAGE_ROW_COUNT = 34;
-const LATER_PAGE_ROW_COUNT = 60;
+const LATER_PAGE_ROW_COUNT = 64;
 const MAX_SINGLE_TABLE_ROW_COUNT = 6;
-const DETAILS_PER_LINE = 3;
+const DETAILS_PER_LINE = 4;
 // A line of price details is as tall as two rows, in each of the page's two tables.
 const ROWS_PER_DETAIL_LINE = 4;
 

@@ -4,7 +4,6 @@ import type { Language, MemberProfile, QuoteDetail } from '@moftah/api-client';
 import { i18n } from '@/i18n';
 import { formatDate } from '@/lib/dates';
 import { formatArea, formatEgp, formatNumber } from '@/lib/numbers';
-import { formatPhoneInput } from '@/lib/phone';
 import { getInitials } from '@/lib/text';
 import { formatDelivery, formatFloor, formatUnitType } from '@/lib/units';
 
@@ -17,6 +16,9 @@ import {
 import { html, type SafeHtml } from './html';
 import { ICON_PATHS } from './iconPaths';
 
+// Past this combined length, the names in the header use a smaller font to keep the page's height.
+const MAX_REGULAR_HEADER_LENGTH = 160;
+
 /** Data URIs. The document omits a missing image and uses the system's font for a missing font. */
 export interface QuoteAssets {
   regularFont?: string;
@@ -27,7 +29,7 @@ export interface QuoteAssets {
 
 export interface QuoteDocument {
   quote: QuoteDetail;
-  member: Pick<MemberProfile, 'fullName' | 'firmName' | 'phone'>;
+  member: Pick<MemberProfile, 'fullName' | 'firmName'> & { formattedPhone: string };
   assets: QuoteAssets;
   language: Language;
 }
@@ -42,15 +44,16 @@ export function renderHeader({ quote, member, assets, language }: QuoteDocument)
     number: formatQuoteNumber(quote),
     date: formatDate(quote.createdAt, language),
   });
+  const names = [member.firmName, member.fullName, quote.clientName].join('');
   return html`
-    <header class="row">
+    <header class="${names.length > MAX_REGULAR_HEADER_LENGTH ? 'row compact' : 'row'}">
       <div class="brand">
         ${logo}
         <div>
           <h2><bdi>${brandName}</bdi></h2>
           <p class="secondary">
             ${member.firmName && html`<bdi>${member.fullName}</bdi> ·`}
-            <bdi class="phone" dir="ltr">${formatPhoneInput(member.phone)}</bdi>
+            <bdi class="phone" dir="ltr">${member.formattedPhone}</bdi>
           </p>
         </div>
       </div>

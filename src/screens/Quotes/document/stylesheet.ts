@@ -37,6 +37,7 @@ h2 { font-size: 16px; line-height: 22px; }
 }
 
 header { margin-bottom: 6px; }
+header.compact h2, header.compact p { font-size: 11px; line-height: 14px; }
 .brand { display: flex; flex: 1 1 auto; align-items: center; gap: 12px; min-width: 40%; }
 .logo { flex: none; height: 52px; max-width: 130px; object-fit: contain; }
 .initials {
@@ -54,7 +55,7 @@ header { margin-bottom: 6px; }
 .hero img { position: absolute; top: 0; left: 0; width: 100%; height: 100%; object-fit: cover; }
 .hero figcaption {
   position: relative; padding: 6px 14px 10px; border-radius: 10px;
-  color: ${colors.text.inverse}; background: ${colors.overlay.strong};
+  color: ${colors.text.inverse}; background: ${colors.background.inverse};
 }
 .hero.without-photo { flex: none; padding-top: 40px; }
 
@@ -75,7 +76,7 @@ header { margin-bottom: 6px; }
 }
 .amounts div { flex: 1; }
 .amounts strong { font-size: 23px; line-height: 32px; white-space: nowrap; color: ${colors.text.inverse}; }
-.details { display: grid; grid-template-columns: repeat(3, 1fr); gap: 8px 16px; padding: 2px 20px; }
+.details { display: grid; grid-template-columns: repeat(4, 1fr); gap: 8px 16px; padding: 2px 20px; }
 
 .schedule-title { margin-top: 4px; }
 .tables { display: flex; align-items: flex-start; gap: 24px; }

@@ -1,5 +1,6 @@
 import type { Language, QuoteDetail } from '@moftah/api-client';
 import { useMutation } from '@tanstack/react-query';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,11 +9,13 @@ import type { ButtonProps } from '@/components/Button';
 import { useServices } from '@/contexts/ServicesContext';
 import { useMember } from '@/contexts/SessionContext';
 import { useToast } from '@/contexts/ToastContext';
+import { useContactLinks } from '@/hooks/useContactLinks';
 import { isRightToLeft } from '@/i18n';
+import { formatPhone } from '@/lib/phone';
 import { useUploadQuotePdf } from '@/queries/quotes';
 
 import { buildQuoteHtml } from '../document/buildQuoteHtml';
-import { buildQuoteFileName } from '../quoteText';
+import { buildQuoteFileName, buildQuoteMessage } from '../quoteText';
 import { useQuoteAssets } from './useQuoteAssets';
 
 export interface QuoteSharing {
@@ -21,6 +24,7 @@ export interface QuoteSharing {
   language: Language;
   setLanguage: (language: Language) => void;
   shareAction: ButtonProps;
+  messageAction: ButtonProps | undefined;
   /** Set if an asset failed to load. */
   retryAssets: (() => void) | undefined;
   /** Set if the upload of this quote's PDF failed. */
@@ -32,12 +36,14 @@ export function useQuoteSharing(quote: QuoteDetail | undefined): QuoteSharing {
   const { documents } = useServices();
   const toast = useToast();
   const member = useMember();
+  const { openWhatsApp } = useContactLinks();
   const [language, setLanguage] = useState<Language>(isRightToLeft() ? 'ar' : 'en');
   const { assets, retryAssets } = useQuoteAssets(quote?.photoUrl ?? null, member.logoUrl);
-  const html = useMemo(
-    () => quote && assets && buildQuoteHtml({ quote, member, assets, language }),
-    [quote, member, assets, language],
-  );
+  const html = useMemo(() => {
+    if (!quote || !assets) return undefined;
+    const formattedPhone = formatPhone(member.phone);
+    return buildQuoteHtml({ quote, member: { ...member, formattedPhone }, assets, language });
+  }, [quote, member, assets, language]);
 
   const uploadPdf = useUploadQuotePdf();
   const sharePdf = useMutation({
@@ -68,6 +74,13 @@ export function useQuoteSharing(quote: QuoteDetail | undefined): QuoteSharing {
       isDisabled: html === undefined,
       isLoading: sharePdf.isPending,
       onPress: sharePdf.mutate,
+    },
+    messageAction: quote && {
+      label: t('quote.messageOnWhatsApp'),
+      icon: MessageCircle,
+      variant: 'success',
+      size: 'compact',
+      onPress: () => openWhatsApp(quote.clientPhone, buildQuoteMessage(quote, language)),
     },
     retryAssets,
     retryUpload: hasFailedUpload ? retryUpload : undefined,
