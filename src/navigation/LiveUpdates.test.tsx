@@ -1,4 +1,4 @@
-import { logOutMember } from '@moftah/api-client';
+import { changeDealStage, logOutMember } from '@moftah/api-client';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 import { WebSocket } from 'ws';
@@ -56,6 +56,21 @@ test('the banner of a new notification opens its record', async () => {
   await pressControl(BANNER_LABEL);
 
   expect(await screen.findByText(/Sea view chalet/)).toBeOnTheScreen();
+});
+
+test('a deal that changes on another device updates Home', async () => {
+  const session = await server.createMemberSession();
+  const deal = await server.callFactory('deals/create_deal', {
+    ownerId: session.member.id,
+    salePriceEgp: 5_000_000,
+  });
+  await renderApp({ session });
+  await waitForReadySocket();
+  await screen.findByText('EGP 0');
+
+  await changeDealStage(deal.id, { stage: 'reservation' }, session.requestOptions);
+
+  expect(await screen.findByText('EGP 125,000')).toBeOnTheScreen();
 });
 
 test('a notification that arrives twice shows one banner', async () => {

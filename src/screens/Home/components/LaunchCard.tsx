@@ -1,4 +1,4 @@
-import type { HomeSummary } from '@moftah/api-client';
+import type { ProjectSummary } from '@moftah/api-client';
 import { LinearGradient } from 'expo-linear-gradient';
 import Flame from 'lucide-react-native/icons/flame';
 import type { ReactNode } from 'react';
@@ -8,22 +8,23 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Photo } from '@/components/Photo';
+import { CommissionBadge } from '@/components/projects/CommissionBadge';
 import { Touchable } from '@/components/Touchable';
 import { countDaysFromToday, formatDay } from '@/lib/dates';
-import { formatCompactEgp, formatPercent } from '@/lib/numbers';
+import { formatStartingPrice } from '@/lib/projects';
 import { colors, globalStyles, radius, spacing } from '@/theme';
 
 export const LAUNCH_CARD_HEIGHT = 196;
 
 interface LaunchCardProps {
-  launch: HomeSummary['hotLaunches'][number];
+  launch: ProjectSummary;
   width: number;
   onPress: () => void;
 }
 
 export function LaunchCard({ launch, width, onPress }: LaunchCardProps): ReactNode {
   const { t } = useTranslation();
-  const { launchedAt, startingPriceEgp } = launch;
+  const { launchedAt } = launch;
 
   return (
     <Touchable onPress={onPress} style={{ width }}>
@@ -45,10 +46,7 @@ export function LaunchCard({ launch, width, onPress }: LaunchCardProps): ReactNo
               }
             />
           )}
-          <Badge
-            tone="commission"
-            label={t('home.launches.commission', { rate: formatPercent(launch.commissionRate) })}
-          />
+          <CommissionBadge rate={launch.commissionRate} />
         </View>
         <View>
           <AppText variant="headline" color="inverse" numberOfLines={2}>
@@ -63,11 +61,9 @@ export function LaunchCard({ launch, width, onPress }: LaunchCardProps): ReactNo
             >
               {launch.developer.name}
             </AppText>
-            {startingPriceEgp !== null && (
-              <AppText variant="caption" weight="bold" color="inverse">
-                {t('home.launches.startingPrice', { price: formatCompactEgp(startingPriceEgp) })}
-              </AppText>
-            )}
+            <AppText variant="caption" weight="bold" color="inverse">
+              {formatStartingPrice(launch)}
+            </AppText>
           </View>
         </View>
       </Photo>

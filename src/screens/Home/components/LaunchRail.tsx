@@ -1,4 +1,4 @@
-import type { HomeSummary } from '@moftah/api-client';
+import type { ProjectSummary } from '@moftah/api-client';
 import { useNavigation } from '@react-navigation/native';
 import Flame from 'lucide-react-native/icons/flame';
 import type { ReactNode } from 'react';
@@ -15,7 +15,7 @@ import { LaunchCard } from './LaunchCard';
 
 const MAX_CARD_WIDTH = 286;
 
-export function LaunchRail({ launches }: { launches: HomeSummary['hotLaunches'] }): ReactNode {
+export function LaunchRail({ launches }: { launches: ProjectSummary[] }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const contentWidth = useWindowDimensions().width - 2 * spacing.lg;

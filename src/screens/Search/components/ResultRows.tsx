@@ -1,26 +1,20 @@
-import type { LeadSummary, ProjectSummary, UnitSummary } from '@moftah/api-client';
+import type { LeadListItem, ProjectSummary, UnitSummary } from '@moftah/api-client';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { Avatar } from '@/components/Avatar';
+import { LeadRow } from '@/components/leads/LeadRow';
 import { ListRow } from '@/components/ListRow';
 import { Thumbnail } from '@/components/Photo';
 import { formatCompactEgp } from '@/lib/numbers';
-import { formatPhone } from '@/lib/phone';
 import { isolateLeftToRight, joinParts } from '@/lib/text';
 import { formatUnitLayout } from '@/lib/units';
 
 const THUMBNAIL_SIZE = 44;
 
-export function LeadResult({ lead }: { lead: LeadSummary }): ReactNode {
+export function LeadResult({ lead }: { lead: LeadListItem }): ReactNode {
   const navigation = useNavigation();
   return (
-    <ListRow
-      leading={<Avatar name={lead.name} />}
-      title={lead.name}
-      subtitle={formatPhone(lead.phone)}
-      onPress={() => navigation.navigate('LeadDetail', { leadId: lead.id })}
-    />
+    <LeadRow lead={lead} onPress={() => navigation.navigate('LeadDetail', { leadId: lead.id })} />
   );
 }
 
