@@ -69,7 +69,7 @@ scenario('home of a new partner', async ({ app }) => {
   await app.captureScreen('notification-settings');
 });
 
-scenario('home states', async ({ app }) => {
+scenario('home with long text', async ({ app }) => {
   await app.editResponses<HomeSummary>('/home', (home) => ({
     ...home,
     hotLaunches: home.hotLaunches.map((launch) => ({
@@ -80,7 +80,15 @@ scenario('home states', async ({ app }) => {
     openLeadCount: 12_480,
     pendingPayoutEgp: 123_456_789,
     invoicedPayoutEgp: 100_000_000,
-    visits: home.visits.map((visit) => ({ ...visit, leadName: LONG_NAME })),
+    visits: [
+      {
+        id: 'visit',
+        startsAt: new Date().toISOString(),
+        projectName: 'Lotus Park',
+        leadName: LONG_NAME,
+        leadPhone: '+201000000001',
+      },
+    ],
   }));
   await app.openApp('broker');
   await app.page.getByText(app.t('home.openLeads')).waitFor();

@@ -20,6 +20,8 @@ export function NotificationRow({ notification, time, onPress }: NotificationRow
   const { kind, title, body } = notification;
   const isUnread = notification.readAt === null;
   const labelKey = isUnread ? 'notifications.unreadRowLabel' : 'notifications.rowLabel';
+  // Without a record to open, this row is the only place that shows the text.
+  const maxBodyLines = notification.refId === null ? undefined : 3;
 
   return (
     <Touchable
@@ -42,7 +44,12 @@ export function NotificationRow({ notification, time, onPress }: NotificationRow
           </AppText>
         </View>
         <View style={globalStyles.row}>
-          <AppText variant="caption" color="secondary" numberOfLines={3} style={globalStyles.fill}>
+          <AppText
+            variant="caption"
+            color="secondary"
+            numberOfLines={maxBodyLines}
+            style={globalStyles.fill}
+          >
             {body}
           </AppText>
           {isUnread && <View style={styles.unreadDot} />}

@@ -58,6 +58,20 @@ test('calls the client of a due follow-up with one tap', async () => {
   expect(services.links.openUrl).toHaveBeenCalledWith('tel:+201000000001');
 });
 
+test('a launch card opens its project', async () => {
+  await server.callFactory('catalog/create_project', {
+    name: 'Azure Bay',
+    description: 'Chalets around a lagoon',
+    isHotLaunch: true,
+    launchedAt: '2020-01-01T10:00:00Z',
+  });
+  await renderApp({ session: await server.createMemberSession() });
+
+  await pressControl('Azure Bay');
+
+  expect(await screen.findByText('Chalets around a lagoon')).toBeOnTheScreen();
+});
+
 test('opens from the cache after a restart without a connection', async () => {
   const { services } = await renderApp({ session: await createSessionWithDeal() });
   await screen.findByText('EGP 125,000');

@@ -31,7 +31,7 @@ export function LaunchCard({ launch, width, onPress }: LaunchCardProps): ReactNo
       <Photo url={launch.thumbnailUrl} style={styles.photo}>
         <LinearGradient
           colors={[colors.overlay.transparent, colors.overlay.strong]}
-          locations={[0.4, 0.92]}
+          locations={[0.3, 0.82]}
           style={StyleSheet.absoluteFill}
         />
         <View style={styles.line}>
