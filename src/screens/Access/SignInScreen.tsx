@@ -1,28 +1,33 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import * as z from 'zod/mini';
 
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { Card, RowGroup } from '@/components/Card';
 import { EmailField } from '@/components/EmailField';
 import { Logo } from '@/components/Logo';
+import { MenuRow } from '@/components/MenuRow';
 import { ErrorNotice } from '@/components/Notice';
 import { PasswordField } from '@/components/PasswordField';
-import { Screen, ScreenScrollView } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
+import { SupportRow } from '@/components/SupportRow';
+import { TextButton } from '@/components/TextButton';
 import { emailSchema, getFieldProps } from '@/lib/forms';
+import { passwordSchema } from '@/lib/memberFields';
+import { getNextKeyProps } from '@/lib/returnKey';
+import type { ScreenProps } from '@/navigation/types';
 import { useSignIn } from '@/queries/auth';
-import { spacing } from '@/theme';
+import { globalStyles } from '@/theme';
 
-const credentialsSchema = z.object({
-  email: emailSchema,
-  password: z.string().check(z.minLength(1, 'required')),
-});
+import { CredentialsLayout } from './components/CredentialsLayout';
 
-export function SignInScreen(): ReactNode {
+const credentialsSchema = z.object({ email: emailSchema, password: passwordSchema });
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const { t } = useTranslation();
   const signIn = useSignIn();
   const form = useForm({
@@ -30,33 +35,31 @@ export function SignInScreen(): ReactNode {
     defaultValues: { email: '', password: '' },
   });
   const submitForm = form.handleSubmit((credentials) => signIn.mutate(credentials));
+  const getEmail = (): string => form.getValues('email');
 
   return (
-    <Screen
-      header={<ScreenHeader title={t('signIn.title')} />}
+    <CredentialsLayout
+      title={t('signIn.title')}
+      illustration={<Logo size={56} />}
+      headline={t('signIn.headline')}
+      message={t('signIn.message')}
       footer={
-        <Button label={t('signIn.title')} isLoading={signIn.isPending} onPress={submitForm} />
+        <>
+          <ErrorNotice error={signIn.error} />
+          <Button label={t('signIn.title')} isLoading={signIn.isPending} onPress={submitForm} />
+        </>
       }
-      offlineMessage={t('errors.network_error')}
     >
-      <ScreenScrollView>
-        <View style={styles.introduction}>
-          <Logo size={56} />
-          <AppText variant="headline">{t('signIn.headline')}</AppText>
-          <AppText color="secondary" align="center">
-            {t('signIn.message')}
-          </AppText>
-        </View>
+      <Card style={globalStyles.stack}>
         <Controller
           control={form.control}
           name="email"
           render={(controller) => (
             <EmailField
               {...getFieldProps(controller)}
+              {...getNextKeyProps(form, 'password')}
               label={t('signIn.email')}
-              returnKeyType="next"
-              submitBehavior="submit"
-              onSubmitEditing={() => form.setFocus('password')}
+              textContentType="username"
             />
           )}
         />
@@ -73,12 +76,32 @@ export function SignInScreen(): ReactNode {
             />
           )}
         />
-        <ErrorNotice error={signIn.error} />
-      </ScreenScrollView>
-    </Screen>
+        <View style={styles.resetLink}>
+          <TextButton
+            label={t('signIn.forgotPassword')}
+            onPress={() => navigation.navigate('ResetPassword', { email: getEmail() })}
+          />
+        </View>
+      </Card>
+      <RowGroup>
+        <MenuRow
+          icon={KeyRound}
+          title={t('signIn.haveInvitation')}
+          onPress={() =>
+            navigation.navigate('SetPassword', { email: getEmail(), purpose: 'invitation' })
+          }
+        />
+        <MenuRow
+          icon={UserRoundPlus}
+          title={t('apply.title')}
+          onPress={() => navigation.navigate('Apply')}
+        />
+        <SupportRow />
+      </RowGroup>
+    </CredentialsLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  introduction: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.lg },
+  resetLink: { alignItems: 'flex-end' },
 });

@@ -17,6 +17,9 @@ import { translateErrorCode } from '@/lib/errors';
 import type { ScreenProps } from '@/navigation/types';
 import { colors, globalStyles, spacing } from '@/theme';
 
+import { ApplicationEntry } from './components/ApplicationEntry';
+import { LanguageToggle } from './components/LanguageToggle';
+
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode {
   const { t } = useTranslation();
   const { terminationCode } = useSession();
@@ -35,9 +38,10 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           <View style={styles.brand}>
             <Logo size={44} />
-            <AppText variant="headline" color="inverse">
+            <AppText variant="headline" color="inverse" style={globalStyles.fill}>
               {t('common.appName')}
             </AppText>
+            <LanguageToggle />
           </View>
           <View style={globalStyles.stack}>
             <AppText role="heading" variant="display" color="inverse">
@@ -54,6 +58,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
               variant="surface"
               onPress={() => navigation.navigate('SignIn')}
             />
+            <ApplicationEntry />
           </View>
         </ScrollView>
       </SafeAreaView>

@@ -1,0 +1,106 @@
+import Archive from 'lucide-react-native/icons/archive';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { RowGroup } from '@/components/Card';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
+import { ErrorNotice } from '@/components/Notice';
+import { SectionHeader } from '@/components/SectionHeader';
+import { useMember } from '@/contexts/SessionContext';
+import { useToast } from '@/contexts/ToastContext';
+import { useCancelAccountDeletion, useRequestAccountDeletion } from '@/queries/profile';
+
+import { DeletionRequestNotice } from './components/DeletionRequestNotice';
+import { SettingsLayout } from './components/SettingsLayout';
+
+const CONSEQUENCES = [
+  { key: 'erased', icon: UserRoundX, tone: 'danger' },
+  { key: 'closed', icon: CircleX, tone: 'warning' },
+  { key: 'retained', icon: Archive, tone: 'neutral' },
+] as const;
+
+export function DeleteAccountScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { deletionRequestedAt } = useMember();
+  return (
+    <SettingsLayout
+      title={t('profile.routes.DeleteAccount')}
+      footer={deletionRequestedAt ? <CancelDeletionButton /> : <RequestDeletionButton />}
+    >
+      <DeletionRequestNotice />
+      <SectionHeader title={t('deleteAccount.headline')} />
+      <AppText color="secondary">{t('deleteAccount.message')}</AppText>
+      <RowGroup>
+        {CONSEQUENCES.map(({ key, icon, tone }) => (
+          <ListRow
+            key={key}
+            title={t(`deleteAccount.${key}.title`)}
+            subtitle={t(`deleteAccount.${key}.message`)}
+            leading={<IconTile icon={icon} tone={tone} />}
+          />
+        ))}
+      </RowGroup>
+    </SettingsLayout>
+  );
+}
+
+function RequestDeletionButton(): ReactNode {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const request = useRequestAccountDeletion();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function requestDeletion(): void {
+    request.mutate(undefined, { onSuccess: () => toast.showSuccess(t('deleteAccount.sent')) });
+  }
+
+  return (
+    <>
+      <Button
+        label={t('deleteAccount.request')}
+        variant="destructive"
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmSheet
+          title={t('deleteAccount.confirmTitle')}
+          message={t('deleteAccount.confirmMessage')}
+          confirmLabel={t('deleteAccount.confirm')}
+          isDestructive
+          mutation={request}
+          onConfirm={requestDeletion}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function CancelDeletionButton(): ReactNode {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const cancellation = useCancelAccountDeletion();
+
+  function cancelDeletion(): void {
+    cancellation.mutate(undefined, {
+      onSuccess: () => toast.showSuccess(t('deleteAccount.cancelled')),
+    });
+  }
+
+  return (
+    <>
+      <ErrorNotice error={cancellation.error} />
+      <Button
+        label={t('deleteAccount.cancel')}
+        isLoading={cancellation.isPending}
+        onPress={cancelDeletion}
+      />
+    </>
+  );
+}
