@@ -9,7 +9,8 @@ import uvicorn
 from starlette.staticfiles import StaticFiles
 from starlette.types import ASGIApp
 
-from dev.settings import LOOPBACK_HOST, SHEET_DIRECTORY, SHEET_HOST_PORT
+from dev.inbox import run_smtp_inbox
+from dev.settings import INBOX_PORT, LOOPBACK_HOST, SHEET_DIRECTORY, SHEET_HOST_PORT
 
 
 @contextmanager
@@ -32,5 +33,9 @@ def serve_in_thread(app: ASGIApp, *, port: int) -> Iterator[None]:
 @contextmanager
 def run_stand_ins() -> Iterator[None]:
     SHEET_DIRECTORY.mkdir(parents=True, exist_ok=True)
-    with serve_in_thread(StaticFiles(directory=SHEET_DIRECTORY), port=SHEET_HOST_PORT):
+    with (
+        serve_in_thread(StaticFiles(directory=SHEET_DIRECTORY), port=SHEET_HOST_PORT),
+        run_smtp_inbox() as inbox_page,
+        serve_in_thread(inbox_page, port=INBOX_PORT),
+    ):
         yield

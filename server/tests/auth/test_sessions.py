@@ -5,11 +5,8 @@ import time_machine
 from moftah.auth.dependencies import ADMIN_COOKIE_NAME
 from moftah.core.clock import get_now
 from moftah.members.models import MemberStatus
-from tests.factories.members import PASSWORD, create_account, create_member
-
-
-async def log_in(client, email, password=PASSWORD, path="/auth/login"):
-    return await client.post(path, json={"email": email, "password": password})
+from tests.factories.members import create_account, create_member
+from tests.support.access import log_in
 
 
 async def test_login_returns_a_token_for_the_member(anonymous_client, member):

@@ -1,0 +1,42 @@
+import pytest
+
+from tests.factories.media import PDF_CONTENT, upload_file
+from tests.factories.members import create_member
+
+
+@pytest.fixture
+async def document_url(anonymous_client):
+    return (await upload_file(anonymous_client, "application_document")).json()["url"]
+
+
+@pytest.fixture
+async def pdf_url(client):
+    return (await upload_file(client, "quote_pdf", PDF_CONTENT)).json()["url"]
+
+
+async def test_admin_reads_a_document_without_caching_it(admin_client, document_url):
+    response = await admin_client.get(f"/admin{document_url}")
+
+    assert (response.status_code, response.headers["Cache-Control"]) == (200, "no-store")
+
+
+@pytest.mark.parametrize("url_suffix", ["", "/thumbnail"])
+async def test_document_is_hidden_from_everyone_else(
+    anonymous_client, client, document_url, url_suffix
+):
+    assert (await anonymous_client.get(document_url + url_suffix)).status_code == 404
+    assert (await client.get(document_url + url_suffix)).status_code == 404
+
+
+async def test_owner_reads_a_quote_pdf(client, pdf_url):
+    assert (await client.get(pdf_url)).content == PDF_CONTENT
+
+
+async def test_quote_pdf_is_hidden_from_everyone_else(
+    anonymous_client, admin_client, sign_in, session, pdf_url
+):
+    other_client = await sign_in(await create_member(session))
+
+    assert (await anonymous_client.get(pdf_url)).status_code == 404
+    assert (await other_client.get(pdf_url)).status_code == 404
+    assert (await admin_client.get(f"/admin{pdf_url}")).status_code == 404

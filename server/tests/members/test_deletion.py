@@ -1,0 +1,98 @@
+from uuid import UUID
+
+import pytest
+from sqlalchemy import text
+
+from moftah.core.models import Base
+from moftah.media.service import get_file_path
+from tests.factories.applications import build_application_body, create_application
+from tests.factories.media import upload_file
+from tests.factories.members import create_member
+from tests.support.access import get_error
+
+PERSONAL_DATA = {
+    "email": "rana@example.com",
+    "full_name": "Rana Ezzat",
+    "phone": "+201223334444",
+    "license_no": "EG-777",
+    "firm_name": "Harbor Estates",
+}
+
+
+@pytest.fixture
+async def member(session):
+    return await create_member(session, **PERSONAL_DATA)
+
+
+@pytest.fixture
+def delete_member(admin_client, client, member):
+    async def request_and_complete_deletion():
+        await client.post("/me/deletion-request")
+        response = await admin_client.post(f"/admin/members/{member.id}/deletion")
+        response.raise_for_status()
+
+    return request_and_complete_deletion
+
+
+async def list_tables_matching(session, pattern):
+    return [
+        name
+        for name in Base.metadata.tables
+        if await session.scalar(
+            text(f"SELECT count(*) FROM {name} AS record WHERE record::text ~* :pattern"),
+            {"pattern": pattern},
+        )
+    ]
+
+
+async def test_deletion_leaves_no_personal_data_in_any_table(session, delete_member):
+    await create_application(session, **PERSONAL_DATA)
+
+    await delete_member()
+
+    assert await list_tables_matching(session, "rana@|ezzat|1223334444|EG-777|harbor") == []
+
+
+async def test_deletion_removes_the_logo_and_document_files(
+    anonymous_client, client, session, settings, member, delete_member
+):
+    logo_id = (await upload_file(client, "firm_logo")).json()["id"]
+    await client.put("/me/logo", json={"logoId": logo_id})
+    document_id = (await upload_file(anonymous_client, "application_document")).json()["id"]
+    await create_application(session, member_id=member.id, document_id=document_id)
+
+    await delete_member()
+
+    assert not get_file_path(settings.media_directory, UUID(logo_id)).exists()
+    assert not get_file_path(settings.media_directory, UUID(document_id)).exists()
+
+
+async def test_deletion_revokes_the_sessions(client, delete_member):
+    await delete_member()
+
+    assert (await client.get("/me")).status_code == 401
+
+
+async def test_deleted_members_email_can_join_again(admin_client, delete_member):
+    await delete_member()
+
+    body = build_application_body(email="rana@example.com")
+
+    assert (await admin_client.post("/admin/members", json=body)).status_code == 201
+
+
+async def test_deleted_member_cannot_be_reactivated(admin_client, member, delete_member):
+    await delete_member()
+
+    response = await admin_client.post(f"/admin/members/{member.id}/reactivate")
+
+    assert get_error(response) == (409, "member_deleted")
+
+
+async def test_cancelled_request_cannot_be_completed(admin_client, client, member):
+    await client.post("/me/deletion-request")
+    await client.delete("/me/deletion-request")
+
+    response = await admin_client.post(f"/admin/members/{member.id}/deletion")
+
+    assert get_error(response) == (409, "deletion_not_requested")
