@@ -1,5 +1,6 @@
 import '@shopify/flash-list/jestSetup';
 
+import { httpClient } from '@moftah/api-client';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager, timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
@@ -40,5 +41,6 @@ console.error = (...args) => {
 
 beforeEach(async () => {
   onlineManager.setOnline(true);
+  httpClient.interceptors.request.clear();
   await Promise.all([server.resetState(), AsyncStorage.clear(), i18n.changeLanguage('en')]);
 });

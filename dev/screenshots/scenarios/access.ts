@@ -23,6 +23,7 @@ async function reopenApplication(
 scenario('welcome, sign in and password reset', async ({ app }) => {
   const { email, password } = accounts.find(({ role }) => role === 'suspended')!;
   await app.openApp();
+  await app.page.getByRole('heading').waitFor();
   await app.captureScreen('access-welcome');
   await app.pressControl(app.t('signIn.title'));
   await app.captureScreen('access-sign-in');

@@ -3,29 +3,47 @@
 from typing import Annotated
 
 from fastapi import APIRouter, Query
-from sqlalchemy import func, select
+from sqlalchemy import Select, func, or_, select
 
 from moftah.applications.models import Application
 from moftah.audit.models import AuditRecord
 from moftah.audit.schemas import AuditEntry, AuditQuery
-from moftah.catalog.models import Developer, Project
+from moftah.catalog.models import Developer, PaymentPlan, Project
+from moftah.cils.models import Cil
+from moftah.cobroke.models import CoBrokeOffer
 from moftah.core.dependencies import DatabaseSession
+from moftah.core.models import Entity
 from moftah.core.pagination import Page, fetch_page
+from moftah.deals.models import Deal
+from moftah.leads.models import Lead
 from moftah.members.models import Admin, Member
+from moftah.sheets.models import SheetRun, SheetSource
+from moftah.visits.models import Visit, VisitSlot
 
-NAME_COLUMNS = (
-    Member.full_name,
-    Admin.full_name,
-    Application.full_name,
-    Project.name,
-    Developer.name,
-)
+# Names are read from the targets, so that deleting an account removes them from the log too.
+NAME_QUERIES: dict[type[Entity], Select[str]] = {
+    Admin: select(Admin.full_name),
+    Application: select(Application.full_name),
+    Cil: select(Cil.client_name),
+    CoBrokeOffer: select(Member.full_name).where(Member.id == CoBrokeOffer.poster_id),
+    Deal: select(func.concat("D-", Deal.number)),
+    Developer: select(Developer.name),
+    Lead: select(Lead.name),
+    Member: select(Member.full_name),
+    PaymentPlan: select(PaymentPlan.name),
+    Project: select(Project.name),
+    SheetRun: select(SheetSource.name).where(SheetSource.id == SheetRun.source_id),
+    SheetSource: select(SheetSource.name),
+    Visit: select(Lead.name).where(Lead.id == Visit.lead_id),
+    VisitSlot: select(Project.name).where(Project.id == VisitSlot.project_id),
+}
 TARGET_NAME = func.coalesce(
     *(
-        select(column).filter_by(id=AuditRecord.target_id).correlate(AuditRecord).scalar_subquery()
-        for column in NAME_COLUMNS
+        query.where(model.id == AuditRecord.target_id).correlate(AuditRecord).scalar_subquery()
+        for model, query in NAME_QUERIES.items()
     )
 )
+SEARCH_COLUMNS = (AuditRecord.action, Admin.full_name, TARGET_NAME)
 
 router = APIRouter(tags=["admin-audit"])
 
@@ -39,10 +57,9 @@ async def list_audit_records(
         Admin.full_name.label("admin_name"),
         TARGET_NAME.label("target_name"),
     ).join_from(AuditRecord, Admin)
-    if query.search_query:
+    if search_query := query.search_query:
         statement = statement.where(
-            Admin.full_name.icontains(query.search_query, autoescape=True)
-            | AuditRecord.action.icontains(query.search_query, autoescape=True)
+            or_(*(column.icontains(search_query, autoescape=True) for column in SEARCH_COLUMNS))
         )
     if query.admin_id:
         statement = statement.where(AuditRecord.admin_id == query.admin_id)

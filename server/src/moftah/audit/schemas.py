@@ -9,7 +9,7 @@ from moftah.core.schemas import ApiModel, Name, SearchQuery
 
 
 class AuditQuery(PageQuery):
-    search_query: SearchQuery | None = Field(None, description="Part of an admin's name or action.")
+    search_query: SearchQuery | None = Field(None, description="Part of a name or an action.")
     admin_id: UUID | None = None
     target_type: Name | None = Field(None, description="The part of `action` before the dot.")
     target_id: UUID | None = None

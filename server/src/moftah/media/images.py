@@ -38,6 +38,8 @@ def decode_image(content: bytes) -> Image.Image:
             if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
                 raise too_large
             mode = "RGBA" if image.has_transparency_data else "RGB"
+            # Lets a large JPEG decode at a fraction of its size, in less time and memory.
+            image.draft(mode, (FULL_SIZE_MAX_EDGE_PIXELS, FULL_SIZE_MAX_EDGE_PIXELS))
             return ImageOps.exif_transpose(image).convert(mode)
     except Image.DecompressionBombError as error:
         raise too_large from error

@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import IdCard from 'lucide-react-native/icons/id-card';
 import { type ReactNode, type Ref, useImperativeHandle, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { IconTile } from '@/components/IconTile';
@@ -21,18 +21,21 @@ interface DocumentFieldProps {
 export function DocumentField({ value, onChange, error, ref }: DocumentFieldProps): ReactNode {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function openSheet(): void {
+    Keyboard.dismiss();
+    setIsSheetOpen(true);
+  }
+
   // The form focuses its first invalid field, which can be scrolled out of view.
-  useImperativeHandle(ref, () => ({ focus: () => setIsSheetOpen(true) }), []);
+  useImperativeHandle(ref, () => ({ focus: openSheet }), []);
 
   return (
     <View style={styles.field}>
       <AppText variant="caption" weight="semibold">
         {t('apply.document')}
       </AppText>
-      <Touchable
-        onPress={() => setIsSheetOpen(true)}
-        style={[styles.box, Boolean(error) && styles.invalid]}
-      >
+      <Touchable onPress={openSheet} style={[styles.box, Boolean(error) && styles.invalid]}>
         {value ? (
           <Image source={value.previewUri} contentFit="contain" style={styles.preview} />
         ) : (
