@@ -1,57 +1,63 @@
-"""Rows of the demo sheets, with the field names of the API's JSON format."""
+"""The units that the demo sheets list."""
 
+from dataclasses import dataclass, replace
 from datetime import date
 from random import Random
 
 from dev.demo import market
 from moftah.catalog.models import Project
 
-SheetRow = dict[str, str | int | bool | None]
+
+@dataclass(frozen=True)
+class DemoUnit:
+    project: str
+    code: str
+    type: str
+    bedroom_count: int | None
+    floor: int | None
+    area_m2: int
+    price_egp: int
+    # None for a unit that is ready to move.
+    delivery_date: date | None
+    finishing: str = "Fully finished"
+    status: str = "Available"
+
 
 # Type, bedroom count, and minimum and maximum area in square metres.
 LAYOUTS_BY_STYLE: dict[str, list[tuple[str, int | None, int, int]]] = {
     "apartments": [
-        ("apartment", 1, 60, 85),
-        ("apartment", 2, 95, 130),
-        ("apartment", 3, 135, 185),
-        ("duplex", 4, 200, 260),
+        ("Apartment", 1, 60, 85),
+        ("Apartment", 2, 95, 130),
+        ("Apartment", 3, 135, 185),
+        ("Duplex", 4, 200, 260),
     ],
-    "coast": [("chalet", 1, 48, 70), ("chalet", 2, 85, 115), ("villa", 4, 210, 290)],
-    "offices": [("office", None, 62, 160), ("retail", None, 62, 120)],
-    "towers": [("apartment", 1, 58, 85), ("apartment", 2, 105, 140), ("apartment", 3, 150, 210)],
-    "townhouses": [("townhouse", 3, 165, 205), ("townhouse", 4, 205, 245), ("duplex", 3, 160, 200)],
-    "villa": [("villa", 4, 240, 320), ("villa", 5, 320, 450), ("townhouse", 3, 175, 220)],
+    "coast": [("Chalet", 1, 48, 70), ("Chalet", 2, 85, 115), ("Villa", 4, 210, 290)],
+    "offices": [("Office", None, 62, 160), ("Clinic", None, 62, 90), ("Retail", None, 62, 120)],
+    "towers": [("Apartment", 1, 58, 85), ("Apartment", 2, 105, 140), ("Apartment", 3, 150, 210)],
+    "townhouses": [
+        ("Townhouse", 3, 165, 205),
+        ("Twin House", 4, 205, 245),
+        ("Duplex", 3, 160, 200),
+    ],
+    "villa": [("Villa", 4, 240, 320), ("Villa", 5, 320, 450), ("Townhouse", 3, 175, 220)],
 }
+HOUSE_TYPES = {"Villa", "Townhouse", "Twin House"}
 TOP_FLOOR_BY_STYLE = {"towers": 32, "coast": 2}
 FINISHINGS = ("Fully finished", "Semi finished", "Core and shell")
 
-# Code, type, bedroom count, floor, area, price and delivery date. B-204 pays EGP 125,000, and
-# A-112 has instalments of EGP 112,500 on the standard plan.
-FEATURED_UNITS = {
-    "Lotus Park": [
-        ("B-204", "apartment", 3, 2, 145, 5_000_000, "2027-06-30"),
-        ("A-112", "apartment", 2, 1, 116, 4_000_000, "2027-06-30"),
-    ],
-    "Azure Bay": [("C-11", "chalet", 2, 0, 98, 6_450_000, "2027-09-30")],
-    "Nile Gate": [("T2-1407", "apartment", 2, 14, 132, 7_200_000, "2027-12-31")],
-}
-FEATURED_UNIT_FIELDS = (
-    "code",
-    "type",
-    "bedroomCount",
-    "floor",
-    "areaM2",
-    "priceEgp",
-    "deliveryDate",
-)
+# B-204 pays EGP 125,000, and A-112 has instalments of EGP 112,500 on the standard plan.
+FEATURED_UNITS = [
+    DemoUnit("Lotus Park", "B-204", "Apartment", 3, 2, 145, 5_000_000, date(2027, 6, 30)),
+    DemoUnit("Lotus Park", "A-112", "Apartment", 2, 1, 116, 4_000_000, date(2027, 6, 30)),
+    DemoUnit("Azure Bay", "C-11", "Chalet", 2, 0, 98, 6_450_000, date(2027, 9, 30)),
+    DemoUnit("Nile Gate", "T2-1407", "Apartment", 2, 14, 132, 7_200_000, date(2027, 12, 31)),
+]
 
 
-def generate_rows(random: Random, project: Project) -> list[SheetRow]:
-    rows = [generate_row(random, project, index) for index in range(random.randint(30, 85))]
-    for row, values in zip(rows, FEATURED_UNITS.get(project.name, []), strict=False):
-        row.update(zip(FEATURED_UNIT_FIELDS, values, strict=True))
-        row.update(isReadyToMove=False, status="available")
-    return rows
+def generate_units(random: Random, project: Project) -> list[DemoUnit]:
+    featured_units = [unit for unit in FEATURED_UNITS if unit.project == project.name]
+    numbers = range(1, random.randint(30, 85))
+    return featured_units + [generate_unit(random, project, number) for number in numbers]
 
 
 def get_style(project: Project) -> str:
@@ -62,25 +68,37 @@ def get_style(project: Project) -> str:
     )
 
 
-def generate_row(random: Random, project: Project, index: int) -> SheetRow:
+def generate_unit(random: Random, project: Project, number: int) -> DemoUnit:
     style = get_style(project)
     unit_type, bedroom_count, min_area_m2, max_area_m2 = random.choice(LAYOUTS_BY_STYLE[style])
     area_m2 = random.randint(min_area_m2, max_area_m2)
     price_per_m2_egp = market.AREAS[project.city].price_per_m2_egp * random.uniform(0.9, 1.15)
-    is_house = unit_type in {"villa", "townhouse"}
+    is_house = unit_type in HOUSE_TYPES
     floor = None if is_house else random.randint(0, TOP_FLOOR_BY_STYLE.get(style, 6))
-    is_ready_to_move = random.random() < 0.08
     delivery_date = date(random.randint(2027, 2031), random.choice([6, 9]), 30)
-    return {
-        "project": project.name,
-        "code": f"V-{index + 1}" if is_house else f"{random.choice('DEFG')}-{floor}{index + 1:02}",
-        "type": unit_type,
-        "bedroomCount": bedroom_count,
-        "floor": floor,
-        "finishing": random.choice(FINISHINGS),
-        "areaM2": area_m2,
-        "priceEgp": int(round(area_m2 * price_per_m2_egp, -4)),
-        "deliveryDate": None if is_ready_to_move else delivery_date.isoformat(),
-        "isReadyToMove": is_ready_to_move,
-        "status": random.choices(["available", "reserved", "sold"], [90, 6, 4])[0],
-    }
+    return DemoUnit(
+        project=project.name,
+        code=f"V-{number}" if is_house else f"{random.choice('DEFG')}-{floor}{number:02}",
+        type=unit_type,
+        bedroom_count=bedroom_count,
+        floor=floor,
+        area_m2=area_m2,
+        price_egp=round_price(area_m2 * price_per_m2_egp),
+        delivery_date=None if random.random() < 0.08 else delivery_date,
+        finishing=random.choice(FINISHINGS),
+        status=random.choices(["Available", "Hold", "Sold"], [90, 6, 4])[0],
+    )
+
+
+def round_price(price_egp: float) -> int:
+    return int(round(price_egp, -4))
+
+
+def reprice_units(random: Random, units: list[DemoUnit], *factors: float) -> list[DemoUnit]:
+    """Return units with every third price multiplied by one of factors."""
+    return [
+        unit
+        if index % 3
+        else replace(unit, price_egp=round_price(unit.price_egp * random.choice(factors)))
+        for index, unit in enumerate(units)
+    ]

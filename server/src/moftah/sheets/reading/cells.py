@@ -1,6 +1,7 @@
 """Reads the visible tabs of a file as rows of cells. The content decides the format."""
 
 import csv
+import re
 from collections import defaultdict
 from collections.abc import Iterator
 from contextlib import suppress
@@ -24,7 +25,7 @@ from python_calamine import (
 from moftah.core.body_limit import MEGABYTE
 from moftah.sheets.failures import SheetTooLargeError, UnreadableFileError, check_file_size
 from moftah.sheets.limits import MAX_TAB_CELL_COUNT, MAX_UNPACKED_BYTES
-from moftah.sheets.reading.headers import HEADER_SEARCH_ROW_COUNT, score_header
+from moftah.sheets.reading.headers import HEADER_SEARCH_ROW_COUNT, HeaderScore, score_header
 from moftah.sheets.reading.text import Cell
 
 ZIP_SIGNATURE = b"PK\x03\x04"
@@ -33,6 +34,8 @@ PDF_SIGNATURE = b"%PDF"
 TEXT_ENCODINGS = ["utf_8", "utf_16", "cp1256"]
 DELIMITERS = ",;\t|"
 DELIMITER_SAMPLE_LENGTH = 20_000
+MARKUP_START = re.compile(r"\s*<[a-zA-Z!?]")
+JSON_START = re.compile(r"\s*(?:{|\[\s*[\[{\]])")
 JSON_RECORDS = TypeAdapter(list[dict[str, JsonValue]])
 REQUIRED_JSON_KEYS = ("code", "areaM2", "priceEgp")
 
@@ -127,26 +130,20 @@ def read_text_rows(content: bytes) -> Iterator[Row]:
             "The file is not xlsx, xls, ods, or text in UTF-8, UTF-16 or Windows-1256 encoding."
         )
     text = str(decoded)
-    match text.lstrip()[:1]:
-        case "":
-            raise UnreadableFileError("The file is empty.")
-        case "<":
-            raise UnreadableFileError(
-                "The file is an HTML or XML page, not a spreadsheet. "
-                "Share the link with anyone who has it, or save the file as xlsx."
-            )
-        case "[" | "{":
-            return read_json_rows(text)
-        case _:
-            return read_delimited_rows(text)
+    if not text.strip():
+        raise UnreadableFileError("The file is empty.")
+    if MARKUP_START.match(text):
+        raise UnreadableFileError(
+            "The file is an HTML or XML page, not a spreadsheet. "
+            "Share the link with anyone who has it, or save the file as xlsx."
+        )
+    return read_json_rows(text) if JSON_START.match(text) else read_delimited_rows(text)
 
 
 def read_delimited_rows(text: str) -> Iterator[Row]:
     # The header row decides the delimiter: title rows and "5,000,000" mislead csv.Sniffer.
     lines = text[:DELIMITER_SAMPLE_LENGTH].splitlines()[:HEADER_SEARCH_ROW_COUNT]
-    delimiter = max(
-        DELIMITERS, key=lambda candidate: max(score_header(line.split(candidate)) for line in lines)
-    )
+    delimiter = max(DELIMITERS, key=lambda candidate: score_delimiter(lines, candidate))
     reader = csv.reader(
         StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True, strict=True
     )
@@ -158,8 +155,14 @@ def read_delimited_rows(text: str) -> Iterator[Row]:
                 yield Row(row_number, cells)
     except csv.Error as error:
         raise UnreadableFileError(
-            f"Row {row_number + 1} is not valid CSV ({error}). Check its quotation marks."
+            "The file is neither a JSON array nor valid CSV. "
+            f"Check the quotation marks on row {row_number + 1}: {error}."
         ) from error
+
+
+def score_delimiter(lines: list[str], delimiter: str) -> tuple[HeaderScore, int]:
+    rows = [line.split(delimiter) for line in lines]
+    return max(map(score_header, rows)), sum(len(row) > 1 for row in rows)
 
 
 def read_json_rows(text: str) -> Iterator[Row]:

@@ -54,7 +54,8 @@ def map_columns(matches: HeaderMatches, *, title: str, mapping: SheetMapping) ->
 
 def find_chosen_header(headers: Iterable[str], choices: list[str]) -> str | None:
     headers_by_key = {build_phrase_key(header): header for header in headers}
-    return next(filter(None, (headers_by_key.get(build_phrase_key(c)) for c in choices)), None)
+    choice_keys = map(build_phrase_key, choices)
+    return next((headers_by_key[key] for key in choice_keys if key in headers_by_key), None)
 
 
 def quote_headers(headers: Iterable[str]) -> str:

@@ -6,13 +6,14 @@ from itertools import pairwise
 
 from moftah.inventory.models import UnitType
 from moftah.sheets.reading import vocabulary
+from moftah.sheets.reading.numbers import parse_integer
 from moftah.sheets.reading.text import Cell, format_label, normalize_digits, split_words
 
 MAX_CODE_LENGTH = 100
-WHOLE_NUMBER = re.compile(r"(-?\d+)(?:[.,]0{1,2})?", re.ASCII)
 FLOOR_NUMBER = re.compile(r"[fl]?(\d{1,3})(?:st|nd|rd|th|f)?", re.ASCII)
-FLOOR_RANGE = range(-5, 201)
-BEDROOM_RANGE = range(21)
+MIN_FLOOR = -5
+MAX_FLOOR = 200
+MAX_BEDROOM_COUNT = 20
 
 
 def parse_code(cell: Cell) -> str | None:
@@ -36,14 +37,11 @@ def parse_type(label: str) -> UnitType | None:
 def parse_floor(label: str) -> int | None:
     words = [word for word in split_words(label) if word not in vocabulary.FLOOR_FILLERS]
     text = normalize_digits(label)
-    if match := WHOLE_NUMBER.fullmatch(text):
-        floor = int(match[1])
-    elif match := FLOOR_NUMBER.fullmatch(" ".join(words)):
+    if match := FLOOR_NUMBER.fullmatch(" ".join(words)):
         is_negative = re.search(r"(?:^| )-\d", text)
-        floor = -int(match[1]) if is_negative else int(match[1])
-    else:
-        return vocabulary.FLOORS.get("".join(words))
-    return floor if floor in FLOOR_RANGE else None
+        text = f"-{match[1]}" if is_negative else match[1]
+    floor = parse_integer(text, MIN_FLOOR, MAX_FLOOR)
+    return vocabulary.FLOORS.get("".join(words)) if floor is None else floor
 
 
 def parse_bedroom_count(label: str) -> int | None:
@@ -51,6 +49,7 @@ def parse_bedroom_count(label: str) -> int | None:
     text = normalize_digits(label).partition("+")[0].strip()
     words = split_words(re.sub(r"(\d+)", r"\1 ", text))
     phrase = " ".join(word for word in words if word not in vocabulary.BEDROOM_FILLERS)
-    if match := WHOLE_NUMBER.fullmatch(text) or WHOLE_NUMBER.fullmatch(phrase):
-        return int(match[1]) if int(match[1]) in BEDROOM_RANGE else None
+    for candidate in (text, phrase):
+        if (bedroom_count := parse_integer(candidate, 0, MAX_BEDROOM_COUNT)) is not None:
+            return bedroom_count
     return vocabulary.BEDROOMS.get(phrase)

@@ -1,4 +1,4 @@
-"""Parsers of prices and areas. Each returns None for a cell that it cannot read with certainty."""
+"""Parsers of numbers. Each returns None for a cell that it cannot read with certainty."""
 
 import re
 from decimal import ROUND_HALF_UP, Decimal
@@ -28,7 +28,7 @@ PRICE_PARTS = re.compile(
     re.IGNORECASE,
 )
 DECIMAL_POINT_NUMBER = re.compile(
-    r"(?:\d+|[1-9]\d{0,2}(?:[, ']\d{3})+)(?:\.\d+)?(?:[eE][+-]?\d{1,2})?", re.ASCII
+    r"-?(?:\d+|[1-9]\d{0,2}(?:[, ']\d{3})+)(?:\.\d+)?(?:[eE][+-]?\d{1,2})?", re.ASCII
 )
 SWAPPED_SEPARATORS = str.maketrans(".,", ",.")
 GROUP_SEPARATORS = str.maketrans("", "", ", '")
@@ -50,8 +50,13 @@ def select_in_range(values: list[Decimal], minimum: int, maximum: int) -> Decima
     return matches[0] if len(matches) == 1 else None
 
 
+def parse_integer(text: str, minimum: int, maximum: int) -> int | None:
+    value = select_in_range(list_interpretations(text), minimum, maximum)
+    return int(value) if value is not None and value == int(value) else None
+
+
 def list_price_interpretations(cell: Cell) -> list[Decimal]:
-    if isinstance(cell, float):
+    if isinstance(cell, float) or (isinstance(cell, str) and cell.isdecimal()):
         return [Decimal(str(cell))]
     parts = PRICE_PARTS.fullmatch(EGP_MARKER.sub("", normalize_digits(format_cell(cell))).strip())
     if parts is None:

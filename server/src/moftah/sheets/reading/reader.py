@@ -55,7 +55,7 @@ def read_sheet(content: bytes, options: ReadOptions) -> ParsedSheet:
     flag_missing_choices(layouts, options.mapping)
     for table in collector.tables:
         flag_foreign_prices(table)
-    if any(column.problem for layout in layouts for column in layout.columns):
+    if any(layout.has_problem() for layout in layouts):
         raise UnresolvedColumnsError(layouts)
 
     units, row_errors = collect_units(collector.tables, options)

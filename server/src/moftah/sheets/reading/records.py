@@ -12,8 +12,9 @@ SUMMARY_WORDS = (
 )
 SUMMARY_WORD = re.compile(rf"(?:^|[\s(])(?:{SUMMARY_WORDS})(?:$|[\s:)])", re.IGNORECASE)
 SUMMARY_LABEL = re.compile(
-    rf"\W*(?:{SUMMARY_WORDS})(?: units| الوحدات)?[\W\d]*|.+ total", re.IGNORECASE
+    rf"(?:{SUMMARY_WORDS})(?: units| الوحدات)?[\W\d]*|.+ total", re.IGNORECASE
 )
+UNIT_COUNT = re.compile(r"[\d,]+(?: (?:units?|records?|وحد[ةه]|وحدات))?", re.IGNORECASE)
 
 
 class Record(NamedTuple):
@@ -39,10 +40,11 @@ def is_summary_row(record: Record, cells: list[Cell]) -> bool:
     code = record.code
     if code == "":
         return any(isinstance(cell, str) and SUMMARY_WORD.search(cell) for cell in cells)
-    if isinstance(code, str) and not code.isdigit():
+    if isinstance(code, str) and not UNIT_COUNT.fullmatch(code):
         return SUMMARY_WORD.search(code) is not None
     # A number in the code column is either a code or the count of a summary row.
-    return any(isinstance(cell, str) and SUMMARY_LABEL.fullmatch(cell) for cell in cells)
+    labels = (cell for cell in cells if isinstance(cell, str) and cell[:1].isalpha())
+    return SUMMARY_LABEL.fullmatch(next(labels, "")) is not None
 
 
 def is_note_row(record: Record) -> bool:

@@ -61,7 +61,7 @@ class RowParser:
         self, *, default_project: str
     ) -> Iterator[tuple[Record, ParsedUnit | InvalidUnit]]:
         project = default_project
-        for record in self.table.records:
+        for record in self.table.pop_records():
             project = self.get_label(record.project) or project
             result = self.parse_record(record, project)
             if isinstance(result, ParsedUnit) or not (

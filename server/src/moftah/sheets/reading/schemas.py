@@ -66,6 +66,9 @@ class SheetLayout(ApiModel):
     headers: list[str]
     columns: list[SheetColumn]
 
+    def has_problem(self) -> bool:
+        return any(column.problem for column in self.columns)
+
     def get_column(self, field: SheetField) -> SheetColumn:
         return next(column for column in self.columns if column.field is field)
 

@@ -1,9 +1,10 @@
 """Splits a tab into tables: a header row, and the rows under it that may be units."""
 
-from collections import Counter
+from collections import Counter, deque
 from collections.abc import Iterator
-from itertools import chain, islice, zip_longest
+from itertools import chain, islice
 from operator import itemgetter
+from sys import intern
 
 from xlsxwriter.utility import xl_col_to_name
 
@@ -11,16 +12,16 @@ from moftah.sheets.failures import SheetTooLargeError
 from moftah.sheets.limits import MAX_ROW_COUNT
 from moftah.sheets.reading.cells import Row, Tab
 from moftah.sheets.reading.columns import map_columns
+from moftah.sheets.reading.header_rows import has_amount, split_at_header
 from moftah.sheets.reading.headers import (
     HEADER_SEARCH_ROW_COUNT,
-    get_header_field,
     match_header,
     score_header,
 )
-from moftah.sheets.reading.numbers import parse_area, parse_price
+from moftah.sheets.reading.numbers import parse_area
 from moftah.sheets.reading.records import Record, is_summary_row
 from moftah.sheets.reading.schemas import REQUIRED_FIELDS, SheetField, SheetLayout, SheetMapping
-from moftah.sheets.reading.text import Cell, build_phrase_key, format_cell, format_label
+from moftah.sheets.reading.text import build_phrase_key, format_cell, format_label
 
 # Table.build_record appends an empty cell to each row, which the fields without a column read.
 EMPTY_CELL_INDEX = -1
@@ -30,7 +31,7 @@ class Table:
     def __init__(self, tab: Tab, header_row: Row, *, title: str, mapping: SheetMapping) -> None:
         self.first_column_index = tab.first_column_index
         self.header_keys = build_header_keys(header_row)
-        self.records: list[Record] = []
+        self.records: deque[Record] = deque()
 
         indexes_by_header = self.name_columns(header_row)
         matches = {
@@ -47,6 +48,7 @@ class Table:
             column.field: indexes_by_header[column.header] if column.header else EMPTY_CELL_INDEX
             for column in self.layout.columns
         }
+        self.is_resolved = not self.layout.has_problem()
         self.width = len(header_row.cells)
         self.select_cells = itemgetter(*(self.indexes[field] for field in SheetField))
 
@@ -67,7 +69,14 @@ class Table:
 
     def build_record(self, row: Row) -> Record:
         padding = [""] * (max(self.width - len(row.cells), 0) + 1)
-        return Record(row.number, *self.select_cells([*row.cells, *padding]))
+        cells = self.select_cells([*row.cells, *padding])
+        # Most text repeats on every row; interning stores it once.
+        return Record(row.number, *[intern(cell) if type(cell) is str else cell for cell in cells])
+
+    def pop_records(self) -> Iterator[Record]:
+        """Yield and release each record, so that records and units do not both fill memory."""
+        while self.records:
+            yield self.records.popleft()
 
 
 def build_header_keys(row: Row) -> dict[int, str]:
@@ -92,15 +101,11 @@ class TableCollector:
         if not rows:
             self.skipped_tab_names.append(tab.name)
             return
-        header_index = find_header_index(rows)
-        header_row, *body_rows = rows[header_index:]
-        if body_rows and is_subheader(header_row, body_rows[0]):
-            header_row = merge_header_rows(header_row, body_rows.pop(0))
-        title = " ".join(format_cell(cell) for row in rows[:header_index] for cell in row.cells)
+        title, header_row, body_rows = split_at_header(rows)
         table = Table(tab, header_row, title=title, mapping=self.mapping)
 
         is_mapped = sum(map(table.has_column, REQUIRED_FIELDS)) >= 2
-        if is_mapped or score_header(rows[header_index].cells).is_header:
+        if is_mapped or any(score_header(row.cells).is_header for row in rows):
             self.add_rows(tab, table, chain(body_rows, tab.rows), title=title)
             return
         self.skipped_tab_names.append(tab.name)
@@ -111,6 +116,8 @@ class TableCollector:
         """Add rows to table. A header row with other columns starts a new table."""
         self.tables.append(table)
         for row in rows:
+            if not table.is_resolved:
+                return
             record = table.build_record(row)
             if parse_area(record.area) is None:
                 if build_header_keys(row) == table.header_keys:
@@ -125,40 +132,3 @@ class TableCollector:
             self.row_count += 1
             if self.row_count > MAX_ROW_COUNT:
                 raise SheetTooLargeError(f"The sheet exceeds the limit of {MAX_ROW_COUNT:,} rows.")
-
-
-def find_header_index(rows: list[Row]) -> int:
-    """Return the first row that names the most fields, else the first with the most text cells."""
-    scores = [score_header(row.cells) for row in rows]
-    if max(scores).is_header:
-        return scores.index(max(scores))
-    text_counts = [sum(isinstance(cell, str) for cell in row.cells if cell) for row in rows]
-    return text_counts.index(max(text_counts))
-
-
-def has_amount(row: Row) -> bool:
-    return any(parse_area(cell) or parse_price(cell) for cell in row.cells)
-
-
-def is_subheader(header_row: Row, row: Row) -> bool:
-    """Return whether row qualifies the price or area header, as "per m²" or "USD" does."""
-    qualified_fields = {
-        get_header_field(upper_cell)
-        for upper_cell, lower_cell in zip(header_row.cells, row.cells, strict=False)
-        if format_label(lower_cell) and lower_cell != upper_cell
-    }
-    return (
-        not qualified_fields.isdisjoint({SheetField.PRICE, SheetField.AREA})
-        and SheetField.CODE not in qualified_fields
-        and not has_amount(row)
-    )
-
-
-def merge_header_rows(upper_row: Row, lower_row: Row) -> Row:
-    """Prefix each lower header with the upper header that spans it."""
-    cells: list[Cell] = []
-    group_cell: Cell = ""
-    for upper_cell, lower_cell in zip_longest(upper_row.cells, lower_row.cells, fillvalue=""):
-        group_cell = upper_cell or group_cell
-        cells.append(upper_cell if lower_cell in ("", upper_cell) else f"{group_cell} {lower_cell}")
-    return Row(upper_row.number, cells)
