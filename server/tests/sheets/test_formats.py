@@ -30,6 +30,14 @@ def test_text_file_gives_the_same_units_in_every_dialect(encoding, delimiter, li
     assert (unit.project, unit.area_m2, unit.price_egp) == ("لوتس بارك", 145.5, 5_000_000)
 
 
+def test_utf_8_with_symbols_is_not_read_as_windows_1256():
+    content = '[{"project":"Café 👩\u200d💻 ✅","code":"A1","areaM2":120,"priceEgp":5000000}]'
+
+    [unit] = read_content(content.encode()).units
+
+    assert unit.project == "Café 👩💻 ✅"
+
+
 def test_json_array_is_read():
     record = {"id": "u1", "project": "Lotus Park", "code": "B-204", "areaM2": 145}
     content = json.dumps([record | {"priceEgp": 5_000_000, "isReadyToMove": True}]).encode()

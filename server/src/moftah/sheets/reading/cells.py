@@ -31,6 +31,7 @@ from moftah.sheets.reading.text import Cell
 ZIP_SIGNATURE = b"PK\x03\x04"
 XLS_SIGNATURE = b"\xd0\xcf\x11\xe0"
 PDF_SIGNATURE = b"%PDF"
+# In order of preference: any bytes are valid Windows-1256, so valid UTF-8 has to win.
 TEXT_ENCODINGS = ["utf_8", "utf_16", "cp1256"]
 DELIMITERS = ",;\t|"
 DELIMITER_SAMPLE_LENGTH = 20_000
@@ -124,7 +125,8 @@ def read_worksheet_rows(sheet: CalamineSheet) -> Iterator[Row]:
 
 
 def read_text_rows(content: bytes) -> Iterator[Row]:
-    decoded = from_bytes(content, cp_isolation=TEXT_ENCODINGS).best()
+    matches = from_bytes(content, cp_isolation=TEXT_ENCODINGS, threshold=1)
+    decoded = min(matches, key=lambda match: TEXT_ENCODINGS.index(match.encoding), default=None)
     if decoded is None:
         raise UnreadableFileError(
             "The file is not xlsx, xls, ods, or text in UTF-8, UTF-16 or Windows-1256 encoding."

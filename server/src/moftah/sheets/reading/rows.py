@@ -13,13 +13,20 @@ from moftah.sheets.reading.numbers import (
     MAX_AREA_M2,
     MIN_AREA_M2,
     MIN_PRICE_EGP,
+    list_interpretations,
     parse_area,
     parse_price,
 )
 from moftah.sheets.reading.records import Record, is_note_row
 from moftah.sheets.reading.schemas import ParsedUnit, SheetField, SheetMapping, SheetRowError
 from moftah.sheets.reading.tables import Table
-from moftah.sheets.reading.text import Cell, build_phrase_key, format_cell, format_label
+from moftah.sheets.reading.text import (
+    Cell,
+    build_phrase_key,
+    format_cell,
+    format_label,
+    normalize_digits,
+)
 
 MAX_QUOTED_LENGTH = 200
 EXPECTED_VALUES = {
@@ -142,7 +149,8 @@ def read_floor(cell: Cell) -> tuple[int | None, str | None]:
     if (label := format_label(cell)) is None:
         return None, None
     floor = parse_floor(label)
-    return floor, label if floor is None or any(map(str.isalpha, label)) else None
+    is_plain_number = floor is not None and list_interpretations(normalize_digits(label))
+    return floor, None if is_plain_number else label
 
 
 def read_bedroom_count(cell: Cell) -> int | None:
