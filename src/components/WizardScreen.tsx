@@ -14,6 +14,7 @@ import { StepIndicator } from './StepIndicator';
 
 interface WizardScreenProps<Step extends string> extends PropsWithChildren {
   title: string;
+  headerAction?: ReactNode;
   wizard: Wizard<Step>;
   getStepLabel: (step: Step) => string;
   /** Omitted on a step that advances as soon as a row is chosen. */
@@ -25,6 +26,7 @@ interface WizardScreenProps<Step extends string> extends PropsWithChildren {
 
 export function WizardScreen<Step extends string>({
   title,
+  headerAction,
   wizard,
   getStepLabel,
   primaryAction,
@@ -55,7 +57,7 @@ export function WizardScreen<Step extends string>({
 
   return (
     <Screen
-      header={<ScreenHeader title={title} />}
+      header={<ScreenHeader title={title} trailing={headerAction} />}
       footer={footer}
       offlineMessage={t('errors.network_error')}
     >

@@ -7,8 +7,8 @@ const LONG_NAME = 'Abdelrahman Mohamed Abdelmoneim El Sayed Ibrahim El Sharkawy'
 scenario('create quote', async ({ app }) => {
   await app.openApp('broker');
   await app.pressControl(app.t('tabs.Inventory'), 'tab');
-  await app.fillField(app.t('inventory.searchPlaceholder'), 'A-112');
-  await app.pressControl(/Lotus Park.*A-112/);
+  await app.fillField(app.t('inventory.searchPlaceholder'), 'C-11');
+  await app.pressControl(/Azure Bay.*C-11/);
   await app.pressControl(app.t('unitDetail.createQuote'));
   await app.captureScreen('quotes-plan-with-extras');
   await app.pressControl(app.t('schedule.seeFull'));

@@ -1,8 +1,10 @@
+import { CommonActions } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ButtonProps } from '@/components/Button';
 import { LeadPicker } from '@/components/leads/LeadPicker';
+import { TextButton } from '@/components/TextButton';
 import { UnitPicker } from '@/components/units/UnitPicker';
 import { WizardScreen } from '@/components/WizardScreen';
 import type { ScreenProps } from '@/navigation/types';
@@ -13,7 +15,7 @@ import { QuoteRequestStatus } from './components/QuoteRequestStatus';
 import { useQuoteSharing } from './hooks/useQuoteSharing';
 import { type QuoteStep, useQuoteWizard } from './hooks/useQuoteWizard';
 
-export function CreateQuoteScreen({ route }: ScreenProps<'CreateQuote'>): ReactNode {
+export function CreateQuoteScreen({ navigation, route }: ScreenProps<'CreateQuote'>): ReactNode {
   const { t } = useTranslation();
   const quoteWizard = useQuoteWizard(route.params);
   const { wizard, plan, quote } = quoteWizard;
@@ -23,9 +25,18 @@ export function CreateQuoteScreen({ route }: ScreenProps<'CreateQuote'>): ReactN
     preview: sharing.shareAction,
   };
 
+  /** Removes this route. The wizard would handle goBack as a move to the previous step. */
+  function closeWizard(): void {
+    navigation.dispatch((state) => {
+      const routes = state.routes.filter(({ key }) => key !== route.key);
+      return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
+    });
+  }
+
   return (
     <WizardScreen
       title={t('createQuote.title')}
+      headerAction={quote && <TextButton label={t('common.done')} onPress={closeWizard} />}
       wizard={wizard}
       getStepLabel={(step) => t(`createQuote.steps.${step}`)}
       primaryAction={actionsByStep[wizard.step]}

@@ -13,7 +13,7 @@ import { RadioCard } from '@/components/RadioCard';
 import { ScreenScrollView } from '@/components/Screen';
 import { CardListSkeleton } from '@/components/Skeleton';
 import { formatEgp } from '@/lib/numbers';
-import { formatPlanTerms } from '@/lib/plans';
+import { formatPlanTerms, listPlanConditions } from '@/lib/plans';
 import { isolateLeftToRight, joinParts } from '@/lib/text';
 import { isStale } from '@/lib/units';
 
@@ -36,7 +36,8 @@ export function PlanStep({
 
   function describePlan(plan: PricedPlan): string {
     return joinParts([
-      plan.instalmentCount > 0 && t(`schedule.frequency.${plan.frequency}`),
+      plan.instalmentCount > 0 && t(`plan.frequency.${plan.frequency}`),
+      ...listPlanConditions(plan),
       plan.discountEgp > 0 && t('createQuote.saves', { amount: formatEgp(plan.discountEgp) }),
     ]);
   }

@@ -70,7 +70,7 @@ function renderPages(document: QuoteDocument): SafeHtml[] {
   );
 }
 
-/** Splits rows explicitly, because iOS does not continue CSS columns on the next printed page. */
+/** Splits rows explicitly, so that the preview and every print engine break at the same rows. */
 function paginateRows(rows: ScheduleRow[], firstPageRowCount: number): ScheduleRow[][] {
   const pages = [rows.slice(0, firstPageRowCount)];
   for (let index = firstPageRowCount; index < rows.length; index += LATER_PAGE_ROW_COUNT) {

@@ -10,7 +10,7 @@ export const VIEWPORT_WIDTH = PAGE_WIDTH + 2 * PREVIEW_MARGIN;
 
 export function buildFontFace(dataUri: string | undefined, weight: number): string {
   return dataUri
-    ? `@font-face { font-family: Plex; font-weight: ${weight}; src: url("${dataUri}"); }`
+    ? `@font-face { font-family: Plex; font-weight: ${weight}; font-display: swap; src: url("${dataUri}"); }`
     : '';
 }
 

@@ -10,7 +10,7 @@ import { ScreenScrollView } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
 import { CardListSkeleton } from '@/components/Skeleton';
 import { FreeSeatCount } from '@/components/visits/FreeSeatCount';
-import { formatInCairo, formatTime, getCairoDate } from '@/lib/dates';
+import { formatTime, formatWeekdayAndDate, getCairoDate } from '@/lib/dates';
 import { flattenPages } from '@/lib/paging';
 import type { OpenSlotsQuery } from '@/queries/visits';
 
@@ -78,7 +78,7 @@ export function TimeStep({
       )}
       {selectedDay && (
         <>
-          <SectionHeader title={formatInCairo(selectedSlot.startsAt, 'MMMM')} />
+          <SectionHeader title={formatWeekdayAndDate(selectedSlot.startsAt)} />
           <DayPicker
             days={days}
             selectedDay={selectedDay}
