@@ -45,7 +45,7 @@ export async function addLead(name: string, phone: string) {
 }
 
 export async function listSavedLeadNames(session: MemberSession) {
-  const { items } = await listLeads({}, session.requestOptions);
+  const { items } = await listLeads({ limit: 100 }, session.requestOptions);
   return items.map((lead) => lead.name);
 }
 

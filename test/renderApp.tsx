@@ -1,5 +1,5 @@
 import { httpClient, type LoginResponse } from '@moftah/api-client';
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 
 import { saveSession } from '@/lib/sessionStorage';
@@ -47,6 +47,7 @@ export async function fillField(label: string, text: string) {
   await userEvent.paste(await screen.findByLabelText(label), text);
 }
 
+/** userEvent.press holds the touch, and a slow render would make that a long press of the tab. */
 export async function openTab(label: string) {
-  await userEvent.press((await screen.findAllByLabelText(label)).at(-1)!);
+  fireEvent.press((await screen.findAllByLabelText(label)).at(-1)!);
 }

@@ -1,18 +1,15 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
-import { flattenPages, type Page } from '@/lib/paging';
+import { flattenPages, getDisplayableData, type PagedQuery } from '@/lib/paging';
 import { colors, spacing } from '@/theme';
 
 import { Button } from './Button';
 import { GroupedRow } from './Card';
 import { QueryFallback } from './QueryView';
-
-type PagedQuery<Item> = UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
 
 interface PagedListProps<Item> {
   query: PagedQuery<Item>;
@@ -42,8 +39,8 @@ export function PagedList<Item extends { id: string }>({
   onRefresh = query.refetch,
 }: PagedListProps<Item>): ReactNode {
   const refreshProps = usePullToRefresh(onRefresh);
-  // Offline, the results of the previous filters would stay on screen as if they matched.
-  const data = query.isPlaceholderData && query.isPaused ? undefined : query.data;
+  const data = getDisplayableData(query);
+  const isLoaded = data !== undefined && !query.isPlaceholderData;
   const rows = useMemo(() => items ?? flattenPages(data), [items, data]);
 
   const renderRow: ListRenderItem<Item> = ({ item, index }) => {
@@ -67,7 +64,9 @@ export function PagedList<Item extends { id: string }>({
       keyExtractor={(item) => item.id}
       renderItem={renderRow}
       ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
-      ListEmptyComponent={data ? emptyState : <QueryFallback query={query} skeleton={skeleton} />}
+      ListEmptyComponent={
+        isLoaded ? emptyState : <QueryFallback query={query} skeleton={skeleton} />
+      }
       ListFooterComponent={<NextPageStatus query={query} />}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}

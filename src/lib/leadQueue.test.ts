@@ -59,6 +59,19 @@ test('an entry in format version 1 is sent', async () => {
   expect(await listSavedLeadNames(session)).toEqual(['Mona']);
 });
 
+test('50 queued leads are each saved once when the app is killed during delivery', async () => {
+  const expectedNames = Array.from({ length: 50 }, (_, index) => `Lead ${index}`).sort();
+  for (const name of expectedNames) await enqueueLead(sender, buildLead(name));
+  // This delivery never continues after the server has saved its first lead.
+  await new Promise<void>((resolve) => {
+    void sendQueuedLeads({ ...sender, onSent: () => new Promise(() => resolve()) });
+  });
+
+  await sendQueuedLeads(sender);
+
+  expect((await listSavedLeadNames(session)).sort()).toEqual(expectedNames);
+});
+
 test('a lead whose response was lost is saved once', async () => {
   await enqueueLead(sender, buildLead('Mona'));
   interceptLeadRequests(dropResponse);

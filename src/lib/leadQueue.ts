@@ -35,6 +35,8 @@ export async function enqueueLead(sender: LeadSender, lead: LeadDraft): Promise<
     await saveQueuedLead(sender.memberId, buildQueuedLead(lead));
   } catch {
     await sendLead(sender, lead);
+    // A corrected lead has an earlier entry. The lead is saved even if this deletion fails.
+    await Promise.allSettled([deleteQueuedLeads(sender.memberId, [lead.id])]);
   }
 }
 

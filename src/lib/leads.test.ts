@@ -9,6 +9,6 @@ test.each(['', 'adel', 'احمد', '0100 123', '٠١٠٠١٢٣', '+20 0100 123 4
   },
 );
 
-test.each(['mona', '0110'])('the search %j does not match the lead', (searchText) => {
+test.each(['mona', 'mona 1', '0110'])('the search %j does not match the lead', (searchText) => {
   expect(matchesSearch(lead, searchText)).toBe(false);
 });

@@ -6,6 +6,8 @@ import type { QueuedLead } from './leadQueueStorage';
 import { formatPhoneInput } from './phone';
 import { convertToWesternDigits } from './text';
 
+const LETTER_PATTERN = /[a-z\u0621-\u064a]/i;
+
 /** A lead from the server, or one that is only on the phone if it has queueEntry. */
 export interface ListedLead extends LeadListItem {
   queueEntry?: QueuedLead;
@@ -44,7 +46,7 @@ function buildNameKey(text: string): string {
 export function matchesSearch(lead: { name: string; phone: string }, searchText: string): boolean {
   if (buildNameKey(lead.name).includes(buildNameKey(searchText))) return true;
   const digits = convertToWesternDigits(searchText).replace(/\D/g, '');
-  if (!digits) return false;
+  if (!digits || LETTER_PATTERN.test(searchText)) return false;
   const internationalPrefix = formatPhoneInput(searchText).replace(/ /g, '');
   return lead.phone.includes(digits) || lead.phone.startsWith(internationalPrefix);
 }

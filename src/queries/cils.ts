@@ -70,6 +70,6 @@ export function useRegisterCil(): UseMutationResult<CilSummary, Error, CilCreate
   return useCilMutation((body) => registerCil(body));
 }
 
-export function useWithdrawCil(): UseMutationResult<CilSummary, Error, string> {
-  return useCilMutation((cilId) => withdrawCil(cilId));
+export function useWithdrawCil(cilId: string): UseMutationResult<CilSummary, Error, void> {
+  return useCilMutation(() => withdrawCil(cilId));
 }

@@ -1,4 +1,4 @@
-import type { LeadDetail, PageLeadListItem } from '@moftah/api-client';
+import type { LeadDetail, PageCilSummary, PageLeadListItem } from '@moftah/api-client';
 
 import type { PreviewDriver } from '../PreviewDriver';
 import { scenario } from '../scenario';
@@ -17,7 +17,11 @@ async function openLeads(app: PreviewDriver): Promise<void> {
 async function openLead(app: PreviewDriver, name: string): Promise<void> {
   await app.fillField(app.t('leadPicker.searchPlaceholder'), name);
   await app.page.waitForResponse(/searchQuery=/);
-  await app.pressControl(new RegExp(`^${name}`));
+  // Another scenario can add a newer lead of the same name.
+  await app.page
+    .getByRole('button', { name: new RegExp(`^${name}`) })
+    .last()
+    .click();
 }
 
 async function goBack(app: PreviewDriver, screenCount = 1): Promise<void> {
@@ -89,6 +93,13 @@ scenario('CILs', async ({ app }) => {
   await openLead(app, 'Hany Tawfik');
   await app.pressControl(new RegExp(app.t('cil.status.rejected')));
   await app.captureScreen('cils-rejected');
+  await goBack(app, 2);
+  await app.pressControl(app.t('tabHeader.profile'));
+  await app.pressControl(app.t('profile.routes.MyCils'));
+  await app.captureScreen('cils-active');
+  await app.editResponses<PageCilSummary>('/cils', () => ({ items: [], nextCursor: null }));
+  await app.pressControl(app.t('myCils.segments.past'), 'tab');
+  await app.captureScreen('cils-empty');
 });
 
 scenario('long lead text', async ({ app }) => {

@@ -44,6 +44,14 @@ async def test_rescheduled_follow_up_is_notified_again(client, session, member, 
     assert await list_notified_member_ids(session, "lead_follow_up_due") == [member.id]
 
 
+async def test_lost_status_clears_the_follow_up(client, lead):
+    await set_follow_up(client, lead, get_now() + timedelta(hours=1))
+
+    response = await client.patch(f"/leads/{lead.id}", json={"status": "lost"})
+
+    assert response.json()["followUpAt"] is None
+
+
 @pytest.mark.parametrize("offset", [timedelta(minutes=-1), timedelta(days=2_000)])
 async def test_past_or_distant_follow_up_is_invalid(client, lead, offset):
     response = await set_follow_up(client, lead, get_now() + offset)

@@ -7,6 +7,7 @@ import { Icon } from '@/components/Icon';
 import { PhoneField } from '@/components/PhoneField';
 import { TextField } from '@/components/TextField';
 import { getFieldProps } from '@/lib/forms';
+import { getNextKeyProps } from '@/lib/returnKey';
 
 import type { LeadForm } from './useLeadForm';
 
@@ -37,9 +38,7 @@ export function LeadContactFields({
             autoCapitalize="words"
             autoComplete="off"
             autoCorrect={false}
-            returnKeyType="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => form.setFocus('phone')}
+            {...getNextKeyProps(form, 'phone')}
           />
         )}
       />

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { ErrorNotice } from '@/components/Notice';
+import { FormErrorNotice } from '@/components/FormErrorNotice';
 import { showFieldErrors } from '@/lib/forms';
 import { useCreateLead } from '@/queries/leads';
 
@@ -66,7 +66,7 @@ export function NewLeadSheet({ onCreate, onClose }: NewLeadSheetProps): ReactNod
         actionLabel={t('leadForm.useDuplicate')}
         onSelect={selectLead}
       />
-      <ErrorNotice error={createLead.error} />
+      <FormErrorNotice form={form} error={createLead.error} />
     </BottomSheet>
   );
 }

@@ -1,7 +1,8 @@
+import { approveCil } from '@moftah/api-client';
 import { screen } from '@testing-library/react-native';
 
 import { createMemberWithLead, openLeadDetail } from '@test/leads';
-import { pressControl } from '@test/renderApp';
+import { pressControl, renderApp } from '@test/renderApp';
 import { server } from '@test/server';
 
 async function openLeadWithCil(factoryName: string, cilFields: Record<string, unknown> = {}) {
@@ -82,4 +83,30 @@ test('an expired CIL can be registered again', async () => {
   await pressControl('Submit CIL');
 
   expect(await screen.findByRole('heading', { name: 'Waiting for approval' })).toBeOnTheScreen();
+});
+
+test('My CILs lists past CILs apart from active ones', async () => {
+  const { session, leadId } = await createMemberWithLead();
+  await server.callFactory('cils/create_approved_cil', { leadId });
+  await server.callFactory('cils/create_cil', { leadId, status: 'withdrawn' });
+  await renderApp({ session });
+  await pressControl('Profile');
+  await pressControl('My CILs');
+  await screen.findByText('30 days left');
+
+  await pressControl('Past', 'tab');
+
+  expect(await screen.findByText('Withdrawn')).toBeOnTheScreen();
+  expect(screen.queryByText('30 days left')).not.toBeOnTheScreen();
+});
+
+test('the notification of an approval opens the CIL', async () => {
+  const { session, leadId } = await createMemberWithLead();
+  const cil = await server.callFactory('cils/create_cil', { leadId });
+  await approveCil(cil.id, await server.createAdminRequestOptions());
+  await renderApp({ session });
+
+  await pressControl(/CIL approved/);
+
+  expect(await screen.findByRole('heading', { name: /^Protected at/ })).toBeOnTheScreen();
 });

@@ -7,6 +7,7 @@ import { EmptyState, NoSearchResults } from '@/components/EmptyState';
 import { FLOATING_BUTTON_INSET, FloatingButton } from '@/components/FloatingButton';
 import { LeadRow } from '@/components/leads/LeadRow';
 import { PagedList } from '@/components/PagedList';
+import { QueryFallback } from '@/components/QueryView';
 import { ListToolbar, Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { TabHeader } from '@/components/TabHeader';
@@ -21,6 +22,8 @@ export function LeadsScreen({ navigation }: TabScreenProps<'Leads'>): ReactNode 
   const [searchText, setSearchText] = useState('');
   const [status, setStatus] = useState<LeadStatus>();
   const { query, leads, counts, pendingCount, refetchList } = useLeadList(searchText, status);
+  // Without the error, the queued leads would look like the member's whole list.
+  const hasOnlyQueuedLeads = query.isLoadingError && leads.length > 0;
 
   function clearFilters(): void {
     setSearchText('');
@@ -68,6 +71,7 @@ export function LeadsScreen({ navigation }: TabScreenProps<'Leads'>): ReactNode 
         key={status}
         query={query}
         items={leads}
+        header={hasOnlyQueuedLeads ? <QueryFallback query={query} skeleton={null} /> : undefined}
         layout="grouped"
         bottomInset={FLOATING_BUTTON_INSET}
         onRefresh={refetchList}

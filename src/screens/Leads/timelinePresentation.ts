@@ -8,7 +8,9 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 
 import { i18n } from '@/i18n';
 import { formatDay, formatDayAndTime } from '@/lib/dates';
+import { formatDealNumber } from '@/lib/deals';
 import { formatPlanTerms } from '@/lib/plans';
+import { formatQuoteNumber } from '@/lib/quotes';
 import { isolateLeftToRight, joinParts } from '@/lib/text';
 
 interface TimelineDescription {
@@ -31,7 +33,9 @@ export function describeTimelineEntry(entry: TimelineEntry): TimelineDescription
     case 'quote':
       return {
         icon: FileText,
-        title: i18n.t('leadTimeline.quote', { number: isolateLeftToRight(`Q-${entry.number}`) }),
+        title: i18n.t('leadTimeline.quote', {
+          number: isolateLeftToRight(formatQuoteNumber(entry)),
+        }),
         subtitle: joinParts([entry.unitCode, formatPlanTerms(entry), day]),
       };
     case 'visit':
@@ -44,7 +48,7 @@ export function describeTimelineEntry(entry: TimelineEntry): TimelineDescription
       return {
         icon: BriefcaseBusiness,
         title: joinParts([
-          i18n.t('deal.numberedTitle', { number: isolateLeftToRight(`D-${entry.number}`) }),
+          i18n.t('deal.numberedTitle', { number: formatDealNumber(entry) }),
           i18n.t(`deal.stage.${entry.stage}`),
         ]),
         subtitle: joinParts([entry.projectName, entry.unitCode, day]),

@@ -9,7 +9,7 @@ from moftah.core.pagination import Page, fetch_page
 from moftah.core.records import get_record
 from moftah.core.text import build_search_key
 from moftah.leads.errors import LeadPhoneLockedError, LeadStatusLockedError
-from moftah.leads.models import Lead, LeadSource
+from moftah.leads.models import Lead, LeadSource, LeadStatus
 from moftah.leads.schemas import (
     LeadCounts,
     LeadCreate,
@@ -78,6 +78,8 @@ def update_lead(lead: Lead, *, body: LeadUpdate, locks: LeadLocks) -> None:
         raise LeadPhoneLockedError(f"Lead with id={lead.id} has an active CIL or deal")
     if "status" in changes and locks.is_status_locked:
         raise LeadStatusLockedError(f"Lead with id={lead.id} has an active deal")
+    if changes.get("status") == LeadStatus.LOST:
+        changes.setdefault("follow_up_at", None)
     if "follow_up_at" in changes:
         lead.is_follow_up_notified = False
     for field_name, value in changes.items():

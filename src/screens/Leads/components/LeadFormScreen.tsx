@@ -15,6 +15,7 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { SectionHeader } from '@/components/SectionHeader';
 import { TextField } from '@/components/TextField';
 import { getFieldProps } from '@/lib/forms';
+import { getNextKeyProps } from '@/lib/returnKey';
 
 interface LeadFormScreenProps {
   title: string;
@@ -69,9 +70,7 @@ export function LeadFormScreen({
               label={t('lead.interest')}
               placeholder={t('leadForm.interestPlaceholder')}
               isOptional
-              returnKeyType="next"
-              submitBehavior="submit"
-              onSubmitEditing={() => form.setFocus('budgetEgp')}
+              {...getNextKeyProps(form, 'budgetEgp')}
             />
           )}
         />

@@ -1,13 +1,12 @@
-import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { RowGroup } from '@/components/Card';
-import { flattenPages, type Page } from '@/lib/paging';
+import { flattenPages, type PagedQuery } from '@/lib/paging';
 
 interface PagedRowGroupProps<Item> {
-  query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
+  query: PagedQuery<Item>;
   /** Returns a row with a key. */
   renderItem: (item: Item) => ReactElement;
 }

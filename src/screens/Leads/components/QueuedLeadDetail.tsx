@@ -33,27 +33,29 @@ export function QueuedLeadDetail({ lead }: { lead: ListedLead }): ReactNode {
   );
 
   return (
-    <Screen
-      header={<ScreenHeader title={t('lead.title')} />}
-      footer={rejectionCode ? rejectionActions : undefined}
-    >
-      <ScreenScrollView>
-        <LeadProfileCard lead={lead} />
-        {rejectionCode ? (
-          <Notice
-            tone="danger"
-            title={t('leadQueue.rejectedTitle')}
-            message={translateErrorCode(rejectionCode, 'invalid_input')}
-          />
-        ) : (
-          <Notice
-            tone="warning"
-            icon={CloudUpload}
-            title={t('leadQueue.pending')}
-            message={t('leadQueue.pendingMessage')}
-          />
-        )}
-      </ScreenScrollView>
+    <>
+      <Screen
+        header={<ScreenHeader title={t('lead.title')} />}
+        footer={rejectionCode ? rejectionActions : undefined}
+      >
+        <ScreenScrollView>
+          <LeadProfileCard lead={lead} />
+          {rejectionCode ? (
+            <Notice
+              tone="danger"
+              title={t('leadQueue.rejectedTitle')}
+              message={translateErrorCode(rejectionCode, 'invalid_input')}
+            />
+          ) : (
+            <Notice
+              tone="warning"
+              icon={CloudUpload}
+              title={t('leadQueue.pending')}
+              message={t('leadQueue.pendingMessage')}
+            />
+          )}
+        </ScreenScrollView>
+      </Screen>
       {isDiscarding && (
         <DiscardLeadsSheet
           title={t('leadQueue.discardTitle')}
@@ -62,6 +64,6 @@ export function QueuedLeadDetail({ lead }: { lead: ListedLead }): ReactNode {
           onClose={() => setIsDiscarding(false)}
         />
       )}
-    </Screen>
+    </>
   );
 }
