@@ -15,9 +15,8 @@ export async function createOwnedDeal(dealFields: Record<string, unknown> = {}) 
 }
 
 export async function openOnlyDeal(session: LoginResponse) {
-  const app = await renderApp({ session });
+  await renderApp({ session });
   await openTab('Deals');
   await pressControl('your share');
   await screen.findByRole('heading', { name: /^Deal D-/ });
-  return app;
 }

@@ -6,7 +6,7 @@ import { useToast } from '@/contexts/ToastContext';
 import { Button, type ButtonProps } from './Button';
 import { ConfirmSheet } from './ConfirmSheet';
 
-interface ConfirmedActionButtonProps extends Omit<ButtonProps, 'onPress'> {
+interface ConfirmedActionButtonProps extends Omit<ButtonProps, 'onPress' | 'isLoading'> {
   title: string;
   message: string;
   successMessage: string;
@@ -45,7 +45,7 @@ export function ConfirmedActionButton({
 
   return (
     <>
-      <Button {...buttonProps} isDisabled={mutation.isPending} onPress={openSheet} />
+      <Button {...buttonProps} isLoading={mutation.isPending} onPress={openSheet} />
       {isConfirming && (
         <ConfirmSheet
           title={title}

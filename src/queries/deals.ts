@@ -27,6 +27,7 @@ import {
 } from '@tanstack/react-query';
 
 import { cursorPaging } from '@/lib/paging';
+import { getPersistenceOptions } from '@/lib/queryPersistence';
 
 import { rootKeys, useInvalidateResources } from './rootKeys';
 
@@ -43,15 +44,24 @@ export function useDeals(
     queryKey: [rootKeys.deals, 'list', params],
     queryFn: ({ pageParam, signal }) => listDeals({ ...params, cursor: pageParam }, { signal }),
     ...cursorPaging,
+    ...getPersistenceOptions({ isPinned: params.isActive }),
   });
 }
 
 export function useDealCounts(): UseQueryResult<DealCounts> {
-  return useQuery({ queryKey: [rootKeys.deals, 'counts'], queryFn: () => getDealCounts() });
+  return useQuery({
+    queryKey: [rootKeys.deals, 'counts'],
+    queryFn: () => getDealCounts(),
+    ...getPersistenceOptions({ isPinned: true }),
+  });
 }
 
 export function useDeal(dealId: string): UseQueryResult<DealDetail> {
-  return useQuery({ queryKey: getDealKey(dealId), queryFn: () => getDeal(dealId) });
+  return useQuery({
+    queryKey: getDealKey(dealId),
+    queryFn: () => getDeal(dealId),
+    ...getPersistenceOptions(),
+  });
 }
 
 /** Also refetches after a failure, which usually means that the deal on screen is outdated. */

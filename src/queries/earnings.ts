@@ -14,11 +14,16 @@ import {
 } from '@tanstack/react-query';
 
 import { cursorPaging } from '@/lib/paging';
+import { getPersistenceOptions } from '@/lib/queryPersistence';
 
 import { rootKeys } from './rootKeys';
 
 export function useEarnings(): UseQueryResult<Earnings> {
-  return useQuery({ queryKey: [rootKeys.deals, 'earnings'], queryFn: () => getEarnings() });
+  return useQuery({
+    queryKey: [rootKeys.deals, 'earnings'],
+    queryFn: () => getEarnings(),
+    ...getPersistenceOptions({ isPinned: true }),
+  });
 }
 
 export function usePayouts(
@@ -28,5 +33,6 @@ export function usePayouts(
     queryKey: [rootKeys.deals, 'payouts', params],
     queryFn: ({ pageParam, signal }) => listPayouts({ ...params, cursor: pageParam }, { signal }),
     ...cursorPaging,
+    ...getPersistenceOptions(),
   });
 }

@@ -27,10 +27,11 @@ import {
 } from '@tanstack/react-query';
 
 import { cursorPaging } from '@/lib/paging';
+import { getPersistenceOptions } from '@/lib/queryPersistence';
 
 import { rootKeys, useInvalidateResources } from './rootKeys';
 
-export type OfferMutation<Variables = void> = UseMutationResult<OfferDetail, Error, Variables>;
+type OfferMutation<Variables = void> = UseMutationResult<OfferDetail, Error, Variables>;
 
 function getOfferKey(offerId: string): string[] {
   return [rootKeys.offers, 'detail', offerId];
@@ -43,11 +44,16 @@ export function useOffers(
     queryKey: [rootKeys.offers, 'list', params],
     queryFn: ({ pageParam, signal }) => listOffers({ ...params, cursor: pageParam }, { signal }),
     ...cursorPaging,
+    ...getPersistenceOptions(),
   });
 }
 
 export function useOffer(offerId: string): UseQueryResult<OfferDetail> {
-  return useQuery({ queryKey: getOfferKey(offerId), queryFn: () => getOffer(offerId) });
+  return useQuery({
+    queryKey: getOfferKey(offerId),
+    queryFn: () => getOffer(offerId),
+    ...getPersistenceOptions(),
+  });
 }
 
 /** Also refetches after a failure, which usually means that the offer on screen is outdated. */

@@ -189,6 +189,13 @@ async def test_admin_closes_an_offer(admin_client, client, offer):
     assert await list_item_ids(client, "/offers") == []
 
 
+async def test_closure_by_an_admin_notifies_the_poster(admin_client, client, own_offer):
+    await admin_client.post(f"/admin/offers/{own_offer.id}/closure")
+
+    [notification] = (await get_json(client, "/notifications"))["items"]
+    assert "The network team closed your offer" in str(notification["title"])
+
+
 async def test_erasure_closes_and_empties_the_offers_of_the_member(session, offer):
     await erase_member_data(session, member_id=offer.poster_id)
 

@@ -22,6 +22,7 @@ const MAX_LISTED_SHARE_COUNT = 3;
 export function DealCard({ deal }: { deal: DealSummary }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const hasShare = !isPayoutVoided(deal);
   return (
     <Card
       style={styles.card}
@@ -29,25 +30,27 @@ export function DealCard({ deal }: { deal: DealSummary }): ReactNode {
     >
       <View style={styles.summary}>
         <Thumbnail url={deal.unit.project.thumbnailUrl} />
-        <View style={styles.details}>
-          <View style={styles.names}>
-            <AppText variant="title" numberOfLines={2}>
+        <View style={globalStyles.fill}>
+          <View style={styles.line}>
+            <AppText variant="title" numberOfLines={2} style={styles.name}>
               {deal.lead.name}
             </AppText>
-            <AppText variant="caption" color="secondary" numberOfLines={2}>
-              {formatDealUnit(deal.unit)}
-            </AppText>
-          </View>
-          {!isPayoutVoided(deal) && (
-            <View>
+            {hasShare && (
               <AppText variant="title" color="success">
                 {formatEgp(deal.ownShareEgp)}
               </AppText>
-              <AppText variant="footnote" color="secondary" align="end">
+            )}
+          </View>
+          <View style={styles.line}>
+            <AppText variant="caption" color="secondary" numberOfLines={2} style={styles.name}>
+              {formatDealUnit(deal.unit)}
+            </AppText>
+            {hasShare && (
+              <AppText variant="footnote" color="secondary">
                 {t('dealList.yourShare')}
               </AppText>
-            </View>
-          )}
+            )}
+          </View>
         </View>
       </View>
       <StageBar stage={deal.stage} />
@@ -96,15 +99,14 @@ function formatStageStart({ stage, stageChangedAt }: DealSummary): string {
 const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.md },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  // The amount moves under the names when large text leaves them too little width.
-  details: {
-    flex: 1,
+  // The amount moves under the name when large text leaves it too little width.
+  line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     columnGap: spacing.sm,
   },
-  names: { flexGrow: 1, flexBasis: 90 },
+  name: { flexGrow: 1, flexBasis: 90 },
   stageBar: { flexDirection: 'row', gap: spacing.xs },
   segment: {
     flex: 1,

@@ -1,4 +1,4 @@
-import type { OfferDetail } from '@moftah/api-client';
+import { getErrorCode, type OfferDetail } from '@moftah/api-client';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,6 +27,7 @@ export function OfferDetailScreen({ navigation, route }: ScreenProps<'OfferDetai
   const { offerId } = route.params;
   const { t } = useTranslation();
   const offerQuery = useOffer(offerId);
+  const visibleOffer = getErrorCode(offerQuery.error) === 'not_found' ? null : offerQuery.data;
 
   function renderPrimaryAction(offer: OfferDetail): ReactNode {
     const { canPickUp, canClose, canWithdraw, canRelease } = offer.actions;
@@ -48,7 +49,7 @@ export function OfferDetailScreen({ navigation, route }: ScreenProps<'OfferDetai
   return (
     <Screen
       header={<ScreenHeader title={t('offer.title')} />}
-      footer={offerQuery.data && renderPrimaryAction(offerQuery.data)}
+      footer={visibleOffer && renderPrimaryAction(visibleOffer)}
     >
       <ScreenScrollView onRefresh={offerQuery.refetch}>
         <QueryView query={offerQuery} skeleton={<CardListSkeleton cardCount={3} imageSize={0} />}>

@@ -27,7 +27,7 @@ async def close_member_offer(
     offer_id: UUID, admin: CurrentAdmin, session: DatabaseSession
 ) -> AdminOffer:
     offer = await lock_offer(session, offer_id)
-    await service.close_offer(session, offer)
+    await service.close_offer_as_admin(session, offer)
     write_audit_record(session, admin_id=admin.id, action="offer.closed", target_id=offer_id)
     return AdminOffer.model_validate(offer)
 

@@ -23,16 +23,27 @@ TITLES = {
         en="Co-broke split released", ar="انتهى اتفاق تقسيم العمولة"
     ),
 }
+CLOSED_BY_ADMIN_TITLE = LocalizedText(
+    en="The network team closed your offer", ar="أغلق فريق الشبكة عرضك"
+)
 
 
 async def notify_about_offer(
-    session: AsyncSession, offer: CoBrokeOffer, *, member_id: UUID, kind: NotificationKind
+    session: AsyncSession,
+    offer: CoBrokeOffer,
+    *,
+    member_id: UUID,
+    kind: NotificationKind,
+    title: LocalizedText | None = None,
 ) -> None:
+    """Notify member_id with title, which defaults to the title of kind."""
     project_name = offer.project.name if offer.project else None
     share_pct = f"{offer.get_share_pct(member_id).normalize():f}"
     body = LocalizedText(
         en=f"{project_name or 'Any project'} · {share_pct}% share",
         ar=f"نسبة {share_pct}% في {project_name or 'أي مشروع'}",
     )
-    content = NotificationContent(kind=kind, ref_id=offer.id, title=TITLES[kind], body=body)
+    content = NotificationContent(
+        kind=kind, ref_id=offer.id, title=title or TITLES[kind], body=body
+    )
     await notify_member(session, member_id=member_id, content=content)

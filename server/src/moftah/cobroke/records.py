@@ -34,7 +34,7 @@ def build_board_condition() -> ColumnElement[bool]:
 
 
 def build_involvement_condition(member_id: UUID) -> ColumnElement[bool]:
-    """Return a condition for the offers that member_id posted, or requested and did not leave."""
+    """Return a condition for the offers that member_id posted or requested, unless withdrawn."""
     posted_ids = select(CoBrokeOffer.id).where(CoBrokeOffer.poster_id == member_id)
     requested_ids = select(CoBrokeRequest.offer_id).where(
         CoBrokeRequest.requester_id == member_id,

@@ -13,7 +13,7 @@ from moftah.cobroke.errors import (
     RequestDeclinedError,
     RequestNotPendingError,
 )
-from moftah.cobroke.messages import notify_about_offer
+from moftah.cobroke.messages import CLOSED_BY_ADMIN_TITLE, notify_about_offer
 from moftah.cobroke.models import CoBrokeOffer, CoBrokeRequest, OfferRequestStatus, OfferStatus
 from moftah.cobroke.schemas import OfferCreate, OfferRequestCreate
 from moftah.core.clock import get_now
@@ -40,6 +40,17 @@ async def close_offer(session: AsyncSession, offer: CoBrokeOffer) -> None:
     require_open_offer(offer)
     offer.status = OfferStatus.CLOSED
     await decline_pending_requests(session, offer)
+
+
+async def close_offer_as_admin(session: AsyncSession, offer: CoBrokeOffer) -> None:
+    await close_offer(session, offer)
+    await notify_about_offer(
+        session,
+        offer,
+        member_id=offer.poster_id,
+        kind=NotificationKind.COBROKE_DECLINED,
+        title=CLOSED_BY_ADMIN_TITLE,
+    )
 
 
 async def send_request(

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/Notice';
+import { isolateDirection } from '@/lib/text';
 
 export function DealNotices({ deal }: { deal: DealDetail }): ReactNode {
   const { t } = useTranslation();
@@ -14,7 +15,7 @@ export function DealNotices({ deal }: { deal: DealDetail }): ReactNode {
         <Notice
           tone="danger"
           title={t('cancelDeal.noticeTitle')}
-          message={deal.cancellationReason ?? t('cancelDeal.noReason')}
+          message={isolateDirection(deal.cancellationReason ?? t('cancelDeal.noReason'))}
         />
       )}
       {unitConflict && (

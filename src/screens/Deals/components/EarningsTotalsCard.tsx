@@ -51,6 +51,6 @@ export function EarningsTotalsCard({ earnings, onPress }: EarningsTotalsCardProp
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.md },
+  card: { gap: 0, paddingVertical: spacing.md, paddingEnd: spacing.sm },
   total: { flexGrow: 1 },
 });

@@ -13,6 +13,7 @@ import { formatDate } from '@/lib/dates';
 import { PAYOUT_STEPS } from '@/lib/deals';
 import { formatEgp } from '@/lib/numbers';
 import { useMarkDealInvoiced } from '@/queries/deals';
+import { globalStyles } from '@/theme';
 
 export function PayoutTrackerCard({ deal }: { deal: DealDetail }): ReactNode {
   const { t } = useTranslation();
@@ -20,7 +21,7 @@ export function PayoutTrackerCard({ deal }: { deal: DealDetail }): ReactNode {
   const { payoutStatus: status, invoicedAt, paidAt, paymentReference } = deal;
 
   return (
-    <Card>
+    <Card style={globalStyles.stack}>
       <Overline role="heading">{t('payout.title')}</Overline>
       {status ? (
         <StepIndicator

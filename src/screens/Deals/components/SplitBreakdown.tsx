@@ -88,5 +88,9 @@ const styles = StyleSheet.create({
   dot: { width: 8 },
   own: { backgroundColor: colors.accent.success },
   row: { paddingTop: spacing.sm },
-  editableRow: { minHeight: sizes.touchTarget },
+  editableRow: {
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.sm,
+    marginBottom: -spacing.sm,
+  },
 });

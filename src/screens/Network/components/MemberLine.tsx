@@ -1,9 +1,11 @@
 import type { MemberReference } from '@moftah/api-client';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
+import { useMember } from '@/contexts/SessionContext';
 import { formatTimeAgo } from '@/lib/dates';
 import { formatAffiliation } from '@/lib/deals';
 import { joinParts } from '@/lib/text';
@@ -16,15 +18,20 @@ interface MemberLineProps {
 }
 
 export function MemberLine({ member, timestamp, trailing }: MemberLineProps): ReactNode {
+  const { t } = useTranslation();
+  const isViewer = useMember().id === member.id;
   return (
     <View style={[globalStyles.rowWrap, styles.line]}>
       <Avatar name={member.fullName} size="small" />
       <View style={styles.names}>
         <AppText variant="caption" weight="semibold" numberOfLines={2}>
-          {member.fullName}
+          {isViewer ? t('dealSplit.you') : member.fullName}
         </AppText>
         <AppText variant="caption" color="secondary">
-          {joinParts([formatAffiliation(member), timestamp && formatTimeAgo(timestamp)])}
+          {joinParts([
+            !isViewer && formatAffiliation(member),
+            timestamp && formatTimeAgo(timestamp),
+          ])}
         </AppText>
       </View>
       {trailing}

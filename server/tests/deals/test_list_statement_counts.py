@@ -1,0 +1,43 @@
+import pytest
+from sqlalchemy import Engine, event
+
+from tests.deals.api import get_json
+from tests.factories.cobroke import create_offer, create_offer_request
+from tests.factories.deals import create_deal, create_deal_split
+
+
+async def create_list_items(session, member, *, item_count):
+    for _ in range(item_count):
+        deal = await create_deal(session, owner_id=member.id, stage="reservation")
+        await create_deal_split(session, deal_id=deal.id)
+        offer = await create_offer(session)
+        await create_offer_request(session, offer_id=offer.id, requester_id=member.id)
+
+
+async def count_statements(client, path):
+    statements = []
+
+    def record_statement(_connection, _cursor, statement, *_):
+        statements.append(statement)
+
+    event.listen(Engine, "before_cursor_execute", record_statement)
+    try:
+        await get_json(client, path)
+    finally:
+        event.remove(Engine, "before_cursor_execute", record_statement)
+    return len(statements)
+
+
+@pytest.mark.parametrize(
+    "path", ["/deals", "/payouts", "/offers", "/admin/deals", "/admin/payouts", "/admin/offers"]
+)
+async def test_statement_count_does_not_grow_with_the_page(
+    client, admin_client, session, member, path
+):
+    list_client = admin_client if path.startswith("/admin") else client
+    await create_list_items(session, member, item_count=1)
+    expected = await count_statements(list_client, path)
+
+    await create_list_items(session, member, item_count=4)
+
+    assert 0 < await count_statements(list_client, path) == expected
