@@ -8,7 +8,8 @@ import type {
 
 import { i18n } from '@/i18n';
 
-import { isolateLeftToRight, joinParts } from './text';
+import { isolateLeftToRight } from './text';
+import { formatUnitTitle } from './units';
 
 export const STAGE_STEPS: DealStage[] = ['eoi', 'reservation', 'contract', 'closed'];
 export const PAYOUT_STEPS: PayoutStatus[] = ['expected', 'invoiced', 'paid'];
@@ -18,7 +19,7 @@ export function formatDealNumber({ number }: Pick<DealSummary, 'number'>): strin
 }
 
 export function formatDealUnit({ project, code }: DealUnit): string {
-  return joinParts([project.name, isolateLeftToRight(code)]);
+  return formatUnitTitle({ projectName: project.name, code });
 }
 
 export function formatAffiliation({ firmName, type }: MemberReference): string {

@@ -25,7 +25,7 @@ export function joinParts(parts: (string | false | null | undefined)[]): string 
   if (!isBidirectional(presentParts.join())) return presentParts.join(' · ');
 
   const text = presentParts.map((part) => FIRST_STRONG_ISOLATE + part + POP_ISOLATE).join(' · ');
-  return isRightToLeft() ? RIGHT_TO_LEFT_MARK + text : text;
+  return isRightToLeft() && text ? RIGHT_TO_LEFT_MARK + text : text;
 }
 
 export function convertToWesternDigits(text: string): string {

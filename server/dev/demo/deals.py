@@ -81,13 +81,15 @@ async def start_deal(
     if lead is None:
         lead = Lead(owner_id=owner.id, name=demo.client_name, phone=phone)
         session.add(lead)
-    featured_codes = [code for code, *_ in FEATURED_UNITS.get(demo.project_name, [])]
+    featured_codes = [unit.code for unit in FEATURED_UNITS]
+    # The offset leaves each project's cheapest unit, which the demo quotes use, available.
     unit_ids = await session.scalars(
         select(Unit.id)
         .filter_by(project_id=context.projects[demo.project_name].id, status=UnitStatus.AVAILABLE)
         .where(Unit.is_listed, Unit.code.not_in(featured_codes))
         .where(Unit.id.not_in(select(Deal.unit_id)))
         .order_by(Unit.price_egp, Unit.code)
+        .offset(1)
         .limit(1)
     )
     body = DealCreate(lead_id=lead.id, unit_id=unit_ids.one())

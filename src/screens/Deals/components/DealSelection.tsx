@@ -8,7 +8,8 @@ import { ListRow } from '@/components/ListRow';
 import { Thumbnail } from '@/components/Photo';
 import { formatArea } from '@/lib/numbers';
 import { formatPhone } from '@/lib/phone';
-import { isolateLeftToRight, joinParts } from '@/lib/text';
+import { joinParts } from '@/lib/text';
+import { formatUnitTitle } from '@/lib/units';
 import { useLead } from '@/queries/leads';
 
 import type { DealDraft } from '../hooks/useDealDraft';
@@ -28,7 +29,7 @@ export function DealSelection({ draft }: { draft: DealDraft }): ReactNode {
     <RowGroup>
       {unit && (
         <ListRow
-          title={joinParts([unit.projectName, isolateLeftToRight(unit.code)])}
+          title={formatUnitTitle(unit)}
           subtitle={joinParts([unit.city, formatArea(unit.areaM2)])}
           leading={<Thumbnail url={unit.thumbnailUrl} size={44} />}
           trailing={changeLabel}

@@ -8,7 +8,8 @@ import { IntegerField } from '@/components/IntegerField';
 import { RadioCard } from '@/components/RadioCard';
 import { formatEgp, formatPercent } from '@/lib/numbers';
 import { formatPlanTerms } from '@/lib/plans';
-import { isolateLeftToRight, joinParts } from '@/lib/text';
+import { joinParts } from '@/lib/text';
+import { formatUnitTitle } from '@/lib/units';
 
 interface SalePriceOptionsProps {
   unit: UnitDetail;
@@ -41,7 +42,7 @@ export function SalePriceOptions({ unit, priceEgp, onChange }: SalePriceOptionsP
           {t('startDeal.priceTitle')}
         </AppText>
         <AppText variant="caption" color="secondary">
-          {joinParts([unit.projectName, isolateLeftToRight(unit.code)])}
+          {formatUnitTitle(unit)}
         </AppText>
       </View>
       <IntegerField

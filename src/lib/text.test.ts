@@ -1,0 +1,15 @@
+import { i18n } from '@/i18n';
+
+import { isolateDirection, joinParts } from './text';
+
+test('joinParts returns an empty string for no parts in Arabic', async () => {
+  await i18n.changeLanguage('ar');
+
+  expect(joinParts([null, false])).toBe('');
+});
+
+test('isolateDirection isolates English text in Arabic', async () => {
+  await i18n.changeLanguage('ar');
+
+  expect(isolateDirection('3 beds.')).toBe('\u20683 beds.\u2069');
+});
