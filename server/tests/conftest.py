@@ -15,6 +15,7 @@ from moftah.cli import cli
 from moftah.core.database import create_database_engine, create_session_factory
 from moftah.core.jobs import JobContext
 from tests.factories.members import create_admin, create_member
+from tests.support.audit import build_audit_hooks
 from tests.support.database import create_temporary_database, delete_all_rows
 from tests.support.environment import build_environment
 from tests.support.settings import build_test_settings
@@ -134,11 +135,13 @@ async def admin(session):
 
 
 @pytest.fixture
-async def admin_client(build_client, session, settings, admin):
+async def admin_client(app, build_client, session, settings, admin):
     token = await issue_token(
         session,
         account_id=admin.account_id,
         audience=Audience.ADMIN,
         secret_key=settings.secret_key,
     )
-    return build_client(cookies={ADMIN_COOKIE_NAME: token})
+    return build_client(
+        cookies={ADMIN_COOKIE_NAME: token}, event_hooks=build_audit_hooks(app.state.session_factory)
+    )
