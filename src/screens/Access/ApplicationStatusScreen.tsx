@@ -16,6 +16,7 @@ import { ErrorNotice, Notice } from '@/components/Notice';
 import { Screen, ScreenScrollView } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SupportRow } from '@/components/SupportRow';
+import { isolateDirection } from '@/lib/text';
 import type { ScreenProps } from '@/navigation/types';
 import { useApplicationProgress } from '@/queries/applications';
 import { spacing } from '@/theme';
@@ -65,7 +66,11 @@ export function ApplicationStatusScreen({
           </AppText>
         </Card>
         {rejectionReason !== null && (
-          <Notice tone="danger" title={t('application.reason')} message={rejectionReason} />
+          <Notice
+            tone="danger"
+            title={t('application.reason')}
+            message={isolateDirection(rejectionReason)}
+          />
         )}
         <ApplicationSummaryCard application={application} />
         <RowGroup>

@@ -27,28 +27,25 @@ import { LanguageRow } from './components/LanguageRow';
 import { MemberCard } from './components/MemberCard';
 import { SignOutRow } from './components/SignOutRow';
 
-const ROUTE_ICONS = {
-  Earnings: Wallet,
-  MyQuotes: FileText,
-  MyVisits: CalendarCheck,
-  MyCils: ShieldCheck,
-  ProfileDetails: UserRound,
-  FirmLogo: ImageIcon,
-  NotificationSettings: Bell,
-  ChangePassword: LockKeyhole,
-  DeleteAccount: UserRoundX,
-};
+const ROUTE_LINKS = {
+  Earnings: { icon: Wallet, titleKey: 'earnings.title' },
+  MyQuotes: { icon: FileText, titleKey: 'myQuotes.title' },
+  MyVisits: { icon: CalendarCheck, titleKey: 'myVisits.title' },
+  MyCils: { icon: ShieldCheck, titleKey: 'profile.routes.MyCils' },
+  ProfileDetails: { icon: UserRound, titleKey: 'profile.routes.ProfileDetails' },
+  FirmLogo: { icon: ImageIcon, titleKey: 'profile.routes.FirmLogo' },
+  NotificationSettings: { icon: Bell, titleKey: 'profile.routes.NotificationSettings' },
+  ChangePassword: { icon: LockKeyhole, titleKey: 'profile.routes.ChangePassword' },
+  DeleteAccount: { icon: UserRoundX, titleKey: 'profile.routes.DeleteAccount' },
+} as const;
 
 export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode {
   const { t } = useTranslation();
 
-  function renderLink(routeName: keyof typeof ROUTE_ICONS): ReactNode {
+  function renderLink(routeName: keyof typeof ROUTE_LINKS): ReactNode {
+    const { icon, titleKey } = ROUTE_LINKS[routeName];
     return (
-      <MenuRow
-        icon={ROUTE_ICONS[routeName]}
-        title={t(`profile.routes.${routeName}`)}
-        onPress={() => navigation.navigate(routeName)}
-      />
+      <MenuRow icon={icon} title={t(titleKey)} onPress={() => navigation.navigate(routeName)} />
     );
   }
 
