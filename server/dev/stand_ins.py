@@ -6,6 +6,8 @@ from threading import Thread
 from time import sleep
 
 import uvicorn
+from starlette.applications import Starlette
+from starlette.routing import Mount
 from starlette.staticfiles import StaticFiles
 from starlette.types import ASGIApp
 
@@ -33,8 +35,9 @@ def serve_in_thread(app: ASGIApp, *, port: int) -> Iterator[None]:
 @contextmanager
 def run_stand_ins() -> Iterator[None]:
     SHEET_DIRECTORY.mkdir(parents=True, exist_ok=True)
+    sheet_host = Starlette(routes=[Mount("/", StaticFiles(directory=SHEET_DIRECTORY))])
     with (
-        serve_in_thread(StaticFiles(directory=SHEET_DIRECTORY), port=SHEET_HOST_PORT),
+        serve_in_thread(sheet_host, port=SHEET_HOST_PORT),
         run_smtp_inbox() as inbox_page,
         serve_in_thread(inbox_page, port=INBOX_PORT),
     ):
