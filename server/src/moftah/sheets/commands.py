@@ -76,7 +76,9 @@ def format_summary(sheet: ParsedSheet) -> str:
             f'Tab "{layout.sheet_name}", header on row {layout.header_row_number}: '
             + ", ".join(columns)
         )
-    lines += [f'Tab "{name}" has no header and is skipped.' for name in sheet.skipped_tab_names]
+    lines += [
+        f'Tab "{name}" has no known header and is skipped.' for name in sheet.skipped_tab_names
+    ]
     lines += ["", *format_table(sheet.units[:MAX_TABLE_ROW_COUNT])]
     if len(sheet.units) > MAX_TABLE_ROW_COUNT:
         lines.append(f"... and {len(sheet.units) - MAX_TABLE_ROW_COUNT:,} more; --json prints all.")

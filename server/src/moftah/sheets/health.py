@@ -105,9 +105,3 @@ async def get_source_detail(session: AsyncSession, source_id: UUID) -> SheetSour
         select_sources().add_columns(SheetSource.mapping).where(SheetSource.id == source_id)
     )
     return SheetSourceDetail.model_validate(rows.one())
-
-
-async def count_sources_needing_attention(session: AsyncSession) -> int:
-    health = select_sources().subquery().c.health
-    counts = await session.scalars(select(func.count()).where(health.in_(ATTENTION_HEALTH_VALUES)))
-    return counts.one()

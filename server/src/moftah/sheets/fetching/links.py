@@ -21,8 +21,6 @@ def build_download_url(url: URL) -> URL:
             return URL("https://drive.google.com/uc", params={"export": "download", "id": file_id})
     if url.host in {"dropbox.com", "www.dropbox.com"}:
         return url.copy_set_param("dl", "1")
-    if url.host.endswith(".sharepoint.com"):
-        return url.copy_set_param("download", "1")
     return url
 
 

@@ -38,5 +38,11 @@ async def stage_batch(session: AsyncSession, batch: UnitBatch) -> None:
     connection = cast(AsyncConnection, pooled_connection.driver_connection)
     async with connection.cursor().copy("COPY staged_units FROM STDIN (FORMAT csv)") as copy:
         await copy.write(batch.csv_content)
+    # The statistics of `units` predict one row for a new source, so the planner may choose a
+    # nested loop. Without these indexes that takes quadratic time.
+    await session.execute(text("CREATE INDEX ON staged_units (project_id, code)"))
+    await session.execute(
+        text("CREATE INDEX ON staged_changes (unit_id) WHERE unit_id IS NOT NULL")
+    )
     # Autovacuum cannot see temporary tables, so the planner has no statistics without this.
     await session.execute(text("ANALYZE staged_units (project_id)"))
