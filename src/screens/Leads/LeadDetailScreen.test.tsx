@@ -105,7 +105,7 @@ test('a quick choice sets the follow-up for 10:00 in Cairo', async () => {
   await openLead();
 
   await pressControl('Follow-up: Set a reminder');
-  await pressControl('In a week');
+  await pressControl('Next week');
   await pressControl('Save');
 
   expect(await screen.findByLabelText(/^Follow-up: .+, 10:00 AM$/)).toBeOnTheScreen();

@@ -2,18 +2,16 @@ import { getErrorCode, getFieldErrors, type LeadSummary } from '@moftah/api-clie
 import { isFuture } from 'date-fns/isFuture';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { BottomSheet } from '@/components/BottomSheet';
 import type { ButtonProps } from '@/components/Button';
-import { Chip } from '@/components/Chip';
+import { Chip, ChipRow } from '@/components/Chip';
 import { Notice } from '@/components/Notice';
 import { useToast } from '@/contexts/ToastContext';
 import { translateErrorCode } from '@/lib/errors';
 import { FOLLOW_UP_PRESETS, getPresetTimes } from '@/lib/followUps';
 import { useUpdateLead } from '@/queries/leads';
-import { globalStyles } from '@/theme';
 
 import { ButtonRow } from './ButtonRow';
 import { FutureTimeField } from './FutureTimeField';
@@ -66,7 +64,7 @@ export function FollowUpSheet({ lead, onClose }: FollowUpSheetProps): ReactNode 
   return (
     <BottomSheet title={t('followUp.title')} onClose={onClose} footer={footer}>
       <AppText color="onTint">{t('followUp.message', { name: lead.name })}</AppText>
-      <View style={globalStyles.rowWrap}>
+      <ChipRow>
         {FOLLOW_UP_PRESETS.map((preset) => (
           <Chip
             key={preset}
@@ -75,7 +73,7 @@ export function FollowUpSheet({ lead, onClose }: FollowUpSheetProps): ReactNode 
             onPress={() => setSelectedTime(presetTimes[preset])}
           />
         ))}
-      </View>
+      </ChipRow>
       <FutureTimeField value={selectedTime} onChange={setSelectedTime} />
     </BottomSheet>
   );
