@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
@@ -13,6 +13,9 @@ import { joinParts } from '@/lib/text';
 import { globalStyles, spacing } from '@/theme';
 
 import { LeadBadges } from './LeadBadges';
+
+// Below this width, at the default font scale, the avatar would make a phone number wrap.
+const MIN_WIDTH_WITH_AVATAR = 350;
 
 interface LeadRowProps {
   lead: ListedLead;
@@ -28,11 +31,12 @@ function formatSubtitle({ interest, phone, budgetEgp }: ListedLead): string {
 
 /** A row of a RowGroup or a grouped PagedList, with Call and WhatsApp at its end. */
 export function LeadRow({ lead, onPress }: LeadRowProps): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
   const rejectionCode = lead.queueEntry?.rejectionCode;
   return (
     <View style={[globalStyles.row, styles.row]}>
       <Touchable onPress={onPress} style={styles.summary}>
-        <Avatar name={lead.name} />
+        {width / fontScale >= MIN_WIDTH_WITH_AVATAR && <Avatar name={lead.name} />}
         <View style={globalStyles.fill}>
           <AppText variant="title" numberOfLines={2}>
             {lead.name}

@@ -11,7 +11,7 @@ import { formatDay, formatDayAndTime } from '@/lib/dates';
 import { formatDealNumber } from '@/lib/deals';
 import { formatPlanTerms } from '@/lib/plans';
 import { formatQuoteNumber } from '@/lib/quotes';
-import { isolateLeftToRight, joinParts } from '@/lib/text';
+import { isolateDirection, isolateLeftToRight, joinParts } from '@/lib/text';
 
 interface TimelineDescription {
   icon: LucideIcon;
@@ -27,7 +27,7 @@ export function describeTimelineEntry(entry: TimelineEntry): TimelineDescription
     case 'note':
       return {
         icon: StickyNote,
-        title: entry.text,
+        title: isolateDirection(entry.text),
         subtitle: joinParts([i18n.t('leadNote.label'), formatDayAndTime(entry.occurredAt)]),
       };
     case 'quote':

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
+import { isolateDirection } from '@/lib/text';
 import { radius, spacing, tones } from '@/theme';
 
 import { getCilAppearance } from '../cilPresentation';
@@ -23,7 +24,9 @@ export function CilStatusCard({ cil }: { cil: CilSummary }): ReactNode {
         {t(`cil.headline.${cil.status}`, { project: cil.project.name })}
       </AppText>
       <AppText color="onTint" align="center">
-        {cil.status === 'rejected' ? cil.rejectionReason : t(`cil.description.${cil.status}`)}
+        {cil.status === 'rejected'
+          ? isolateDirection(cil.rejectionReason ?? '')
+          : t(`cil.description.${cil.status}`)}
       </AppText>
       {cil.daysLeft !== null && (
         <>

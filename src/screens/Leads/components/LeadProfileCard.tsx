@@ -10,6 +10,7 @@ import { ContactButtons } from '@/components/ContactButtons';
 import { DetailRow } from '@/components/DetailRow';
 import { formatEgp } from '@/lib/numbers';
 import { formatPhone } from '@/lib/phone';
+import { isolateDirection } from '@/lib/text';
 import { globalStyles, spacing } from '@/theme';
 
 interface LeadProfileCardProps extends PropsWithChildren {
@@ -42,7 +43,9 @@ export function LeadProfileCard({
       </View>
       <ContactButtons phone={lead.phone} />
       {hasDetails && <Divider />}
-      {lead.interest !== null && <DetailRow label={t('lead.interest')} value={lead.interest} />}
+      {lead.interest !== null && (
+        <DetailRow label={t('lead.interest')} value={isolateDirection(lead.interest)} />
+      )}
       {lead.budgetEgp !== null && (
         <DetailRow label={t('lead.budget')} value={formatEgp(lead.budgetEgp)} />
       )}
