@@ -2,12 +2,14 @@
 
 import csv
 import re
+import zlib
 from collections import defaultdict
 from collections.abc import Iterator
 from contextlib import suppress
 from io import BytesIO, StringIO
 from pathlib import PurePath
 from typing import NamedTuple
+from xml.etree.ElementTree import ParseError
 from zipfile import BadZipFile, ZipFile
 
 from charset_normalizer import from_bytes
@@ -26,6 +28,7 @@ from moftah.core.body_limit import MEGABYTE
 from moftah.sheets.failures import SheetTooLargeError, UnreadableFileError, check_file_size
 from moftah.sheets.limits import MAX_TAB_CELL_COUNT, MAX_UNPACKED_BYTES
 from moftah.sheets.reading.headers import HEADER_SEARCH_ROW_COUNT, HeaderScore, score_header
+from moftah.sheets.reading.number_formats import find_format_currency
 from moftah.sheets.reading.text import Cell
 
 ZIP_SIGNATURE = b"PK\x03\x04"
@@ -51,6 +54,8 @@ class Tab(NamedTuple):
     rows: Iterator[Row]
     # The index on the sheet of each row's first cell.
     first_column_index: int = 0
+    # A currency other than EGP in the workbook's number formats.
+    format_currency: str | None = None
 
 
 def read_tabs(content: bytes, *, file_name: str) -> Iterator[Tab]:
@@ -65,22 +70,25 @@ def read_tabs(content: bytes, *, file_name: str) -> Iterator[Tab]:
         yield from read_workbook_tabs(content)
     except PasswordError as error:
         raise UnreadableFileError("The workbook has a password. Save it without one.") from error
-    except (CalamineError, BadZipFile) as error:
+    except (CalamineError, BadZipFile, ParseError, zlib.error) as error:
         raise UnreadableFileError(f"The workbook cannot be read: {error}.") from error
 
 
 def read_workbook_tabs(content: bytes) -> Iterator[Tab]:
-    entries = ZipFile(BytesIO(content)).infolist() if content.startswith(ZIP_SIGNATURE) else []
+    archive = ZipFile(BytesIO(content)) if content.startswith(ZIP_SIGNATURE) else None
+    entries = archive.infolist() if archive else []
     if sum(entry.file_size for entry in entries) > MAX_UNPACKED_BYTES:
         raise SheetTooLargeError(
             f"The workbook exceeds the limit of {MAX_UNPACKED_BYTES // MEGABYTE} MB unpacked."
         )
     is_ods = any(entry.filename == "content.xml" for entry in entries)
+    format_currency = find_format_currency(archive) if archive else None
     with CalamineWorkbook.from_filelike(BytesIO(content)) as workbook:
         for tab in workbook.sheets_metadata:
             if tab.visible == SheetVisibleEnum.Visible and tab.typ == SheetTypeEnum.WorkSheet:
                 sheet = load_worksheet(workbook, tab.name, load_merged_cells=not is_ods)
-                yield Tab(tab.name, read_worksheet_rows(sheet), (sheet.start or (0, 0))[1])
+                _, first_column_index = sheet.start or (0, 0)
+                yield Tab(tab.name, read_worksheet_rows(sheet), first_column_index, format_currency)
 
 
 def load_worksheet(

@@ -19,8 +19,10 @@ CRITICAL_FIELDS = REQUIRED_FIELDS | {SheetField.STATUS}
 HeaderMatches = dict[str, HeaderMatch | None]
 
 
-def map_columns(matches: HeaderMatches, *, title: str, mapping: SheetMapping) -> list[SheetColumn]:
-    """Return one column per field. title is the text of the rows above the header."""
+def map_columns(
+    matches: HeaderMatches, *, currency_warning: str | None, mapping: SheetMapping
+) -> list[SheetColumn]:
+    """Return one column per field. currency_warning makes an admin confirm the price."""
     chosen_headers = {
         field: header
         for field, choices in mapping.columns.items()
@@ -43,7 +45,7 @@ def map_columns(matches: HeaderMatches, *, title: str, mapping: SheetMapping) ->
         )
         is_disabled = mapping.columns.get(field) == []
         if column.header is None and not is_disabled:
-            column.problem = find_candidate_problem(field, ranks, title=title)
+            column.problem = find_candidate_problem(field, ranks, currency_warning)
             if column.candidates and not column.problem:
                 column.header = column.candidates[0]
         if field is SheetField.PRICE and column.header:
@@ -62,7 +64,9 @@ def quote_headers(headers: Iterable[str]) -> str:
     return ", ".join(f'"{header}"' for header in headers)
 
 
-def find_candidate_problem(field: SheetField, ranks: dict[str, int], *, title: str) -> str | None:
+def find_candidate_problem(
+    field: SheetField, ranks: dict[str, int], currency_warning: str | None
+) -> str | None:
     if not ranks:
         return f"No column looks like the unit's {field}." if field in REQUIRED_FIELDS else None
     if len(ranks) > 1 and field in CRITICAL_FIELDS:
@@ -73,9 +77,16 @@ def find_candidate_problem(field: SheetField, ranks: dict[str, int], *, title: s
     request = f'Choose "{header}" as the price column if it is the full price in EGP.'
     if rank == KEYWORD_RANK:
         return find_price_header_problem(header) or request
-    if (currency := find_foreign_currency(title)) and not EGP_MARKER.search(header):
-        return f"The text above the header mentions {currency}. {request}"
+    if currency_warning and not EGP_MARKER.search(header):
+        return f"{currency_warning} {request}"
     return None
+
+
+def build_currency_warning(*, title: str, format_currency: str | None) -> str | None:
+    """Return why prices may not be in EGP. title is the text of the rows above the header."""
+    if title_currency := find_foreign_currency(title):
+        return f"The text above the header mentions {title_currency}."
+    return f"Some cells are formatted as {format_currency}." if format_currency else None
 
 
 def find_price_header_problem(header: str) -> str | None:

@@ -11,7 +11,7 @@ from xlsxwriter.utility import xl_col_to_name
 from moftah.sheets.failures import SheetTooLargeError
 from moftah.sheets.limits import MAX_ROW_COUNT
 from moftah.sheets.reading.cells import Row, Tab
-from moftah.sheets.reading.columns import map_columns
+from moftah.sheets.reading.columns import build_currency_warning, map_columns
 from moftah.sheets.reading.header_rows import has_amount, split_at_header
 from moftah.sheets.reading.headers import (
     HEADER_SEARCH_ROW_COUNT,
@@ -38,11 +38,12 @@ class Table:
             header: match_header(format_cell(header_row.cells[index]))
             for header, index in indexes_by_header.items()
         }
+        currency_warning = build_currency_warning(title=title, format_currency=tab.format_currency)
         self.layout = SheetLayout(
             sheet_name=tab.name,
             header_row_number=header_row.number,
             headers=list(indexes_by_header),
-            columns=map_columns(matches, title=title, mapping=mapping),
+            columns=map_columns(matches, currency_warning=currency_warning, mapping=mapping),
         )
         self.indexes = {
             column.field: indexes_by_header[column.header] if column.header else EMPTY_CELL_INDEX
