@@ -46,6 +46,11 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['**/*.spec.ts', 'admin/tests/**'],
+    // Playwright requires a fixture to destructure its first parameter, even if it uses nothing.
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
+  {
     files: ['src/**', 'App.tsx'],
     rules: {
       // Metro does not tree-shake, so a barrel import bundles the whole package.

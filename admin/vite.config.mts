@@ -6,7 +6,11 @@ const apiUrl = `http://127.0.0.1:${process.env.API_PORT ?? 8000}`;
 export default defineConfig({
   base: '/console/',
   plugins: [react()],
-  // The Content-Security-Policy allows fonts from files only, not from data URLs.
-  build: { assetsInlineLimit: 0 },
+  build: {
+    // The Content-Security-Policy allows fonts from files only, not from data URLs.
+    assetsInlineLimit: 0,
+    // One chunk keeps an open tab working after a deployment has replaced the assets.
+    chunkSizeWarningLimit: 1_200,
+  },
   server: { proxy: { '/admin': apiUrl, '/media': apiUrl } },
 });

@@ -9,11 +9,22 @@ export interface ServerProcess {
 }
 
 /** Starts the real server on a temporary database. The working directory is the repository root. */
-export async function startServerProcess(): Promise<ServerProcess> {
+export function startServerProcess(): Promise<ServerProcess> {
+  return startServerModule('tests.support.app_test_server');
+}
+
+/** Runs a Python module that prints a server's URL and serves until its standard input closes. */
+export async function startServerModule(
+  moduleName: string,
+  moduleArguments: string[] = [],
+): Promise<ServerProcess> {
   const child = spawn(
     path.resolve('server/.venv/bin/python'),
-    ['-m', 'tests.support.app_test_server'],
-    { cwd: 'server', stdio: ['pipe', 'pipe', 'inherit'] },
+    ['-m', moduleName, ...moduleArguments],
+    {
+      cwd: 'server',
+      stdio: ['pipe', 'pipe', 'inherit'],
+    },
   );
   const exit = once(child, 'exit');
   const [url] = await Promise.race([once(createInterface(child.stdout), 'line'), exit]);

@@ -1,4 +1,4 @@
-import { useForm, type UseFormReturnType } from '@mantine/form';
+import { type FormErrors, useForm, type UseFormReturnType } from '@mantine/form';
 import { type FieldError, getErrorCode, getFieldErrors } from '@moftah/api-client';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -12,6 +12,8 @@ export type Draft<Body> = { [Field in keyof Body]: Body[Field] | null };
 interface ApiFormOptions<Body, Result> {
   initialValues: Draft<NoInfer<Body>>;
   sendRequest: (body: Body) => Promise<Result>;
+  /** Checks what the server cannot, such as a file before its upload. */
+  validate?: (values: Draft<NoInfer<Body>>) => FormErrors;
   successMessage?: string;
   onSuccess?: (result: Result) => void;
   /** The field at which to show each 409 error code. */
@@ -27,23 +29,23 @@ export interface FormSubmission {
 
 export type ApiForm<Body> = UseFormReturnType<Draft<Body>> & FormSubmission;
 
-export function buildRequestBody<Body>(values: Draft<Body>): Body {
-  const entries = Object.entries(values).map(([field, value]) => [
-    field,
-    typeof value === 'string' && value.trim() === '' ? null : value,
-  ]);
-  return Object.fromEntries(entries);
+/** Omits the blank fields of values, which the server then defaults or reports as missing. */
+export function buildRequestBody<Body>(values: object): Body {
+  const isBlank = (value: unknown): boolean =>
+    value === null || (typeof value === 'string' && value.trim() === '');
+  return Object.fromEntries(Object.entries(values).filter(([, value]) => !isBlank(value))) as Body;
 }
 
 /** A form that the server validates, so that each input rule is declared once. */
 export function useApiForm<Body extends object, Result>({
   initialValues,
   sendRequest,
+  validate,
   successMessage,
   onSuccess,
   conflictFields = {},
 }: ApiFormOptions<Body, Result>): ApiForm<Body> {
-  const form = useForm<Draft<Body>>({ initialValues });
+  const form = useForm<Draft<Body>>({ initialValues, validate });
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   function listFieldErrors(error: Error): FieldError[] {
@@ -72,7 +74,7 @@ export function useApiForm<Body extends object, Result>({
   });
 
   function submitForm(): void {
-    if (!isPending) mutate(form.getValues());
+    if (!isPending && !form.validate().hasErrors) mutate(form.getValues());
   }
 
   return { ...form, submitForm, isPending, errorMessage };

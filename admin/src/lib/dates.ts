@@ -1,8 +1,9 @@
-import { formatDistanceToNowStrict } from 'date-fns';
-import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
+import { differenceInHours, formatDistanceToNowStrict } from 'date-fns';
+import { formatInTimeZone } from 'date-fns-tz';
 
 const TIME_ZONE = 'Africa/Cairo';
 const MINUTE_MS = 60_000;
+const MAX_HOUR_COUNT = 48;
 
 export function formatCairoTime(timestamp: string, pattern: string): string {
   return formatInTimeZone(new Date(timestamp), TIME_ZONE, pattern);
@@ -16,9 +17,11 @@ export function formatDateTime(timestamp: string): string {
   return formatCairoTime(timestamp, 'd MMM yyyy, h:mm a');
 }
 
-/** Formats the distance between timestamp and now in one unit: "5 hours". */
+/** Formats the distance between timestamp and now in one unit: "40 hours", "3 days". */
 export function formatDuration(timestamp: string): string {
-  return formatDistanceToNowStrict(timestamp, { roundingMethod: 'floor' });
+  const hourCount = Math.abs(differenceInHours(timestamp, new Date()));
+  const unit = hourCount > 0 && hourCount <= MAX_HOUR_COUNT ? 'hour' : undefined;
+  return formatDistanceToNowStrict(timestamp, { unit, roundingMethod: 'floor' });
 }
 
 export function formatTimeAgo(timestamp: string): string {
@@ -27,7 +30,7 @@ export function formatTimeAgo(timestamp: string): string {
     : `${formatDuration(timestamp)} ago`;
 }
 
-/** Converts the value of a datetime-local input, read as Cairo time, to a UTC timestamp. */
-export function parseCairoTime(localTime: string): string {
-  return fromZonedTime(localTime, TIME_ZONE).toISOString();
+/** Returns today's date in Cairo as YYYY-MM-DD. */
+export function getCairoDate(): string {
+  return formatInTimeZone(new Date(), TIME_ZONE, 'yyyy-MM-dd');
 }

@@ -1,16 +1,20 @@
-import { ActionIcon, Avatar, Box, Group, Text, Tooltip } from '@mantine/core';
-import { type AdminProfile, logOutAdmin } from '@moftah/api-client';
-import { LogOut } from 'lucide-react';
+import { Box, Group, PasswordInput, Text } from '@mantine/core';
+import { type AdminProfile, changeAdminPassword, logOutAdmin } from '@moftah/api-client';
+import { LockKeyhole, LogOut } from 'lucide-react';
 import type { ReactElement } from 'react';
 
+import { ActionMenu } from '../components/ActionMenu';
+import { closeDialog, DialogForm, openDialog } from '../components/forms/DialogForm';
+import { PersonAvatar } from '../components/PersonAvatar';
 import { useAction } from '../hooks/useAction';
+import { useApiForm } from '../hooks/useApiForm';
 import { clearSession } from '../lib/queryClient';
 
 export function AccountRow({ admin }: { admin: AdminProfile }): ReactElement {
   const signOut = useAction(() => logOutAdmin().then(clearSession));
   return (
     <Group gap="xs" wrap="nowrap">
-      <Avatar name={admin.fullName} color="blue" size={34} />
+      <PersonAvatar name={admin.fullName} />
       <Box flex={1} miw={0}>
         <Text fw={600} truncate>
           {admin.fullName}
@@ -19,18 +23,42 @@ export function AccountRow({ admin }: { admin: AdminProfile }): ReactElement {
           {admin.email}
         </Text>
       </Box>
-      <Tooltip label="Sign out">
-        <ActionIcon
-          variant="subtle"
-          color="gray"
-          size={32}
-          aria-label="Sign out"
-          loading={signOut.isPending}
-          onClick={() => signOut.mutate()}
-        >
-          <LogOut size={17} />
-        </ActionIcon>
-      </Tooltip>
+      <ActionMenu
+        recordName="your account"
+        actions={[
+          {
+            label: 'Change password',
+            icon: LockKeyhole,
+            onClick: () => openDialog('Change password', <PasswordForm />),
+          },
+          { label: 'Sign out', icon: LogOut, onClick: () => signOut.mutate() },
+        ]}
+      />
     </Group>
+  );
+}
+
+function PasswordForm(): ReactElement {
+  const form = useApiForm({
+    initialValues: { currentPassword: '', newPassword: '' },
+    sendRequest: changeAdminPassword,
+    successMessage: 'Password changed',
+    onSuccess: closeDialog,
+  });
+  return (
+    <DialogForm form={form} submitLabel="Change password">
+      <PasswordInput
+        label="Current password"
+        autoComplete="current-password"
+        data-autofocus
+        {...form.getInputProps('currentPassword')}
+      />
+      <PasswordInput
+        label="New password"
+        description="At least 8 characters."
+        autoComplete="new-password"
+        {...form.getInputProps('newPassword')}
+      />
+    </DialogForm>
   );
 }

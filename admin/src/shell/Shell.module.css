@@ -10,7 +10,8 @@
 }
 
 .link {
-  height: 2.5rem;
+  height: clamp(2rem, 4.6vh, 2.5rem);
+  padding-block: 0;
   border-radius: var(--mantine-radius-md);
   font-weight: 500;
 }

@@ -20,6 +20,7 @@
 
 .inputLabel {
   margin-bottom: 0.25rem;
+  font-weight: 500;
 }
 
 .modalHeader {

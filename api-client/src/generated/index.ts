@@ -29,3 +29,4 @@ export * from './admin-cils';
 export * from './admin-visits';
 export * from './admin-deals';
 export * from './admin-cobroke';
+export * from './admin-dashboard';

@@ -1,6 +1,7 @@
 import { Button, Group, type ModalProps } from '@mantine/core';
+import { randomId, useWindowEvent } from '@mantine/hooks';
 import { modals } from '@mantine/modals';
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
 
 import type { FormSubmission } from '../../hooks/useApiForm';
 import { Form } from './Form';
@@ -14,7 +15,15 @@ export function openDialog(
   size: ModalProps['size'] = 480,
 ): void {
   closeDialog();
-  modals.open({ modalId: DIALOG_ID, title, children: content, size });
+  modals.open({
+    modalId: DIALOG_ID,
+    title,
+    size,
+    closeOnEscape: false,
+    closeOnClickOutside: false,
+    // The key prevents a form from inheriting the values of one that is still fading out.
+    children: <Fragment key={randomId()}>{content}</Fragment>,
+  });
 }
 
 export function closeDialog(): void {
@@ -37,15 +46,15 @@ export function DialogForm({
   secondaryAction,
   children,
 }: DialogFormProps): ReactElement {
-  // A stray key press or click must not discard typed text or hide a request's outcome.
-  const isDismissible = !form.isDirty() && !form.isPending;
-  useEffect(() => {
-    modals.updateModal({
-      modalId: DIALOG_ID,
-      closeOnEscape: isDismissible,
-      closeOnClickOutside: isDismissible,
-    });
-  }, [isDismissible]);
+  // Escape must not discard typed text, hide a request's outcome, or do more than close a dropdown.
+  useWindowEvent(
+    'keydown',
+    ({ key }) => {
+      const isDropdownOpen = document.activeElement?.matches('input[aria-expanded=true]');
+      if (key === 'Escape' && !isDropdownOpen && !form.isDirty() && !form.isPending) closeDialog();
+    },
+    { capture: true },
+  );
 
   const footer = (
     <Group gap="xs" mt="xs">

@@ -1,10 +1,10 @@
 import { Text, TextInput, type TextInputProps } from '@mantine/core';
 import { type ReactElement, useState } from 'react';
 
-import { parseNumber } from '../../lib/numbers';
+import { formatNumber, parseNumber } from '../../lib/numbers';
 
 /** Null is a blank field. A string is text that is no number, which the server refuses by field. */
-type NumberValue = number | string | null;
+export type NumberValue = number | string | null;
 
 interface NumberFieldProps extends Omit<TextInputProps, 'value' | 'onChange'> {
   value?: NumberValue;
@@ -22,6 +22,7 @@ export function NumberField({
   const [typedText, setTypedText] = useState('');
   const readValue = (text: string): NumberValue =>
     text.trim() === '' ? null : (parseNumber(text) ?? text);
+  const valueText = typeof value === 'number' ? formatNumber(value) : (value ?? '');
 
   return (
     <TextInput
@@ -37,7 +38,7 @@ export function NumberField({
         )
       }
       rightSectionWidth={unit && `calc(${unit.length}ch + 1.25rem)`}
-      value={readValue(typedText) === value ? typedText : String(value ?? '')}
+      value={readValue(typedText) === value ? typedText : valueText}
       onChange={({ currentTarget }) => {
         setTypedText(currentTarget.value);
         onChange(readValue(currentTarget.value));

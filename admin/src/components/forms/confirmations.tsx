@@ -19,7 +19,7 @@ interface Confirmation {
 
 /** Asks before a change. The dialog stays open until the server answers, and shows a refusal. */
 export function confirmAction(confirmation: Confirmation): void {
-  openDialog(confirmation.title, <ConfirmationForm key={confirmation.title} {...confirmation} />);
+  openDialog(confirmation.title, <ConfirmationForm {...confirmation} />);
 }
 
 function ConfirmationForm({

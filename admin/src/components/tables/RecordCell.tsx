@@ -32,7 +32,7 @@ export function RecordCell({
         </Text>
       )}
       {caption && (
-        <Text component="div" size="xs" c="dimmed">
+        <Text component="div" size="xs" c="dimmed" lineClamp={3}>
           <bdi>{caption}</bdi>
         </Text>
       )}

@@ -1,4 +1,4 @@
-import { SegmentedControl, Select, TextInput } from '@mantine/core';
+import { Checkbox, SegmentedControl, Select, TextInput } from '@mantine/core';
 import { useDebouncedCallback } from '@mantine/hooks';
 import { Search } from 'lucide-react';
 import { type ReactElement, useState } from 'react';
@@ -49,19 +49,38 @@ export function SearchFilter({ list, placeholder }: SearchFilterProps): ReactEle
   );
 }
 
+interface SegmentFilterProps<Params> extends FilterProps<Params> {
+  labels: Labels<string>;
+  /** Omits the All segment. */
+  isRequired?: boolean;
+}
+
 export function SegmentFilter<Params>({
   list,
   name,
   label,
   labels,
-}: FilterProps<Params> & { labels: Labels<string> }): ReactElement {
+  isRequired,
+}: SegmentFilterProps<Params>): ReactElement {
   return (
     <SegmentedControl
       aria-label={label}
       withItemsBorders={false}
-      data={[...listOptions(labels), { value: '', label: 'All' }]}
+      data={listOptions(isRequired ? labels : { ...labels, '': { text: 'All' } })}
       value={list.filters[name] ?? ''}
       onChange={(value) => list.setFilter(name, value)}
+    />
+  );
+}
+
+export function ToggleFilter<Params>({ list, name, label }: FilterProps<Params>): ReactElement {
+  return (
+    <Checkbox
+      label={label}
+      radius="sm"
+      mx="xs"
+      checked={list.filters[name] === 'true'}
+      onChange={({ currentTarget }) => list.setFilter(name, currentTarget.checked ? 'true' : '')}
     />
   );
 }

@@ -1,6 +1,7 @@
-import { Button, PasswordInput, TextInput } from '@mantine/core';
+import { Anchor, Button, PasswordInput, TextInput } from '@mantine/core';
 import { logInAdmin } from '@moftah/api-client';
 import type { ReactElement } from 'react';
+import { Link } from 'react-router';
 
 import { Form } from '../../components/forms/Form';
 import { useApiForm } from '../../hooks/useApiForm';
@@ -38,6 +39,9 @@ export function SignInPage(): ReactElement {
           {...form.getInputProps('password')}
         />
       </Form>
+      <Anchor component={Link} to="/password" ta="center">
+        First time here, or forgot your password?
+      </Anchor>
     </AccessLayout>
   );
 }

@@ -1,0 +1,16 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useParams } from 'react-router';
+
+/** Loads the record that the route's `:id` names. */
+export function useRouteRecord<Data>(
+  resourceName: string,
+  fetchRecord: (id: string) => Promise<Data>,
+  getRefetchInterval?: (record: Data) => number | undefined,
+): UseQueryResult<Data> {
+  const { id = '' } = useParams();
+  return useQuery<Data>({
+    queryKey: [resourceName, id],
+    queryFn: () => fetchRecord(id),
+    refetchInterval: ({ state }) => (state.data ? getRefetchInterval?.(state.data) : undefined),
+  });
+}

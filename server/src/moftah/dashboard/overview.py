@@ -1,0 +1,104 @@
+"""The figures of the console's Overview."""
+
+from datetime import datetime
+
+from dateutil.relativedelta import relativedelta
+from sqlalchemy import ColumnElement, Date, SQLColumnExpression, func, literal, select, union_all
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from moftah.applications.models import REVIEW_PERIOD, Application, ApplicationStatus
+from moftah.cils.models import Cil, CilStatus
+from moftah.core.clock import CAIRO, get_cairo_date, get_now
+from moftah.dashboard.admin_schemas import AdminQueues, MonthlyPayouts, StageTotals
+from moftah.deals.models import Deal, DealStage, PayoutStatus
+from moftah.members.models import Member
+from moftah.sheets.health import ATTENTION_HEALTH_VALUES, select_sources
+from moftah.sheets.models import SheetRun, SheetRunStatus, SheetSource
+from moftah.sheets.schemas import SheetSourceHealth, SheetSourceSummary
+
+PAYOUT_MONTH_COUNT = 12
+MAX_SHEET_PROBLEM_COUNT = 10
+PROBLEM_HEALTH_VALUES = [
+    health.value for health in (*ATTENTION_HEALTH_VALUES, SheetSourceHealth.STALE)
+]
+
+# The column that holds when an item entered the queue, and the condition of a waiting item.
+QueueDefinition = tuple[SQLColumnExpression[datetime | None], ColumnElement[bool]]
+
+
+async def get_queues(session: AsyncSession) -> AdminQueues:
+    is_pending = Application.status == ApplicationStatus.PENDING
+    is_overdue = Application.submitted_at < get_now() - REVIEW_PERIOD
+    sources = select_sources().subquery().c
+    definitions: dict[str, QueueDefinition] = {
+        "applications": (Application.submitted_at, is_pending),
+        "overdue_applications": (Application.submitted_at, is_pending & is_overdue),
+        "cils": (Cil.submitted_at, Cil.status == CilStatus.SUBMITTED),
+        "payouts": (Deal.invoiced_at, Deal.payout_status == PayoutStatus.INVOICED),
+        "sheet_reviews": (SheetRun.created_at, SheetRun.status == SheetRunStatus.NEEDS_REVIEW),
+        "sheets": (sources.last_synced_at, sources.health.in_(PROBLEM_HEALTH_VALUES)),
+        "deletion_requests": (
+            Member.deletion_requested_at,
+            Member.deletion_requested_at.is_not(None),
+        ),
+    }
+    statements = [
+        select(
+            literal(name).label("name"),
+            func.count().label("item_count"),
+            func.min(time_column).label("oldest_item_at"),
+        ).where(condition)
+        for name, (time_column, condition) in definitions.items()
+    ]
+    rows = await session.execute(union_all(*statements))
+    return AdminQueues.model_validate({row.name: row for row in rows})
+
+
+async def list_sheet_problems(session: AsyncSession) -> list[SheetSourceSummary]:
+    """Return the MAX_SHEET_PROBLEM_COUNT unhealthy sources whose data is oldest."""
+    statement = select_sources()
+    rows = await session.execute(
+        statement.where(statement.selected_columns.health.in_(PROBLEM_HEALTH_VALUES))
+        .order_by(func.coalesce(SheetSource.last_synced_at, SheetSource.created_at))
+        .limit(MAX_SHEET_PROBLEM_COUNT)
+    )
+    return [SheetSourceSummary.model_validate(row) for row in rows]
+
+
+async def list_stage_totals(session: AsyncSession) -> list[StageTotals]:
+    rows = await session.execute(
+        select(
+            Deal.stage,
+            func.count().label("deal_count"),
+            func.sum(Deal.sale_price_egp).label("sales_egp"),
+            func.sum(Deal.payout_egp).label("payout_egp"),
+        ).group_by(Deal.stage)
+    )
+    totals_by_stage = {row.stage: StageTotals.model_validate(row) for row in rows}
+    return [
+        totals_by_stage.get(stage, StageTotals(stage=stage))
+        for stage in DealStage
+        if stage is not DealStage.CANCELLED
+    ]
+
+
+async def list_monthly_payouts(session: AsyncSession) -> list[MonthlyPayouts]:
+    """Return the last PAYOUT_MONTH_COUNT months, oldest first."""
+    status_time = func.coalesce(Deal.paid_at, Deal.invoiced_at, Deal.reserved_at)
+    month_column = (
+        func.date_trunc("month", func.timezone(CAIRO.key, status_time)).cast(Date).label("month")
+    )
+    payout_sum = func.sum(Deal.payout_egp)
+    status_sums = [
+        func.coalesce(payout_sum.filter(Deal.payout_status == status), 0).label(f"{status}_egp")
+        for status in PayoutStatus
+    ]
+    rows = await session.execute(
+        select(month_column, payout_sum.label("total_egp"), *status_sums)
+        .where(Deal.payout_status.is_not(None))
+        .group_by(month_column)
+    )
+    payouts_by_month = {row.month: MonthlyPayouts.model_validate(row) for row in rows}
+    current_month = get_cairo_date().replace(day=1)
+    months = [current_month - relativedelta(months=age) for age in range(PAYOUT_MONTH_COUNT)]
+    return [payouts_by_month.get(month, MonthlyPayouts(month=month)) for month in reversed(months)]
