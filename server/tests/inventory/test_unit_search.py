@@ -182,4 +182,10 @@ async def test_total_count_stops_one_past_the_exact_limit(client, session, monke
     monkeypatch.setattr(search, "MAX_EXACT_COUNT", 2)
     await create_units(session, unit_count=5)
 
-    assert (await client.get("/units")).json()["totalCount"] == 3
+    assert (await client.get("/units", params={"limit": 1})).json()["totalCount"] == 3
+
+
+async def test_total_count_of_a_single_page_is_its_length(client, session):
+    await create_units(session, unit_count=2)
+
+    assert (await client.get("/units")).json()["totalCount"] == 2

@@ -1,8 +1,11 @@
 """Translation of unit filters to SQL conditions."""
 
+from collections.abc import Sequence
 from datetime import date
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, any_, func, or_, select
+from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, func, literal, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from moftah.catalog.models import Project
 from moftah.catalog.search import build_project_term_condition, split_search_terms
@@ -27,7 +30,9 @@ TYPES_BY_SEARCH_TERM = {
 }
 
 
-def build_unit_conditions(filters: UnitFilters) -> list[ColumnElement[bool]]:
+async def build_unit_conditions(
+    session: AsyncSession, filters: UnitFilters
+) -> list[ColumnElement[bool]]:
     """Return conditions on the units table that select the listed units matching filters."""
     conditions = [Unit.is_listed.expression, Unit.status.in_(filters.status)]
     if filters.project is not None:
@@ -54,7 +59,7 @@ def build_unit_conditions(filters: UnitFilters) -> list[ColumnElement[bool]]:
     return [
         *conditions,
         *build_delivery_conditions(filters),
-        *map(build_term_condition, split_search_terms(filters.search_query)),
+        *await build_search_conditions(session, filters.search_query),
     ]
 
 
@@ -69,12 +74,31 @@ def build_delivery_conditions(filters: UnitFilters) -> list[ColumnElement[bool]]
     return conditions
 
 
-def build_term_condition(term: str) -> ColumnElement[bool]:
-    """Return a condition for the units whose code, type or project matches the search term."""
-    alternatives = [
-        Unit.search_key.contains(term),
-        build_project_condition(build_project_term_condition(term)),
+async def build_search_conditions(
+    session: AsyncSession, search_query: str | None
+) -> list[ColumnElement[bool]]:
+    """Return one condition per word of search_query.
+
+    The matching projects are resolved first, so that PostgreSQL knows how selective each word is.
+    """
+    terms = split_search_terms(search_query)
+    if not terms:
+        return []
+    id_arrays = [
+        func.array_agg(Project.id).filter(build_project_term_condition(term)) for term in terms
     ]
+    row = (await session.execute(select(*id_arrays).join_from(Project, Project.developer))).one()
+    return [
+        build_term_condition(term, project_ids)
+        for term, project_ids in zip(terms, row, strict=True)
+    ]
+
+
+def build_term_condition(term: str, project_ids: Sequence[UUID] | None) -> ColumnElement[bool]:
+    """Return a condition for the units of project_ids and those whose code or type matches term."""
+    alternatives = [Unit.search_key.contains(term)]
+    if project_ids:
+        alternatives.append(Unit.project_id == any_(literal(project_ids, ARRAY(Uuid))))
     if term in TYPES_BY_SEARCH_TERM:
         alternatives.append(Unit.type == TYPES_BY_SEARCH_TERM[term])
     return or_(*alternatives)

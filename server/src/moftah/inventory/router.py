@@ -7,7 +7,6 @@ from moftah.auth.dependencies import require_member
 from moftah.catalog.service import list_cities, list_developers
 from moftah.core.dependencies import DatabaseSession
 from moftah.inventory import service
-from moftah.inventory.filters import build_unit_conditions
 from moftah.inventory.schemas import (
     UnitCount,
     UnitDetail,
@@ -30,7 +29,7 @@ async def list_units(query: Annotated[UnitQuery, Query()], session: DatabaseSess
 async def get_unit_count(
     filters: Annotated[UnitFilters, Query()], session: DatabaseSession
 ) -> UnitCount:
-    return UnitCount(total_count=await count_units(session, build_unit_conditions(filters)))
+    return UnitCount(total_count=await count_units(session, filters))
 
 
 @router.get("/unit-filter-options")
