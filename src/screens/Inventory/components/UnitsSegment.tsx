@@ -25,8 +25,9 @@ export function UnitsSegment({ state, updateState }: InventoryStore): ReactNode 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
+  const appliedSearchText = useDebouncedValue(state.searchText);
   const params = {
-    ...buildUnitParams(state.unitFilters, useDebouncedValue(state.searchText)),
+    ...buildUnitParams(state.unitFilters, appliedSearchText),
     sort: state.unitSort === DEFAULT_UNIT_SORT ? undefined : state.unitSort,
   };
   const unitsQuery = useUnits(params);
@@ -66,7 +67,13 @@ export function UnitsSegment({ state, updateState }: InventoryStore): ReactNode 
             />
           </>
         }
-        emptyState={<NoUnits state={state} updateState={updateState} />}
+        emptyState={
+          <NoUnits
+            hasFilters={Object.keys(state.unitFilters).length > 0}
+            hasSearchText={appliedSearchText !== ''}
+            updateState={updateState}
+          />
+        }
         onPressUnit={(unit) => navigation.navigate('UnitDetail', { unitId: unit.id })}
       />
       {isFilterSheetOpen && (
@@ -81,11 +88,16 @@ export function UnitsSegment({ state, updateState }: InventoryStore): ReactNode 
   );
 }
 
-function NoUnits({ state, updateState }: InventoryStore): ReactNode {
+interface NoUnitsProps extends Pick<InventoryStore, 'updateState'> {
+  hasFilters: boolean;
+  hasSearchText: boolean;
+}
+
+function NoUnits({ hasFilters, hasSearchText, updateState }: NoUnitsProps): ReactNode {
   const { t } = useTranslation();
   const clearFilters = (): void => updateState({ searchText: '', unitFilters: {} });
 
-  if (Object.keys(state.unitFilters).length > 0) {
+  if (hasFilters) {
     return (
       <EmptyState
         icon={SearchX}
@@ -95,7 +107,7 @@ function NoUnits({ state, updateState }: InventoryStore): ReactNode {
       />
     );
   }
-  if (state.searchText) return <NoSearchResults onClear={clearFilters} />;
+  if (hasSearchText) return <NoSearchResults onClear={clearFilters} />;
   return (
     <EmptyState
       icon={BuildingComplex}

@@ -38,6 +38,7 @@ export function GalleryScreen<Data extends { photos: string[] }>({
   const refreshProps = usePullToRefresh(query.refetch);
   const [isGalleryHidden, setIsGalleryHidden] = useState(false);
   const hiddenScrollOffset = galleryHeight - sizes.header - GALLERY_OVERLAP;
+  const photos = query.data?.photos ?? [];
 
   if (!query.data && !query.isLoading) {
     return (
@@ -51,7 +52,12 @@ export function GalleryScreen<Data extends { photos: string[] }>({
 
   return (
     <View style={styles.screen}>
-      <OverlayHeader title={title} trailing={headerAction} isOpaque={isGalleryHidden} />
+      <OverlayHeader
+        title={title}
+        trailing={headerAction}
+        isOpaque={isGalleryHidden}
+        hasPhoto={photos.length > 0}
+      />
       <ScrollView
         refreshControl={<RefreshControl progressViewOffset={insets.top} {...refreshProps} />}
         scrollEventThrottle={32}
@@ -59,7 +65,7 @@ export function GalleryScreen<Data extends { photos: string[] }>({
           setIsGalleryHidden(nativeEvent.contentOffset.y > hiddenScrollOffset)
         }
       >
-        <PhotoGallery photos={query.data?.photos ?? []} height={insets.top + galleryHeight} />
+        <PhotoGallery photos={photos} height={insets.top + galleryHeight} />
         <View style={styles.content}>{query.data ? children(query.data) : <DetailSkeleton />}</View>
       </ScrollView>
       <OfflineBanner />

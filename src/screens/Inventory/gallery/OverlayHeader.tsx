@@ -18,9 +18,15 @@ interface OverlayHeaderProps {
   trailing: ReactNode;
   /** While false, only the buttons show over the photo. */
   isOpaque: boolean;
+  hasPhoto: boolean;
 }
 
-export function OverlayHeader({ title, trailing, isOpaque }: OverlayHeaderProps): ReactNode {
+export function OverlayHeader({
+  title,
+  trailing,
+  isOpaque,
+  hasPhoto,
+}: OverlayHeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
@@ -37,11 +43,13 @@ export function OverlayHeader({ title, trailing, isOpaque }: OverlayHeaderProps)
 
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
-      {isFocused && !isOpaque && <StatusBar style="light" />}
-      <LinearGradient
-        colors={[colors.overlay.backdrop, colors.overlay.transparent]}
-        style={StyleSheet.absoluteFill}
-      />
+      {hasPhoto && isFocused && !isOpaque && <StatusBar style="light" />}
+      {hasPhoto && (
+        <LinearGradient
+          colors={[colors.overlay.backdrop, colors.overlay.transparent]}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       <Animated.View style={[StyleSheet.absoluteFill, styles.background, { opacity }]} />
       <View style={[globalStyles.row, styles.bar]}>
         <IconButton icon={ArrowLeft} label={t('common.back')} onPress={navigation.goBack} />
