@@ -5,7 +5,7 @@ import { i18n } from '@/i18n';
 
 import { formatMonth, formatTimeAgo } from './dates';
 import { formatArea, formatNumber } from './numbers';
-import { isolateLeftToRight, joinParts } from './text';
+import { isolateDirection, isolateLeftToRight, joinParts } from './text';
 
 const STALE_AFTER_MS = 24 * 60 * 60 * 1000;
 const MAX_EXACT_COUNT = 10_000;
@@ -52,7 +52,9 @@ export function formatUnitLayout(
 /** Formats as "Delivery Jun 2027" or "Ready to move". */
 export function formatLabeledDelivery(unit: UnitDelivery): string | null {
   const delivery = formatDelivery(unit);
-  return delivery && !unit.isReadyToMove ? i18n.t('unit.deliveryOn', { date: delivery }) : delivery;
+  return delivery && !unit.isReadyToMove
+    ? i18n.t('unit.deliveryOn', { date: isolateDirection(delivery) })
+    : delivery;
 }
 
 export function formatSyncTime({ lastSyncedAt }: DeveloperSummary): string | null {

@@ -28,10 +28,23 @@ async function searchUnits(app: PreviewDriver, searchText: string): Promise<void
   await app.fillField(app.t('inventory.searchPlaceholder'), searchText);
 }
 
+/** Drags the slider's upper thumb, which lies below the fields at the edge of the sheet. */
+async function dragMaximumThumb({ page }: PreviewDriver, fieldLabel: string): Promise<void> {
+  const field = await page.getByLabel(fieldLabel).boundingBox();
+  const x = page.viewportSize()!.width - 28;
+  const y = field!.y + field!.height + 21;
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.mouse.move(x - 100, y, { steps: 5 });
+  await page.mouse.up();
+}
+
 scenario('units and filters', async ({ app }) => {
   await openInventory(app);
   await app.captureScreen('inventory-units');
-  await app.pressControl(app.t('inventory.developerCount', { count: 28 }));
+  await app.pressControl(
+    new RegExp(app.t('inventory.developerCount', { count: 28 }).replace('28', '\\d+')),
+  );
   await app.captureScreen('inventory-developers');
   await app.page.keyboard.press('Escape');
   await app.pressControl(app.t('inventory.sort.price_asc'));
@@ -48,6 +61,7 @@ scenario('units and filters', async ({ app }) => {
   await app.pressControl(app.t('common.done'));
   await app.page.getByText(app.t('filters.size')).click();
   await app.fillField(app.t('filters.sizeMin'), '60');
+  await dragMaximumThumb(app, app.t('filters.sizeMax'));
   await app.captureScreen('inventory-filters-size');
   await app.pressControl(app.t('common.done'));
   await app.page.getByRole('dialog').getByRole('button').last().click();
@@ -61,7 +75,7 @@ scenario('unit and project', async ({ app }) => {
   await searchUnits(app, 'lotus b-204');
   await app.pressControl(/Lotus Park.*B-204/);
   await app.captureScreen('unit-detail');
-  await app.pressControl(app.t('gallery.photo', { number: 1, total: 3 }));
+  await app.pressControl(app.t('gallery.photo', { number: 2, total: 3 }));
   await app.captureScreen('unit-photo-viewer');
   await app.pressControl(app.t('common.close'));
   await app.setOffline(true);

@@ -29,19 +29,19 @@ export function ProjectCard({ project, onPress }: ProjectCardProps): ReactNode {
         </View>
       </Photo>
       <View style={styles.summary}>
-        <View style={globalStyles.fill}>
-          <AppText variant="section" numberOfLines={2}>
+        <View style={styles.line}>
+          <AppText variant="section" style={globalStyles.shrink}>
             {project.name}
           </AppText>
-          <AppText variant="caption" color="secondary" numberOfLines={2}>
-            {joinParts([project.developer.name, project.city])}
-          </AppText>
-        </View>
-        <View style={styles.availability}>
-          <AppText variant="title" weight="bold" color="brand" align="end">
+          <AppText variant="title" weight="bold" color="brand">
             {formatStartingPrice(project)}
           </AppText>
-          <AppText variant="caption" color="secondary" align="end">
+        </View>
+        <View style={styles.line}>
+          <AppText variant="caption" color="secondary" style={globalStyles.shrink}>
+            {joinParts([project.developer.name, project.city])}
+          </AppText>
+          <AppText variant="caption" color="secondary">
             {formatAvailableCount(project.availableUnitCount)}
           </AppText>
         </View>
@@ -70,13 +70,14 @@ const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, overflow: 'hidden' },
   photo: { aspectRatio: 2 },
   badges: { flexDirection: 'row', padding: spacing.md },
-  summary: {
+  summary: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  line: {
     flexDirection: 'row',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
   },
-  availability: { maxWidth: '50%', gap: spacing.xxs, paddingTop: spacing.xxs },
   photoSkeleton: { backgroundColor: colors.background.track },
   summarySkeleton: { gap: spacing.sm, padding: spacing.lg },
 });

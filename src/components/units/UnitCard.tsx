@@ -37,12 +37,12 @@ export function UnitCard({ unit, developer, onPress }: UnitCardProps): ReactNode
         <Thumbnail url={unit.thumbnailUrl} size={UNIT_THUMBNAIL_SIZE} />
         <View style={globalStyles.fill}>
           <View style={globalStyles.rowBetween}>
-            <AppText variant="title" numberOfLines={1} style={globalStyles.shrink}>
+            <AppText variant="title" numberOfLines={2} style={globalStyles.shrink}>
               {unit.projectName}
             </AppText>
             <PriorityBadge unit={unit} developer={developer} />
           </View>
-          <AppText variant="caption" color="secondary" numberOfLines={1}>
+          <AppText variant="caption" color="secondary">
             {joinParts([isolateLeftToRight(unit.code), unit.city])}
           </AppText>
           <AppText variant="caption">{formatUnitLayout(unit)}</AppText>

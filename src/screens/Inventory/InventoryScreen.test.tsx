@@ -134,3 +134,13 @@ test("the developer count opens each developer's last synced time", async () => 
 
   expect(await screen.findByText('3 hours ago')).toBeOnTheScreen();
 });
+
+test("Home's See all opens the catalog on hot launches", async () => {
+  const launchFields = { name: 'Azure Bay', isHotLaunch: true, launchedAt: '2027-01-01T00:00:00Z' };
+  await server.callFactory('catalog/create_project', launchFields);
+  await renderApp({ session: await server.createMemberSession() });
+
+  await pressControl('See all');
+
+  expect(await screen.findByRole('button', { name: 'Hot launches' })).toBeSelected();
+});

@@ -10,6 +10,7 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { ProjectVisitSlots } from '@/components/visits/ProjectVisitSlots';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { formatPercent } from '@/lib/numbers';
+import { isolateDirection } from '@/lib/text';
 import type { ScreenProps } from '@/navigation/types';
 import { useProject } from '@/queries/projects';
 import { globalStyles } from '@/theme';
@@ -45,7 +46,7 @@ export function ProjectDetailScreen({ route }: ScreenProps<'ProjectDetail'>): Re
             <>
               <SectionHeader title={t('projectDetail.about')} />
               <AppText selectable color="onTint">
-                {project.description}
+                {isolateDirection(project.description)}
               </AppText>
             </>
           )}

@@ -1,17 +1,21 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { openTab, pressControl, renderApp, restartApp } from '@test/renderApp';
 import { server } from '@test/server';
 
-async function openUnit(unitFields: Record<string, unknown> = {}, { hasPlan = true } = {}) {
+async function openUnit(unitFields: Record<string, unknown> = {}, planYears = [8]) {
   const developer = await server.callFactory('catalog/create_developer', { name: 'Orbit' });
   const { id: projectId } = await server.callFactory('catalog/create_project', {
     developerId: developer.id,
     name: 'Lotus Park',
   });
-  if (hasPlan) await server.callFactory('catalog/create_payment_plan', { projectId });
+  for (const years of planYears) {
+    await server.callFactory('catalog/create_payment_plan', { projectId, years });
+  }
   await server.callFactory('inventory/create_unit', { projectId, code: 'B-204', ...unitFields });
-  const { services } = await renderApp({ session: await server.createMemberSession() });
+  const session = await server.createMemberSession();
+  await server.callFactory('leads/create_lead', { ownerId: session.member.id, name: 'Mona Adel' });
+  const { services } = await renderApp({ session });
   await openTab('Inventory');
   if (unitFields.sheetStatus) await pressControl('Remove Available');
   await pressControl(/B-204/);
@@ -37,6 +41,16 @@ test("shows a plan's down payment and instalment for the unit's price", async ()
   expect(screen.getByRole('button', { name: '10% down · 8 years' })).toHaveTextContent(
     /EGP 400,000 down.*EGP 112,500/,
   );
+});
+
+test('pressing a plan starts a quote with that plan', async () => {
+  const { documents } = await openUnit({ priceEgp: 5_000_000 }, [8, 5]);
+
+  await pressControl('10% down · 5 years');
+  await pressControl(/Mona Adel/, 'radio');
+  await pressControl('Share PDF');
+
+  await waitFor(() => expect(documents.sharedDocuments[0]?.html).toContain('225,000'));
 });
 
 test("shows the sheet's own label for a delivery that is no date", async () => {
@@ -75,7 +89,7 @@ test('a reserved unit takes no deal or quote, and says why', async () => {
 });
 
 test('a unit without a plan takes no quote, and says why', async () => {
-  await openUnit({}, { hasPlan: false });
+  await openUnit({}, []);
 
   expect(listDisabledActions()).toEqual(['Create quote']);
   expect(screen.getByText('A quote needs a payment plan.')).toBeOnTheScreen();

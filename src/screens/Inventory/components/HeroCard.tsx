@@ -5,9 +5,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
+import { isolateDirection } from '@/lib/text';
 import { colors, radius, shadows, spacing } from '@/theme';
 
-const MIN_WIDTH_FOR_ONE_ROW = 350;
+const MIN_WINDOW_WIDTH_PER_FACT = 88;
 
 interface Fact {
   icon: LucideIcon;
@@ -18,8 +19,8 @@ interface Fact {
 /** The card that overlaps a gallery: children, then a tile for each fact whose value is known. */
 export function HeroCard({ facts, children }: PropsWithChildren<{ facts: Fact[] }>): ReactNode {
   const { width, fontScale } = useWindowDimensions();
-  const hasTwoColumns = width / fontScale < MIN_WIDTH_FOR_ONE_ROW;
   const knownFacts = facts.filter((fact) => fact.value !== null);
+  const hasTwoColumns = width / knownFacts.length < MIN_WINDOW_WIDTH_PER_FACT * fontScale;
 
   return (
     <Card style={styles.card}>
@@ -29,7 +30,7 @@ export function HeroCard({ facts, children }: PropsWithChildren<{ facts: Fact[] 
           <View key={label} accessible style={[styles.fact, hasTwoColumns && styles.halfWidth]}>
             <Icon icon={icon} size={18} color={colors.text.brand} />
             <AppText weight="bold" align="center">
-              {value}
+              {isolateDirection(String(value))}
             </AppText>
             <AppText variant="footnote" color="secondary" align="center">
               {label}

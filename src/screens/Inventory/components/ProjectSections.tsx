@@ -56,7 +56,7 @@ export function ProjectSummaryCard({ project }: ProjectSectionProps): ReactNode 
         },
       ]}
     >
-      <View style={globalStyles.rowBetween}>
+      <View style={[globalStyles.rowBetween, globalStyles.rowWrap]}>
         <AppText variant="headline" style={globalStyles.shrink}>
           {project.name}
         </AppText>

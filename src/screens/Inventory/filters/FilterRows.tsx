@@ -36,7 +36,7 @@ function CityRow({ filters: { city: cities = [] }, onChange }: FilterControlProp
   return (
     <FilterRow
       title={t('filters.city')}
-      value={joinParts(cities) || t('filters.anyCity')}
+      value={cities.length > 0 ? joinParts(cities) : t('filters.anyCity')}
       onClear={() => onChange({ city: [] })}
     >
       <QueryView query={optionsQuery}>
@@ -66,7 +66,7 @@ function DeveloperRow({ filters, onChange }: FilterControlProps): ReactNode {
   return (
     <FilterRow
       title={t('filters.developer')}
-      value={joinParts(selectedNames) || allLabel}
+      value={selectedIds.length > 0 ? joinParts(selectedNames) : allLabel}
       onClear={() => onChange({ developer: [] })}
     >
       <QueryView query={optionsQuery}>
