@@ -1,12 +1,13 @@
 import { Slider } from '@miblanchard/react-native-slider';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { I18nManager, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { IntegerField } from '@/components/IntegerField';
 import { colors, globalStyles, radius, sizes, spacing } from '@/theme';
 
+import { nativeDirectionStyle } from '../nativeDirection';
 import { isRangeInverted, type NumberRange } from './filterValues';
 
 const THUMB_TOUCH_SIZE = { width: sizes.touchTarget, height: sizes.touchTarget };
@@ -77,8 +78,8 @@ function RangeSlider({
   }
 
   return (
-    // Screen readers use the fields. The slider positions its thumbs by I18nManager.isRTL.
-    <View aria-hidden style={{ direction: I18nManager.isRTL ? 'rtl' : 'ltr' }}>
+    // Screen readers use the fields.
+    <View aria-hidden style={nativeDirectionStyle}>
       <Slider
         minimumValue={-1}
         maximumValue={steps.length}

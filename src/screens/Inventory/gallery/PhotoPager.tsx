@@ -5,6 +5,8 @@ import { AppText } from '@/components/AppText';
 import { isolateLeftToRight } from '@/lib/text';
 import { colors, radius, spacing } from '@/theme';
 
+import { nativeDirectionStyle } from '../nativeDirection';
+
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 51 };
 
 interface PhotoPagerProps {
@@ -45,6 +47,7 @@ export function PhotoPager({
         windowSize={3}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={updateVisibleIndex}
+        style={nativeDirectionStyle}
       />
       {photos.length > 1 && (
         <View aria-hidden style={[styles.counter, { bottom: counterOffset }]}>
