@@ -48,7 +48,6 @@ const styles = StyleSheet.create({
   fact: {
     flex: 1,
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: spacing.xxs,
     paddingHorizontal: spacing.xxs,
     paddingVertical: spacing.sm,
