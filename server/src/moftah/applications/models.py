@@ -10,6 +10,7 @@ from moftah.media.urls import build_document_url
 from moftah.members.models import MemberDetails
 
 REVIEW_PERIOD = timedelta(hours=48)
+REJECTION_RETENTION = timedelta(days=90)
 
 
 class ApplicationStatus(StrEnum):

@@ -1,0 +1,28 @@
+from datetime import timedelta
+
+from sqlalchemy import delete
+
+from moftah.applications.models import REJECTION_RETENTION, Application, ApplicationStatus
+from moftah.core.clock import get_now
+from moftah.core.jobs import Job, JobContext
+from moftah.media.models import MediaFile
+from moftah.media.service import delete_unreferenced_media, remove_files
+
+
+async def erase_rejected_applications(context: JobContext) -> None:
+    """Delete old rejected applications, and their documents unless a later application uses one."""
+    async with context.session_factory.begin() as session:
+        document_ids = await session.scalars(
+            delete(Application)
+            .where(
+                Application.status == ApplicationStatus.REJECTED,
+                Application.reviewed_at <= get_now() - REJECTION_RETENTION,
+            )
+            .returning(Application.document_id)
+        )
+        media_ids = await delete_unreferenced_media(session, MediaFile.id.in_(document_ids.all()))
+        # Before the commit, so that the next run repeats an interrupted removal.
+        await remove_files(context.settings.media_directory, media_ids)
+
+
+JOBS = [Job(erase_rejected_applications, timedelta(hours=1))]
