@@ -1,14 +1,16 @@
 from typing import Annotated
 
 from fastapi import APIRouter, Depends, Query
+from fastapi.responses import HTMLResponse
 
+from moftah.applications.models import REJECTION_RETENTION
 from moftah.auth.dependencies import CurrentMember
-from moftah.core.clock import get_now
 from moftah.core.dependencies import AppSettings, DatabaseSession
 from moftah.core.pagination import Page
 from moftah.media.models import MediaPurpose
 from moftah.media.service import require_upload
 from moftah.members import service
+from moftah.members.deletion_page import render_deletion_page
 from moftah.members.models import Member
 from moftah.members.schemas import (
     LanguageUpdate,
@@ -71,7 +73,7 @@ async def update_logo(
 
 @router.post("/me/deletion-request")
 async def request_account_deletion(member: LockedMember) -> MemberProfile:
-    member.deletion_requested_at = member.deletion_requested_at or get_now()
+    service.record_deletion_request(member)
     return MemberProfile.model_validate(member)
 
 
@@ -93,3 +95,9 @@ async def list_members(
 async def get_support_contact(settings: AppSettings) -> SupportContact:
     """Public, because those who cannot sign in need it most."""
     return SupportContact(phone=settings.support_phone, email=settings.support_email)
+
+
+@router.get("/account-deletion", include_in_schema=False)
+async def get_account_deletion_page(settings: AppSettings) -> HTMLResponse:
+    page = render_deletion_page(settings, rejection_retention_days=REJECTION_RETENTION.days)
+    return HTMLResponse(page)

@@ -122,6 +122,10 @@ def require_pending_invitation(invitee: Member | Admin) -> None:
         raise InvitationNotPendingError(f"id={invitee.id} has a password or is not active")
 
 
+def record_deletion_request(member: Member) -> None:
+    member.deletion_requested_at = member.deletion_requested_at or get_now()
+
+
 def require_deletion_request(member: Member) -> None:
     if member.deletion_requested_at is None:
         raise DeletionNotRequestedError(f"member_id={member.id} has no deletion request")

@@ -14,6 +14,19 @@ from moftah.members.schemas import AdminMember
 router = APIRouter()
 
 
+@router.post("/members/{member_id}/deletion-request")
+async def record_member_deletion_request(
+    member_id: UUID, admin: CurrentAdmin, session: DatabaseSession
+) -> AdminMember:
+    """Record a request that the member made outside the app."""
+    member = await service.lock_member(session, member_id)
+    service.record_deletion_request(member)
+    write_audit_record(
+        session, admin_id=admin.id, action="member.deletion_requested", target_id=member_id
+    )
+    return AdminMember.model_validate(member)
+
+
 @router.post("/members/{member_id}/deletion")
 async def complete_member_deletion(
     member_id: UUID,
