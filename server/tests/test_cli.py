@@ -1,6 +1,7 @@
 import pytest
 
 from tests.factories.members import create_account
+from tests.support.database import create_temporary_database
 
 CREATE_ADMIN = ["create-admin", "--email=Owner@Example.com", "--full-name=Owner"]
 
@@ -30,3 +31,20 @@ async def test_commands_reject_a_missing_or_placeholder_secret_key(run_command, 
 
     assert result.exit_code == 1
     assert result.stderr.startswith("MOFTAH_SECRET_KEY: ")
+
+
+async def test_commands_reject_a_database_url_of_another_system(run_command):
+    result = await run_command(["migrate"], DATABASE_URL="sqlite:///moftah.db")
+
+    assert result.exit_code == 1
+    assert result.stderr.startswith("DATABASE_URL: ")
+
+
+async def test_create_admin_reports_a_database_that_is_not_migrated(run_command):
+    with create_temporary_database(is_migrated=False) as database_url:
+        result = await run_command(
+            [*CREATE_ADMIN, "--password=long-enough"], DATABASE_URL=database_url
+        )
+
+    assert result.exit_code == 1
+    assert "run `moftah migrate`" in result.stderr

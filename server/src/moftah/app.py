@@ -6,6 +6,7 @@ from importlib.metadata import version
 
 from fastapi import Depends, FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
+from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES
 
 from moftah import health
 from moftah.auth import admin_router as admin_auth
@@ -24,6 +25,11 @@ UPLOAD_LIMITS = {
     r"/admin/projects/[^/]+/photos": 10 * MEGABYTE,
     r"/admin/sheet-sources/[^/]+/file": 50 * MEGABYTE,
 }
+COMPRESSED_CONTENT_TYPES = (
+    *DEFAULT_EXCLUDED_CONTENT_TYPES,
+    "application/pdf",
+    "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
+)
 
 
 @asynccontextmanager
@@ -63,7 +69,9 @@ def create_app(settings: Settings) -> FastAPI:
         app.mount(CONSOLE_PATH, create_console_app(settings.console_directory))
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware, upload_limits=UPLOAD_LIMITS)
-    app.add_middleware(GZipMiddleware, compresslevel=4)
+    app.add_middleware(
+        GZipMiddleware, compresslevel=4, exclude_content_types=COMPRESSED_CONTENT_TYPES
+    )
     app.add_middleware(AccessLogMiddleware)
     return app
 

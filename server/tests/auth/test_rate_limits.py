@@ -1,10 +1,5 @@
 import asyncio
-import os
-import socket
-import subprocess
-import sys
 from collections import Counter
-from contextlib import contextmanager
 from datetime import timedelta
 from uuid import uuid4
 
@@ -16,7 +11,7 @@ from moftah.core.clock import get_now
 from tests.factories.applications import build_application_body
 from tests.factories.members import PASSWORD
 from tests.support.access import NEW_PASSWORD, get_error, log_in, receive_code, redeem_code
-from tests.support.environment import build_environment
+from tests.support.processes import run_server_process
 
 
 async def fail_sign_ins(client, email, attempt_count):
@@ -39,29 +34,12 @@ def build_client_at(app, address):
     return httpx.AsyncClient(transport=transport, base_url="http://moftah.test")
 
 
-@contextmanager
-def run_server_process(settings):
-    """Yield a client of a new server process. Its requests wait until the process has started."""
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        arguments = ["moftah.app:create_app_from_environment", "--factory"]
-        process = subprocess.Popen(
-            [sys.executable, "-m", "uvicorn", *arguments, f"--fd={listener.fileno()}"],
-            env=os.environ | build_environment(settings),
-            pass_fds=[listener.fileno()],
-        )
-        base_url = f"http://127.0.0.1:{listener.getsockname()[1]}"
-    try:
-        with httpx.Client(base_url=base_url, timeout=120, trust_env=False) as client:
-            yield client
-    finally:
-        process.terminate()
-        process.wait()
-
-
-def test_limit_holds_across_two_server_processes(settings, member):
-    credentials = {"email": member.email, "password": "wrong-password"}
-    with run_server_process(settings) as first, run_server_process(settings) as second:
-        responses = [client.post("/auth/login", json=credentials) for client in [first, second] * 6]
+async def test_limit_holds_across_two_server_processes(settings, member):
+    async with run_server_process(settings) as first, run_server_process(settings) as second:
+        responses = [
+            await log_in(server.build_client(), member.email, "wrong-password")
+            for server in [first, second] * 6
+        ]
 
     assert [response.status_code for response in responses] == [401] * 10 + [429] * 2
 

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.factories.media import PDF_CONTENT, upload_file
+from tests.factories.media import PDF_CONTENT, create_media_file, upload_file
 from tests.factories.members import create_member
 
 
@@ -40,3 +40,12 @@ async def test_quote_pdf_is_hidden_from_everyone_else(
     assert (await anonymous_client.get(pdf_url)).status_code == 404
     assert (await other_client.get(pdf_url)).status_code == 404
     assert (await admin_client.get(f"/admin{pdf_url}")).status_code == 404
+
+
+@pytest.mark.parametrize("url_suffix", ["", "/thumbnail"])
+async def test_record_whose_file_is_missing_gets_404(anonymous_client, session, url_suffix):
+    logo = await create_media_file(session, purpose="firm_logo")
+
+    response = await anonymous_client.get(f"/media/{logo.id}{url_suffix}")
+
+    assert (response.status_code, response.json()["code"]) == (404, "not_found")

@@ -1,14 +1,14 @@
+import re
 from uuid import UUID
 
 import pytest
-from sqlalchemy import text
 
-from moftah.core.models import Base
 from moftah.media.service import get_file_path
 from tests.factories.applications import build_application_body, create_application
 from tests.factories.media import upload_file
 from tests.factories.members import create_member
 from tests.support.access import get_error
+from tests.support.database import read_all_rows
 
 PERSONAL_DATA = {
     "email": "rana@example.com",
@@ -35,13 +35,11 @@ def delete_member(admin_client, client, member):
 
 
 async def list_tables_matching(session, pattern):
+    rows_by_table = await read_all_rows(session)
     return [
         name
-        for name in Base.metadata.tables
-        if await session.scalar(
-            text(f"SELECT count(*) FROM {name} AS record WHERE record::text ~* :pattern"),
-            {"pattern": pattern},
-        )
+        for name, rows in rows_by_table.items()
+        if any(re.search(pattern, row, re.IGNORECASE) for row in rows)
     ]
 
 
@@ -96,3 +94,11 @@ async def test_cancelled_request_cannot_be_completed(admin_client, client, membe
     response = await admin_client.post(f"/admin/members/{member.id}/deletion")
 
     assert get_error(response) == (409, "deletion_not_requested")
+
+
+async def test_request_that_an_admin_recorded_can_be_completed(admin_client, member):
+    await admin_client.post(f"/admin/members/{member.id}/deletion-request")
+
+    response = await admin_client.post(f"/admin/members/{member.id}/deletion")
+
+    assert response.status_code == 200

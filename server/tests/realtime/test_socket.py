@@ -2,14 +2,10 @@
 
 import asyncio
 import json
-import os
-import sys
 from contextlib import AsyncExitStack
-from pathlib import Path
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import text
 from websockets import ConnectionClosed, connect
 
 from moftah.members.models import MemberStatus
@@ -19,40 +15,15 @@ from moftah.realtime.schemas import RealtimeEventType
 from moftah.realtime.service import broadcast_event, publish_event, reauthenticate_sockets
 from tests.factories.members import create_member
 from tests.factories.notifications import build_content, send_notification
-from tests.support.ports import find_free_port
-
-TIMEOUT_SECONDS = 60
+from tests.support.database import terminate_connections
+from tests.support.processes import run_server_process
+from tests.support.waiting import TIMEOUT_SECONDS
 
 
 @pytest.fixture(scope="module")
 async def socket_url(settings):
-    port = find_free_port()
-    environment = os.environ | {
-        "DATABASE_URL": settings.database_url,
-        "MOFTAH_DATABASE_POOL_SIZE": "1",
-        "MOFTAH_SECRET_KEY": settings.secret_key.get_secret_value(),
-        "MOFTAH_PUBLIC_URL": str(settings.public_url),
-        "MOFTAH_MEDIA_DIRECTORY": str(settings.media_directory),
-    }
-    command = [Path(sys.executable).with_name("moftah"), "serve", f"--port={port}"]
-    process = await asyncio.create_subprocess_exec(*command, env=environment)
-    try:
-        await asyncio.wait_for(wait_for_port(port), TIMEOUT_SECONDS)
-        yield f"ws://127.0.0.1:{port}/ws"
-    finally:
-        process.terminate()
-        await process.wait()
-
-
-async def wait_for_port(port):
-    while True:
-        try:
-            _, writer = await asyncio.open_connection("127.0.0.1", port)
-        except ConnectionRefusedError:
-            await asyncio.sleep(0.1)
-        else:
-            writer.close()
-            return
+    async with run_server_process(settings, MOFTAH_DATABASE_POOL_SIZE="1") as server:
+        yield server.socket_url
 
 
 @pytest.fixture
@@ -171,13 +142,7 @@ async def test_suspension_closes_the_socket(session, member, client, open_socket
 async def test_lost_listen_connection_makes_clients_reconnect(session, client, open_socket):
     socket = await open_socket(client)
 
-    await session.execute(
-        text(
-            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity "
-            "WHERE datname = current_database() AND application_name = :application_name"
-        ),
-        {"application_name": APPLICATION_NAME},
-    )
+    await terminate_connections(session, APPLICATION_NAME)
 
     assert await receive_close_code(socket) == 1013
     new_socket = await open_socket(client)

@@ -24,7 +24,11 @@ async def receive_mail(job_context, smtp_server):
 
 async def receive_code(job_context, smtp_server):
     message = await receive_mail(job_context, smtp_server)
-    return re.search(r"\d{8}", message.get_body("plain").get_content()).group()
+    return read_code(message.get_body("plain").get_content())
+
+
+def read_code(mail_text):
+    return re.search(r"\d{8}", mail_text).group()
 
 
 def get_error(response):

@@ -9,6 +9,7 @@ from sqlalchemy import make_url, text
 
 from moftah.core.models import Base
 from moftah.migrations.runner import upgrade_database
+from tests.support.waiting import TIMEOUT_SECONDS
 
 SERVER_URL = os.environ.get("DATABASE_URL", "postgresql://localhost")
 
@@ -32,8 +33,32 @@ def create_temporary_database(*, is_migrated=True):
         execute_on_server(f"DROP DATABASE {name} WITH (FORCE)")
 
 
-async def delete_all_rows(session_factory):
+def build_delete_all_statement():
     """Empty every table in one statement, so that foreign keys are checked only at its end."""
     deletions = ", ".join(f"_{name} AS (DELETE FROM {name})" for name in Base.metadata.tables)
+    return text(f"WITH {deletions} SELECT")
+
+
+async def delete_all_rows(session_factory):
     async with session_factory.begin() as session:
-        await session.execute(text(f"WITH {deletions} SELECT"))
+        await session.execute(build_delete_all_statement())
+
+
+async def read_all_rows(session):
+    """Return the rows of every table as text, by table name."""
+    return {
+        name: set(await session.scalars(text(f"SELECT record::text FROM {name} AS record")))
+        for name in Base.metadata.tables
+    }
+
+
+async def terminate_connections(session, application_name):
+    """Terminate the connections of application_name to the database of session, and to no other."""
+    results = await session.scalars(
+        text(
+            "SELECT pg_terminate_backend(pid, :timeout_ms) FROM pg_stat_activity "
+            "WHERE datname = current_database() AND application_name = :application_name"
+        ),
+        {"application_name": application_name, "timeout_ms": TIMEOUT_SECONDS * 1000},
+    )
+    assert any(results), f"application_name={application_name} has no connection"

@@ -5,7 +5,9 @@ from contextlib import asynccontextmanager
 from typing import NoReturn
 
 import typer
+from psycopg.errors import UndefinedColumn, UndefinedTable
 from pydantic import ValidationError
+from sqlalchemy.exc import OperationalError, ProgrammingError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from moftah.core.database import create_database_engine, create_session_factory
@@ -40,5 +42,11 @@ async def open_command_transaction(settings: Settings) -> AsyncIterator[AsyncSes
     try:
         async with create_session_factory(engine).begin() as session:
             yield session
+    except OperationalError as error:
+        exit_with_error(f"DATABASE_URL is not usable: {error.orig}")
+    except ProgrammingError as error:
+        if not isinstance(error.orig, UndefinedTable | UndefinedColumn):
+            raise
+        exit_with_error("The schema at DATABASE_URL is out of date; run `moftah migrate`.")
     finally:
         await engine.dispose()

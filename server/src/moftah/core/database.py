@@ -1,6 +1,10 @@
 """Engine and session construction."""
 
+from typing import Any
+
 from sqlalchemy import URL, make_url
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -9,6 +13,17 @@ from sqlalchemy.ext.asyncio import (
 )
 
 from moftah.core.settings import Settings
+
+NETWORK_TIMEOUT_SECONDS = 10
+# Without these libpq parameters, a query to a host that has vanished waits for hours.
+NETWORK_PARAMETERS: dict[str, Any] = {
+    "connect_timeout": NETWORK_TIMEOUT_SECONDS,
+    "keepalives_idle": NETWORK_TIMEOUT_SECONDS,
+    "keepalives_interval": NETWORK_TIMEOUT_SECONDS,
+    "tcp_user_timeout": NETWORK_TIMEOUT_SECONDS * 1000,
+}
+# Failures that a later attempt can avoid: a lost connection, a deadlock, an exhausted pool.
+TRANSIENT_DATABASE_ERRORS = (OperationalError, PoolTimeoutError)
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -23,8 +38,9 @@ def create_database_engine(settings: Settings) -> AsyncEngine:
         build_sqlalchemy_url(settings.database_url),
         pool_size=settings.database_pool_size,
         max_overflow=0,
+        pool_timeout=settings.database_pool_timeout_seconds,
         hide_parameters=True,
-        connect_args={"options": "-c timezone=UTC"},
+        connect_args={"options": "-c timezone=UTC", **NETWORK_PARAMETERS},
     )
 
 

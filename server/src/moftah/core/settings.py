@@ -15,11 +15,17 @@ class Settings(BaseSettings):
     """Each field is read from MOFTAH_<FIELD>, except database_url from DATABASE_URL."""
 
     model_config = SettingsConfigDict(
-        env_prefix="MOFTAH_", validate_by_name=True, hide_input_in_errors=True
+        env_prefix="MOFTAH_",
+        env_ignore_empty=True,
+        validate_by_name=True,
+        hide_input_in_errors=True,
     )
 
-    database_url: str = Field(validation_alias="DATABASE_URL", repr=False)
+    database_url: str = Field(
+        validation_alias="DATABASE_URL", pattern="^postgres(ql)?://", repr=False
+    )
     database_pool_size: int = Field(default=10, ge=1)
+    database_pool_timeout_seconds: float = Field(default=10, gt=0)
     secret_key: SecretStr
     public_url: HttpUrl
     media_directory: Path

@@ -18,4 +18,4 @@ async def download_application_document(
 ) -> FileResponse:
     is_document = MediaFile.purpose == MediaPurpose.APPLICATION_DOCUMENT
     media_file = await get_record(session, MediaFile, media_id, is_document)
-    return build_file_response(media_file, get_file_path(settings.media_directory, media_id))
+    return await build_file_response(media_file, get_file_path(settings.media_directory, media_id))

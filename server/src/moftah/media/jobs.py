@@ -16,7 +16,8 @@ async def delete_unused_uploads(context: JobContext) -> None:
             MediaFile.purpose != MediaPurpose.PROJECT_PHOTO,
             MediaFile.created_at <= get_now() - UNUSED_UPLOAD_LIFETIME,
         )
-    await remove_files(context.settings.media_directory, media_ids)
+        # Before the commit, so that the next run repeats an interrupted removal.
+        await remove_files(context.settings.media_directory, media_ids)
 
 
 JOBS = [Job(delete_unused_uploads, timedelta(hours=1))]

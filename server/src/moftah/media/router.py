@@ -90,7 +90,7 @@ async def download_media(
         is_readable |= is_owned & (MediaFile.purpose == MediaPurpose.QUOTE_PDF)
     media_file = await get_record(session, MediaFile, media_id, is_readable)
     path = service.get_file_path(settings.media_directory, media_id)
-    return build_file_response(media_file, path)
+    return await build_file_response(media_file, path)
 
 
 @router.get("/media/{media_id}/thumbnail", response_class=FileResponse)
@@ -99,4 +99,4 @@ async def download_thumbnail(
 ) -> FileResponse:
     media_file = await get_record(session, MediaFile, media_id, IS_PUBLIC)
     path = service.get_thumbnail_path(settings.media_directory, media_id)
-    return build_file_response(media_file, path)
+    return await build_file_response(media_file, path)

@@ -7,11 +7,11 @@ from contextlib import suppress
 from pathlib import Path
 from uuid import UUID, uuid4
 
-import aiofiles
 import aiofiles.os
 from sqlalchemy import ColumnElement, delete, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from moftah.core.files import write_file_durably
 from moftah.core.models import Base
 from moftah.media.errors import UnknownUploadError, UnsupportedFileTypeError
 from moftah.media.images import IMAGE_CONTENT_TYPE, reencode_image
@@ -21,6 +21,8 @@ PDF_CONTENT_TYPE = "application/pdf"
 PDF_SIGNATURE = b"%PDF-"
 # A decoded image of 50 megapixels takes 200 MB, so few are decoded at once.
 IMAGE_EXECUTOR = ThreadPoolExecutor(max_workers=2, thread_name_prefix="image")
+
+write_file = aiofiles.os.wrap(write_file_durably)
 
 
 def get_file_path(media_directory: Path, media_id: UUID) -> Path:
@@ -78,12 +80,6 @@ async def store_pdf(
     return media_file
 
 
-async def write_file(path: Path, content: bytes) -> None:
-    await aiofiles.os.makedirs(path.parent, exist_ok=True)
-    async with aiofiles.open(path, "wb") as file:
-        await file.write(content)
-
-
 async def require_upload(
     session: AsyncSession,
     *,
@@ -109,7 +105,7 @@ async def delete_unreferenced_media(
 ) -> Sequence[UUID]:
     """Delete the rows that meet conditions and that no foreign key references.
 
-    Pass the returned ids to remove_files once the transaction has committed.
+    Pass the returned ids to remove_files.
     """
     referencing_columns = [
         foreign_key.parent

@@ -1,7 +1,7 @@
 """Delivery of mail to the operator's SMTP server."""
 
 from email.message import EmailMessage
-from email.utils import format_datetime, make_msgid
+from email.utils import format_datetime
 
 import aiosmtplib
 
@@ -19,7 +19,7 @@ def build_message(mail: MailPayload, settings: Settings) -> EmailMessage:
     # A subject can quote a user's text, and a header cannot contain a line break.
     message["Subject"] = " ".join(mail.subject.split())
     message["Date"] = format_datetime(get_now())
-    message["Message-ID"] = make_msgid(domain=settings.public_url.host)
+    message["Message-ID"] = f"<{mail.id.hex}@{settings.public_url.host}>"
     if mail.reply_to:
         message["Reply-To"] = mail.reply_to
     message.set_content(mail.text_body)

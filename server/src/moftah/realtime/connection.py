@@ -9,8 +9,8 @@ from uuid import UUID
 from fastapi import WebSocket, WebSocketDisconnect
 from fastapi.websockets import WebSocketState
 from pydantic import ValidationError
-from sqlalchemy.exc import OperationalError
 
+from moftah.core.database import TRANSIENT_DATABASE_ERRORS
 from moftah.core.errors import ApiError
 from moftah.realtime.hub import Subscription, SubscriptionHub
 from moftah.realtime.schemas import RealtimeCredentials, RealtimeStatus
@@ -44,7 +44,7 @@ class SocketConnection:
         await self.websocket.accept()
         close_code = CloseCode.TRY_AGAIN
         try:
-            with suppress(TimeoutError, OperationalError, WebSocketDisconnect):
+            with suppress(TimeoutError, WebSocketDisconnect, *TRANSIENT_DATABASE_ERRORS):
                 await self.stream_events()
         except (ApiError, ValidationError):
             close_code = CloseCode.UNAUTHENTICATED

@@ -6,6 +6,7 @@ import psycopg
 import structlog
 from pydantic import TypeAdapter
 
+from moftah.core.database import NETWORK_PARAMETERS
 from moftah.realtime.hub import SubscriptionHub
 from moftah.realtime.schemas import DeliveryCommand, RealtimeStatus, ReauthenticationCommand
 from moftah.realtime.service import NOTIFY_CHANNEL
@@ -13,7 +14,6 @@ from moftah.realtime.service import NOTIFY_CHANNEL
 APPLICATION_NAME = "moftah-realtime"
 HEARTBEAT_INTERVAL_SECONDS = 25.0
 RECONNECT_DELAY_SECONDS = 1
-NETWORK_TIMEOUT_SECONDS = 10
 
 HEARTBEAT_MESSAGE = RealtimeStatus(type="heartbeat").model_dump_json()
 COMMAND_ADAPTER = TypeAdapter[DeliveryCommand | ReauthenticationCommand](
@@ -40,8 +40,7 @@ async def receive_commands(hub: SubscriptionHub, *, database_url: str) -> None:
         database_url,
         autocommit=True,
         application_name=APPLICATION_NAME,
-        connect_timeout=NETWORK_TIMEOUT_SECONDS,
-        tcp_user_timeout=NETWORK_TIMEOUT_SECONDS * 1000,
+        **NETWORK_PARAMETERS,
     ) as connection:
         await connection.execute(f"LISTEN {NOTIFY_CHANNEL}")
         hub.is_listening.set()

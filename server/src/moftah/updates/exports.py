@@ -7,6 +7,7 @@ from pathlib import Path
 
 from pydantic import ConfigDict, ValidationError
 
+from moftah.core.files import write_file_durably
 from moftah.core.schemas import ApiModel
 from moftah.core.settings import Settings
 from moftah.updates.errors import ReleaseError
@@ -84,11 +85,7 @@ def store_asset(path: Path, extension: str, content_type: str, settings: Setting
     content = path.read_bytes()
     digest = hashlib.sha256(content)
     stored_path = get_asset_path(settings.media_directory, digest.hexdigest())
-    stored_path.parent.mkdir(parents=True, exist_ok=True)
-    # An earlier update may share the asset, so a phone can be downloading it during the write.
-    temporary_path = stored_path.with_suffix(".tmp")
-    temporary_path.write_bytes(content)
-    temporary_path.replace(stored_path)
+    write_file_durably(stored_path, content)
     return ManifestAsset(
         key=hashlib.md5(content, usedforsecurity=False).hexdigest(),
         hash=urlsafe_b64encode(digest.digest()).decode().rstrip("="),
