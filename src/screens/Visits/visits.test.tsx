@@ -1,7 +1,7 @@
 import type { LoginResponse } from '@moftah/api-client';
 import { screen } from '@testing-library/react-native';
 
-import { pressControl, renderApp } from '@test/renderApp';
+import { openTab, pressControl, renderApp } from '@test/renderApp';
 import { server } from '@test/server';
 
 // Tuesday at 11:00 and Wednesday at 14:00 in Cairo.
@@ -57,6 +57,18 @@ test('books the slot of the chosen day', async () => {
 
   await screen.findByText("Your client's place is reserved.");
   expect(screen.getByText('2:00 PM, Cairo time')).toBeOnTheScreen();
+});
+
+test('a slot chosen on Project detail skips to the client step', async () => {
+  await createSlot({ startsAt: SECOND_START });
+  await renderApp({ session });
+  await openTab('Inventory');
+  await pressControl('Catalog', 'tab');
+  await pressControl(/Lotus Park/);
+
+  await pressControl(/2:00 PM/);
+
+  expect(await screen.findByLabelText('Step 3 of 4: Client')).toBeOnTheScreen();
 });
 
 test('offers another time when the last seat is taken during the booking', async () => {

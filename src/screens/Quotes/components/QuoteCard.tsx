@@ -10,7 +10,8 @@ import { Thumbnail } from '@/components/Photo';
 import { formatDay } from '@/lib/dates';
 import { formatEgp } from '@/lib/numbers';
 import { formatPlanTerms } from '@/lib/plans';
-import { isolateLeftToRight, joinParts } from '@/lib/text';
+import { joinParts } from '@/lib/text';
+import { formatUnitTitle } from '@/lib/units';
 import { globalStyles, spacing } from '@/theme';
 
 import { formatQuoteNumber } from '../quoteText';
@@ -33,7 +34,7 @@ export function QuoteCard({ quote, onPress }: QuoteCardProps): ReactNode {
             {quote.clientName}
           </AppText>
           <AppText variant="caption" color="secondary" numberOfLines={2}>
-            {joinParts([quote.unit.projectName, isolateLeftToRight(quote.unit.code)])}
+            {formatUnitTitle(quote.unit)}
           </AppText>
           <View style={[globalStyles.rowBetween, styles.wrapping]}>
             <AppText variant="section" color="brand">
