@@ -90,6 +90,15 @@ test('a quote of 32 instalments is one A4 page', async ({ page }) => {
   expect([pdf.numPages, Math.round(width), Math.round(height)]).toEqual([1, 595, 842]);
 });
 
+test('a discount and an unequal last instalment still fit on one page', async ({ page }) => {
+  const { pdf } = await printQuote(page, {
+    unit: { priceEgp: 164_500_100 },
+    plan: { discountPct: 5, maintenancePct: 8 },
+  });
+
+  expect(pdf.numPages).toBe(1);
+});
+
 test('the header has the initials, firm, name and phone of a member without a logo', async ({
   page,
 }) => {

@@ -5,6 +5,7 @@ import { Button } from '@/components/Button';
 import { QueryFallback } from '@/components/QueryView';
 import { Screen, ScreenScrollView } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { formatQuoteNumber } from '@/lib/quotes';
 import type { ScreenProps } from '@/navigation/types';
 import { useQuote } from '@/queries/quotes';
 
@@ -12,7 +13,6 @@ import { DocumentSkeleton } from './components/DocumentSkeleton';
 import { QuoteMenu } from './components/QuoteMenu';
 import { QuotePreview } from './components/QuotePreview';
 import { useQuoteSharing } from './hooks/useQuoteSharing';
-import { formatQuoteNumber } from './quoteText';
 
 export function QuoteDetailScreen({ route }: ScreenProps<'QuoteDetail'>): ReactNode {
   const { t } = useTranslation();

@@ -4,6 +4,7 @@ import type { Language, PaymentSchedule, QuoteDetail, QuoteSummary } from '@moft
 import { i18n } from '@/i18n';
 import { formatDate, formatMonth } from '@/lib/dates';
 import { formatArea, formatEgp, formatNumber } from '@/lib/numbers';
+import { formatQuoteNumber } from '@/lib/quotes';
 
 // File systems allow 255 bytes, and a UTF-16 code unit takes up to 3 bytes of UTF-8.
 const MAX_FILE_STEM_LENGTH = 80;
@@ -19,10 +20,6 @@ export interface ScheduleRow {
   due: string;
   amount: string;
   isInstalment: boolean;
-}
-
-export function formatQuoteNumber({ number }: Pick<QuoteSummary, 'number'>): string {
-  return `Q-${number}`;
 }
 
 export function listScheduleRows({ payments }: PaymentSchedule, language: string): ScheduleRow[] {

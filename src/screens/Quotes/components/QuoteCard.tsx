@@ -10,11 +10,10 @@ import { Thumbnail } from '@/components/Photo';
 import { formatDay } from '@/lib/dates';
 import { formatEgp } from '@/lib/numbers';
 import { formatPlanTerms } from '@/lib/plans';
+import { formatQuoteNumber } from '@/lib/quotes';
 import { joinParts } from '@/lib/text';
 import { formatUnitTitle } from '@/lib/units';
 import { globalStyles, spacing } from '@/theme';
-
-import { formatQuoteNumber } from '../quoteText';
 
 export const QUOTE_THUMBNAIL_SIZE = 64;
 

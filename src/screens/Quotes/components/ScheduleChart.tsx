@@ -2,7 +2,7 @@ import type { Payment } from '@moftah/api-client';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
+import Svg, { Rect, type RectProps } from 'react-native-svg';
 
 import { AppText } from '@/components/AppText';
 import { isRightToLeft } from '@/i18n';
@@ -12,14 +12,33 @@ import { colors, globalStyles, spacing } from '@/theme';
 const VIEW_BOX_WIDTH = 320;
 const CHART_HEIGHT = 64;
 const MIN_BAR_HEIGHT = 3;
-const BAR_WIDTH_RATIO = 0.72;
+const BAR_GAP_RATIO = 0.28;
+// Among more bars than this, those of one-off payments stop narrowing, so that they stay visible.
+const MAX_EQUAL_BAR_COUNT = 40;
+
+function layOutBars(paymentsFromLeft: Payment[]): RectProps[] {
+  const maxAmountEgp = Math.max(...paymentsFromLeft.map((payment) => payment.amountEgp));
+  const oneOffWeight = Math.max(paymentsFromLeft.length / MAX_EQUAL_BAR_COUNT, 1);
+  const getWeight = ({ kind }: Payment): number => (kind === 'instalment' ? 1 : oneOffWeight);
+  const totalWeight = paymentsFromLeft.reduce((sum, payment) => sum + getWeight(payment), 0);
+  const columnWidth = VIEW_BOX_WIDTH / (totalWeight - BAR_GAP_RATIO);
+
+  const bars: RectProps[] = [];
+  let x = 0;
+  for (const payment of paymentsFromLeft) {
+    const height = Math.max((payment.amountEgp / maxAmountEgp) * CHART_HEIGHT, MIN_BAR_HEIGHT);
+    const width = (getWeight(payment) - BAR_GAP_RATIO) * columnWidth;
+    const fill = payment.kind === 'instalment' ? colors.primary.soft : colors.primary.default;
+    bars.push({ x, y: CHART_HEIGHT - height, width, height, fill });
+    x += getWeight(payment) * columnWidth;
+  }
+  return bars;
+}
 
 /** One bar per payment, in order of due date, with a height proportional to its amount. */
 export function ScheduleChart({ payments }: { payments: Payment[] }): ReactNode {
   const { t } = useTranslation();
-  const maxAmountEgp = Math.max(...payments.map((payment) => payment.amountEgp));
-  const barSpacing = VIEW_BOX_WIDTH / (payments.length - 1 + BAR_WIDTH_RATIO);
-  const paymentsFromLeft = isRightToLeft() ? [...payments].reverse() : payments;
+  const bars = layOutBars(isRightToLeft() ? [...payments].reverse() : payments);
   const [start, end] = [payments[0], payments.at(-1)].map((payment) =>
     payment?.dueDate ? formatMonth(payment.dueDate) : t('schedule.onDelivery'),
   );
@@ -37,20 +56,9 @@ export function ScheduleChart({ payments }: { payments: Payment[] }): ReactNode 
         viewBox={`0 0 ${VIEW_BOX_WIDTH} ${CHART_HEIGHT}`}
         preserveAspectRatio="none"
       >
-        {paymentsFromLeft.map(({ kind, amountEgp }, index) => {
-          const height = Math.max((amountEgp / maxAmountEgp) * CHART_HEIGHT, MIN_BAR_HEIGHT);
-          return (
-            <Rect
-              key={index}
-              x={index * barSpacing}
-              y={CHART_HEIGHT - height}
-              width={barSpacing * BAR_WIDTH_RATIO}
-              height={height}
-              rx={2}
-              fill={kind === 'instalment' ? colors.primary.soft : colors.primary.default}
-            />
-          );
-        })}
+        {bars.map((bar, index) => (
+          <Rect key={index} rx={2} {...bar} />
+        ))}
       </Svg>
       <View style={globalStyles.rowBetween}>
         <AppText variant="footnote" color="secondary">

@@ -1,8 +1,9 @@
 import { i18n } from '@/i18n';
 import { formatDate, formatTime } from '@/lib/dates';
 import { formatEgp } from '@/lib/numbers';
+import { formatQuoteNumber } from '@/lib/quotes';
 
-import { formatQuoteNumber, listScheduleRows, type ScheduleRow } from '../quoteText';
+import { listScheduleRows, type ScheduleRow } from '../quoteText';
 import { html, SafeHtml } from './html';
 import {
   listPriceDetails,
@@ -51,9 +52,11 @@ function renderPages(document: QuoteDocument): SafeHtml[] {
     renderMainAmounts(document),
     renderPriceDetails(details),
   ];
+  // The photo shrinks to fit the first line of details; further lines displace rows.
+  const furtherLineCount = Math.max(Math.ceil(details.length / DETAILS_PER_LINE) - 1, 0);
   const pages = paginateRows(
     listScheduleRows(document.quote.schedule, document.language),
-    FIRST_PAGE_ROW_COUNT - Math.ceil(details.length / DETAILS_PER_LINE) * ROWS_PER_DETAIL_LINE,
+    FIRST_PAGE_ROW_COUNT - furtherLineCount * ROWS_PER_DETAIL_LINE,
   );
   return pages.map(
     (rows, index) => html`

@@ -4,15 +4,11 @@ import type { Language, MemberProfile, QuoteDetail } from '@moftah/api-client';
 import { i18n } from '@/i18n';
 import { formatDate } from '@/lib/dates';
 import { formatArea, formatEgp, formatNumber } from '@/lib/numbers';
+import { formatQuoteNumber } from '@/lib/quotes';
 import { getInitials } from '@/lib/text';
 import { formatDelivery, formatFloor, formatUnitType } from '@/lib/units';
 
-import {
-  formatQuoteNumber,
-  type LabelledValue,
-  listMainAmounts,
-  listOtherPayments,
-} from '../quoteText';
+import { type LabelledValue, listMainAmounts, listOtherPayments } from '../quoteText';
 import { html, type SafeHtml } from './html';
 import { ICON_PATHS } from './iconPaths';
 
