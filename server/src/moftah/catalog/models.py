@@ -10,6 +10,9 @@ from moftah.core.models import EgpColumn, Entity, InsertTimeColumn, JsonObject, 
 from moftah.core.text import build_search_key
 from moftah.media.urls import build_media_url, build_thumbnail_url
 
+# A search by instalment counts the extra payments due within this time as down payment.
+UPFRONT_MONTHS = 3
+
 
 class PaymentFrequency(StrEnum):
     MONTHLY = "monthly"
@@ -91,4 +94,20 @@ class PaymentPlan(Entity):
     maintenance_pct: Mapped[PercentColumn] = mapped_column(default=Decimal(0))
     # Serialized ExtraPayment objects.
     extra_payments: Mapped[list[JsonObject]] = mapped_column(default=list)
+    # Sums of extra_payments: all, those due within UPFRONT_MONTHS, and those due on delivery.
+    extra_pct: Mapped[PercentColumn] = mapped_column(server_default="0")
+    upfront_extra_pct: Mapped[PercentColumn] = mapped_column(server_default="0")
+    delivery_extra_pct: Mapped[PercentColumn] = mapped_column(server_default="0")
     created_at: Mapped[InsertTimeColumn]
+
+    @validates("extra_payments")
+    def update_extra_sums(self, _: str, extra_payments: list[JsonObject]) -> list[JsonObject]:
+        self.extra_pct = self.upfront_extra_pct = self.delivery_extra_pct = Decimal(0)
+        for extra in extra_payments:
+            pct = Decimal(str(extra["pct"]))
+            self.extra_pct += pct
+            if extra["after_months"] is None:
+                self.delivery_extra_pct += pct
+            elif extra["after_months"] <= UPFRONT_MONTHS:
+                self.upfront_extra_pct += pct
+        return extra_payments

@@ -1,5 +1,6 @@
 """The payment schedule of a plan."""
 
+from dataclasses import dataclass
 from datetime import date
 
 from dateutil.relativedelta import relativedelta
@@ -9,7 +10,7 @@ from moftah.catalog.errors import (
     PlanExceedsPriceError,
     PlanHasNoBalanceError,
 )
-from moftah.catalog.models import PaymentFrequency
+from moftah.catalog.models import UPFRONT_MONTHS, PaymentFrequency
 from moftah.catalog.schemas import ExtraPayment, Payment, PaymentKind, PaymentSchedule, PlanTerms
 from moftah.core.money import calculate_percentage
 
@@ -33,6 +34,54 @@ def validate_plan_terms(terms: PlanTerms) -> None:
         raise PlanHasNoBalanceError(f"{detail}; the instalments would be 0", field="years")
 
 
+@dataclass(frozen=True)
+class PriceSplit:
+    """The amounts of a schedule without its dates. The last instalment takes remainder_egp."""
+
+    total_egp: int
+    down_payment_egp: int
+    extra_amounts: list[tuple[ExtraPayment, int]]
+    instalment_egp: int
+    instalment_count: int
+    remainder_egp: int
+
+
+def split_price(price_egp: int, terms: PlanTerms) -> PriceSplit:
+    """Divide the discounted price_egp among the payments of terms.
+
+    The running total is rounded instead of each payment. A higher price_egp therefore never lowers
+    the upfront sum or the instalment, which lets price_ceilings.py invert this function exactly.
+    """
+    total_egp = calculate_percentage(price_egp, 100 - terms.discount_pct)
+    paid_pct = terms.down_payment_pct
+    paid_egp = down_payment_egp = calculate_percentage(total_egp, paid_pct)
+    extra_amounts = []
+    for extra in sorted(terms.extra_payments, key=get_rounding_order):
+        paid_pct += extra.pct
+        amount_egp = calculate_percentage(total_egp, paid_pct) - paid_egp
+        paid_egp += amount_egp
+        extra_amounts.append((extra, amount_egp))
+
+    instalment_count = terms.years * 12 // MONTHS_PER_PERIOD[terms.frequency]
+    balance_egp = total_egp - paid_egp
+    instalment_egp = balance_egp // instalment_count if instalment_count else 0
+    return PriceSplit(
+        total_egp=total_egp,
+        down_payment_egp=down_payment_egp,
+        extra_amounts=extra_amounts,
+        instalment_egp=instalment_egp,
+        instalment_count=instalment_count,
+        remainder_egp=balance_egp - instalment_egp * instalment_count,
+    )
+
+
+def get_rounding_order(extra: ExtraPayment) -> int:
+    """Sort payments that are always upfront first, then those on delivery, then the rest."""
+    if extra.after_months is None:
+        return 1
+    return 0 if extra.after_months <= UPFRONT_MONTHS else 2
+
+
 def calculate_schedule(
     *,
     price_egp: int,
@@ -42,48 +91,38 @@ def calculate_schedule(
     is_ready_to_move: bool = False,
 ) -> PaymentSchedule:
     """Return the payments of terms in order of due date. They sum to the discounted price_egp."""
-    total_egp = calculate_percentage(price_egp, 100 - terms.discount_pct)
-    down_payment = Payment(
-        kind=PaymentKind.DOWN_PAYMENT,
-        due_date=start_date,
-        amount_egp=calculate_percentage(total_egp, terms.down_payment_pct),
-    )
-    payments = [down_payment]
-    balance_egp = total_egp - down_payment.amount_egp
-
-    for extra in terms.extra_payments:
-        amount_egp = min(calculate_percentage(total_egp, extra.pct), balance_egp)
-        balance_egp -= amount_egp
-        payments.append(
-            build_extra_payment(
-                extra,
-                amount_egp=amount_egp,
-                start_date=start_date,
-                delivery_date=start_date if is_ready_to_move else delivery_date,
-            )
+    split = split_price(price_egp, terms)
+    payments = [
+        Payment(
+            kind=PaymentKind.DOWN_PAYMENT, due_date=start_date, amount_egp=split.down_payment_egp
         )
-
-    period_months = MONTHS_PER_PERIOD[terms.frequency]
-    instalment_count = terms.years * 12 // period_months
-    instalment_egp = balance_egp // instalment_count if instalment_count else 0
+    ]
+    payments += [
+        build_extra_payment(
+            extra,
+            amount_egp=amount_egp,
+            start_date=start_date,
+            delivery_date=start_date if is_ready_to_move else delivery_date,
+        )
+        for extra, amount_egp in split.extra_amounts
+    ]
     payments += [
         Payment(
             kind=PaymentKind.INSTALMENT,
-            due_date=start_date + relativedelta(months=number * period_months),
-            amount_egp=instalment_egp,
+            due_date=start_date + relativedelta(months=number * MONTHS_PER_PERIOD[terms.frequency]),
+            amount_egp=split.instalment_egp,
         )
-        for number in range(1, instalment_count + 1)
+        for number in range(1, split.instalment_count + 1)
     ]
-    rounding_remainder_egp = balance_egp - instalment_egp * instalment_count
-    payments[-1].amount_egp += rounding_remainder_egp
+    payments[-1].amount_egp += split.remainder_egp
 
     return PaymentSchedule(
-        total_egp=total_egp,
-        discount_egp=price_egp - total_egp,
-        down_payment_egp=down_payment.amount_egp,
-        instalment_egp=instalment_egp,
-        instalment_count=instalment_count,
-        maintenance_egp=calculate_percentage(total_egp, terms.maintenance_pct),
+        total_egp=split.total_egp,
+        discount_egp=price_egp - split.total_egp,
+        down_payment_egp=split.down_payment_egp,
+        instalment_egp=split.instalment_egp,
+        instalment_count=split.instalment_count,
+        maintenance_egp=calculate_percentage(split.total_egp, terms.maintenance_pct),
         payments=sorted(
             (payment for payment in payments if payment.amount_egp > 0),
             key=lambda payment: payment.due_date or date.max,

@@ -11,6 +11,7 @@ from moftah.catalog.models import Project
 from moftah.catalog.search import build_project_term_condition, split_search_terms
 from moftah.core.clock import get_cairo_date
 from moftah.core.text import build_search_key
+from moftah.inventory.instalments import build_payment_conditions
 from moftah.inventory.models import Unit, UnitType
 from moftah.inventory.schemas import UnitFilters
 
@@ -59,6 +60,7 @@ async def build_unit_conditions(
     return [
         *conditions,
         *build_delivery_conditions(filters),
+        *build_payment_conditions(filters),
         *await build_search_conditions(session, filters.search_query),
     ]
 

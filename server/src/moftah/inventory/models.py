@@ -1,4 +1,4 @@
-from datetime import date
+from datetime import date, datetime
 from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
@@ -93,6 +93,8 @@ class Unit(Entity):
             persisted=True,
         )
     )
+    # When a sync added the unit. Null for a source's first import, whose units are of unknown age.
+    released_at: Mapped[datetime | None]
     created_at: Mapped[InsertTimeColumn]
     updated_at: Mapped[InsertTimeColumn]
 
@@ -112,3 +114,22 @@ class UnitPriceChange(Entity):
     previous_price_egp: Mapped[EgpColumn]
     price_egp: Mapped[EgpColumn]
     changed_at: Mapped[InsertTimeColumn]
+
+
+class UnitEventKind(StrEnum):
+    # The unit was added, listed again, or freed by its developer.
+    RELEASED = "released"
+    REPRICED = "repriced"
+    UNLISTED = "unlisted"
+
+
+class UnitEvent(Entity):
+    """A queue: a sync inserts in its own transaction, and the alert job deletes what it reports."""
+
+    __tablename__ = "unit_events"
+
+    unit_id: Mapped[UUID] = mapped_column(ForeignKey("units.id"))
+    kind: Mapped[UnitEventKind]
+    previous_price_egp: Mapped[EgpColumn]
+    price_egp: Mapped[EgpColumn]
+    created_at: Mapped[InsertTimeColumn]

@@ -36,6 +36,12 @@ class UnitFilters(ApiModel):
     type: list[UnitType] = Field(default=[], max_length=MAX_FILTER_VALUES)
     price_min: Egp | None = None
     price_max: Egp | None = None
+    down_payment_max: Egp | None = Field(
+        default=None, description="Extra payments due within 3 months count as down payment."
+    )
+    monthly_instalment_max: Egp | None = Field(
+        default=None, description="An instalment divided by the months in its period."
+    )
     area_min: Area | None = None
     area_max: Area | None = None
     bedroom_count: BedroomCount | None = None
@@ -46,6 +52,10 @@ class UnitFilters(ApiModel):
         default=False, description="Only units that are marked ready or whose delivery is past."
     )
     status: list[UnitStatus] = Field(default=[UnitStatus.AVAILABLE], max_length=MAX_FILTER_VALUES)
+
+    @property
+    def has_payment_limit(self) -> bool:
+        return self.down_payment_max is not None or self.monthly_instalment_max is not None
 
 
 class UnitQuery(UnitFilters, PageQuery):
@@ -72,13 +82,33 @@ class UnitFacts(ApiModel):
     status: UnitStatus
 
 
-class UnitSummary(UnitFacts):
+class UnitBadges(ApiModel):
+    is_new: bool = Field(description="Whether a sync added the unit in the last 7 days.")
+    price_drop_egp: int | None = Field(description="How far the price fell in the last 7 days.")
+
+
+class MatchingPlan(ApiModel):
+    """What a client pays for one unit on one plan, in the terms of the payment filters."""
+
+    id: UUID
+    name: str
+    years: int
+    total_egp: int
+    down_payment_egp: int
+    monthly_instalment_egp: int = Field(description="Rounded up to whole EGP.")
+    later_extras_egp: int = Field(description="The extra payments outside downPaymentEgp.")
+
+
+class UnitSummary(UnitFacts, UnitBadges):
     project_name: str
     city: str
     developer_id: UUID
     is_hot_launch: bool
     thumbnail_url: str | None
     estimated_payout_egp: int
+    matching_plan: MatchingPlan | None = Field(
+        default=None, description="With a payment filter, the cheapest plan that meets it."
+    )
 
 
 class UnitPage(Page[UnitSummary]):
@@ -100,7 +130,7 @@ class UnitPriceHistoryEntry(ApiModel):
     changed_at: datetime
 
 
-class UnitDetail(UnitFacts):
+class UnitDetail(UnitFacts, UnitBadges):
     is_listed: bool
     price_per_m2_egp: int
     price_history: list[UnitPriceHistoryEntry] = Field(description="The latest changes first.")

@@ -9,7 +9,9 @@ from moftah.catalog.models import Developer, Project
 from moftah.catalog.payout import calculate_payout
 from moftah.catalog.schemas import DeveloperSummary
 from moftah.core.pagination import Page, SortColumn, fetch_page
+from moftah.inventory.badges import BADGE_COLUMNS
 from moftah.inventory.filters import build_search_conditions, build_unit_conditions
+from moftah.inventory.instalments import attach_matching_plans
 from moftah.inventory.models import Unit
 from moftah.inventory.schemas import (
     AdminUnitQuery,
@@ -38,6 +40,7 @@ DESCENDING_SORTS = {UnitSort.PRICE_DESC, UnitSort.AREA_DESC}
 UNIT_FACT_COLUMNS = [getattr(Unit, field_name) for field_name in UnitFacts.model_fields]
 SELECT_UNIT_SUMMARIES = select(
     *UNIT_FACT_COLUMNS,
+    *BADGE_COLUMNS,
     Project.name.label("project_name"),
     Project.city,
     Project.developer_id,
@@ -47,9 +50,11 @@ SELECT_UNIT_SUMMARIES = select(
 ).join(Unit.project)
 
 
-async def search_units(session: AsyncSession, query: UnitQuery) -> UnitPage:
+async def search_units(
+    session: AsyncSession, query: UnitQuery, *extra_conditions: ColumnElement[bool]
+) -> UnitPage:
     await disable_generic_plans(session)
-    conditions = await build_unit_conditions(session, query)
+    conditions = [*await build_unit_conditions(session, query), *extra_conditions]
     page = await fetch_page(
         session,
         SELECT_UNIT_SUMMARIES.where(*conditions),
@@ -58,6 +63,7 @@ async def search_units(session: AsyncSession, query: UnitQuery) -> UnitPage:
         is_descending=query.sort in DESCENDING_SORTS,
         build_item=build_unit_summary,
     )
+    await attach_matching_plans(session, page.items, query)
     is_first_page = query.cursor is None
     total_count: int | None
     if is_first_page and page.next_cursor is not None:

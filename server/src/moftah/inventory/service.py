@@ -11,6 +11,7 @@ from moftah.catalog.schemas import DeveloperSummary, PaymentSchedule, PlanTerms,
 from moftah.catalog.service import list_plans
 from moftah.core.clock import get_cairo_date
 from moftah.core.errors import NotFoundError
+from moftah.inventory.badges import BADGE_COLUMNS
 from moftah.inventory.errors import UnitNotAvailableError, UnitNotListedError
 from moftah.inventory.models import Unit, UnitPriceChange, UnitStatus
 from moftah.inventory.schemas import (
@@ -56,7 +57,9 @@ async def get_unit_detail(session: AsyncSession, *, unit_id: UUID) -> UnitDetail
     unit = await get_unit(session, unit_id=unit_id)
     project = unit.project
     plans = await list_plans(session, project_id=project.id)
+    badges = await session.execute(select(*BADGE_COLUMNS).where(Unit.id == unit_id))
     return UnitDetail(
+        **badges.one()._asdict(),
         **dict(UnitFacts.model_validate(unit)),
         is_listed=unit.is_listed,
         price_per_m2_egp=unit.price_per_m2_egp,

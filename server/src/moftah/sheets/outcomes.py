@@ -44,7 +44,7 @@ async def import_batch(
         request_review(run, file=file, reasons=reasons)
         return
 
-    await apply_changes(session, source_id=source.id)
+    await apply_changes(session, source_id=source.id, is_first_import=source.last_synced_at is None)
     run.file_name, run.received_at = file.name, file.received_at
     close_run(run, SheetRunStatus.APPLIED)
     source.file_name, source.last_synced_at = file.name, file.received_at

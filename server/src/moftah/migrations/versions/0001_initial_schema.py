@@ -264,6 +264,21 @@ def upgrade() -> None:
         sa.Column("discount_pct", sa.Numeric(precision=5, scale=2), nullable=False),
         sa.Column("maintenance_pct", sa.Numeric(precision=5, scale=2), nullable=False),
         sa.Column("extra_payments", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "extra_pct", sa.Numeric(precision=5, scale=2), server_default="0", nullable=False
+        ),
+        sa.Column(
+            "upfront_extra_pct",
+            sa.Numeric(precision=5, scale=2),
+            server_default="0",
+            nullable=False,
+        ),
+        sa.Column(
+            "delivery_extra_pct",
+            sa.Numeric(precision=5, scale=2),
+            server_default="0",
+            nullable=False,
+        ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["project_id"], ["projects.id"], name=op.f("fk_payment_plans_project_id")
@@ -696,6 +711,7 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("released_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
@@ -957,6 +973,28 @@ def upgrade() -> None:
     op.create_index(op.f("ix_quotes_pdf_id"), "quotes", ["pdf_id"], unique=False)
     op.create_index(op.f("ix_quotes_plan_id"), "quotes", ["plan_id"], unique=False)
     op.create_index(op.f("ix_quotes_unit_id"), "quotes", ["unit_id"], unique=False)
+    op.create_table(
+        "unit_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("unit_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "released",
+                "repriced",
+                "unlisted",
+                name="uniteventkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("previous_price_egp", sa.BigInteger(), nullable=False),
+        sa.Column("price_egp", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["unit_id"], ["units.id"], name=op.f("fk_unit_events_unit_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_unit_events")),
+    )
     op.create_table(
         "unit_price_changes",
         sa.Column("id", sa.Uuid(), nullable=False),

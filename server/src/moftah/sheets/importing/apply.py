@@ -7,8 +7,9 @@ from sqlalchemy import ColumnElement, func, insert, literal, select, true, updat
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from moftah.core.clock import get_now
-from moftah.inventory.models import Unit, UnitPriceChange
+from moftah.inventory.models import Unit, UnitEventKind, UnitPriceChange
 from moftah.sheets.importing.batch import CSV_COLUMN_NAMES, VALUE_COLUMN_NAMES
+from moftah.sheets.importing.events import enqueue_staged_events, enqueue_unit_events
 from moftah.sheets.importing.schemas import SheetChangeKind
 from moftah.sheets.importing.staging import IS_SAME_UNIT, staged_changes, staged_units
 
@@ -18,13 +19,20 @@ IS_CHANGED_UNIT = Unit.id == staged_changes.c.unit_id
 UPDATE_UNITS = update(Unit).execution_options(synchronize_session=False)
 
 
-async def apply_changes(session: AsyncSession, *, source_id: UUID) -> None:
+async def apply_changes(session: AsyncSession, *, source_id: UUID, is_first_import: bool) -> None:
     changed_at = get_now()
+    await enqueue_staged_events(session)
     await insert_price_changes(session, changed_at=changed_at)
     await update_changed_units(session, source_id=source_id, changed_at=changed_at)
     await unlist_units(session, IS_CHANGED_UNIT & IS_UNLISTED, changed_at=changed_at)
     await refresh_derived_columns(session, source_id=source_id)
-    await insert_new_units(session, source_id=source_id, changed_at=changed_at)
+    released_at = None if is_first_import else changed_at
+    await insert_new_units(
+        session, source_id=source_id, changed_at=changed_at, released_at=released_at
+    )
+    if released_at:
+        is_new = (Unit.source_id == source_id) & (Unit.released_at == released_at)
+        await enqueue_unit_events(session, UnitEventKind.RELEASED, is_new)
 
 
 async def insert_price_changes(session: AsyncSession, *, changed_at: datetime) -> None:
@@ -54,6 +62,7 @@ async def update_changed_units(
 async def unlist_units(
     session: AsyncSession, condition: ColumnElement[bool], *, changed_at: datetime
 ) -> None:
+    await enqueue_unit_events(session, UnitEventKind.UNLISTED, condition & Unit.is_listed)
     await session.execute(
         UPDATE_UNITS.where(condition, Unit.is_listed).values(is_listed=False, updated_at=changed_at)
     )
@@ -73,11 +82,14 @@ async def refresh_derived_columns(session: AsyncSession, *, source_id: UUID) -> 
     )
 
 
-async def insert_new_units(session: AsyncSession, *, source_id: UUID, changed_at: datetime) -> None:
+async def insert_new_units(
+    session: AsyncSession, *, source_id: UUID, changed_at: datetime, released_at: datetime | None
+) -> None:
     new_units = select(
         func.gen_random_uuid().label("id"),
         literal(source_id).label("source_id"),
         true().label("is_listed"),
+        literal(released_at, Unit.released_at.type).label("released_at"),
         literal(changed_at).label("created_at"),
         literal(changed_at).label("updated_at"),
         *(staged_changes.c[name] for name in CSV_COLUMN_NAMES),

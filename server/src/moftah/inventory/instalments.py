@@ -1,0 +1,138 @@
+"""Search by what a client can pay: the SQL condition, and the plan that each result shows."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from datetime import date
+from math import ceil
+from uuid import UUID
+
+from dateutil.relativedelta import relativedelta
+from sqlalchemy import BigInteger, ColumnElement, Select, Text, case, cast, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from moftah.catalog.models import UPFRONT_MONTHS, PaymentPlan
+from moftah.catalog.price_ceilings import Expression, build_price_ceiling
+from moftah.catalog.schedule import MONTHS_PER_PERIOD, split_price
+from moftah.catalog.schemas import ExtraPayment, PlanSummary
+from moftah.core.clock import get_cairo_date
+from moftah.inventory.models import Unit
+from moftah.inventory.schemas import MatchingPlan, UnitFacts, UnitFilters, UnitSummary
+
+
+def get_upfront_end_date() -> date:
+    return get_cairo_date() + relativedelta(months=UPFRONT_MONTHS)
+
+
+def select_price_ceilings(
+    *, down_payment_max: Expression, monthly_instalment_max: Expression
+) -> Select[int, int]:
+    """Select the highest ceiling of a group of plans, for an early and for a late delivery."""
+
+    def aggregate_ceiling(*, is_delivery_upfront: bool) -> ColumnElement[int]:
+        return func.max(
+            build_price_ceiling(
+                down_payment_max=down_payment_max,
+                monthly_instalment_max=monthly_instalment_max,
+                is_delivery_upfront=is_delivery_upfront,
+            )
+        )
+
+    return select(
+        aggregate_ceiling(is_delivery_upfront=True).label("early_delivery_egp"),
+        aggregate_ceiling(is_delivery_upfront=False).label("late_delivery_egp"),
+    )
+
+
+def build_ceiling_condition(
+    *, early_delivery_egp: Expression, late_delivery_egp: Expression
+) -> ColumnElement[bool]:
+    is_delivered_early = Unit.delivery_sort_date <= get_upfront_end_date()
+    return Unit.price_egp <= case((is_delivered_early, early_delivery_egp), else_=late_delivery_egp)
+
+
+def build_payment_conditions(filters: UnitFilters) -> list[ColumnElement[bool]]:
+    """Return conditions for the units that have a plan within the payment limits of filters."""
+    if not filters.has_payment_limit:
+        return []
+    ceilings = (
+        select_price_ceilings(
+            down_payment_max=cast(filters.down_payment_max, BigInteger),
+            monthly_instalment_max=cast(filters.monthly_instalment_max, BigInteger),
+        )
+        .add_columns(PaymentPlan.project_id)
+        .group_by(PaymentPlan.project_id)
+        .cte()
+    )
+
+    # A map that is built once, unlike a join, leaves PostgreSQL free to scan the sort index.
+    def look_up_ceiling(column: Expression) -> Expression:
+        ceiling_map = select(func.jsonb_object_agg(ceilings.c.project_id, column)).scalar_subquery()
+        return cast(ceiling_map.op("->")(cast(Unit.project_id, Text)), BigInteger)
+
+    return [
+        Unit.price_egp <= select(func.max(ceilings.c.late_delivery_egp)).scalar_subquery(),
+        build_ceiling_condition(
+            early_delivery_egp=look_up_ceiling(ceilings.c.early_delivery_egp),
+            late_delivery_egp=look_up_ceiling(ceilings.c.late_delivery_egp),
+        ),
+    ]
+
+
+async def attach_matching_plans(
+    session: AsyncSession, units: Sequence[UnitSummary], filters: UnitFilters
+) -> None:
+    """Set matching_plan on each of units, if filters has a payment limit."""
+    if not (units and filters.has_payment_limit):
+        return
+    rows = await session.execute(
+        select(PaymentPlan.__table__)
+        .where(PaymentPlan.project_id.in_({unit.project_id for unit in units}))
+        .order_by(PaymentPlan.id)
+    )
+    plans_by_project_id: dict[UUID, list[PlanSummary]] = defaultdict(list)
+    for row in rows:
+        plans_by_project_id[row.project_id].append(PlanSummary.model_validate(row))
+    for unit in units:
+        unit.matching_plan = choose_plan(unit, plans_by_project_id[unit.project_id], filters)
+
+
+def choose_plan(
+    unit: UnitFacts, plans: list[PlanSummary], filters: UnitFilters
+) -> MatchingPlan | None:
+    """Return the plan within the limits of filters that has the lowest total price."""
+    candidates = (calculate_plan_payments(unit, plan) for plan in plans)
+    return min(
+        (plan for plan in candidates if is_within_limits(plan, filters)),
+        key=lambda plan: (plan.total_egp, plan.monthly_instalment_egp, plan.down_payment_egp),
+        default=None,
+    )
+
+
+def calculate_plan_payments(unit: UnitFacts, plan: PlanSummary) -> MatchingPlan:
+    split = split_price(unit.price_egp, plan)
+    extras_egp = sum(amount for _, amount in split.extra_amounts)
+    upfront_egp = sum(amount for extra, amount in split.extra_amounts if is_upfront(extra, unit))
+    return MatchingPlan(
+        id=plan.id,
+        name=plan.name,
+        years=plan.years,
+        total_egp=split.total_egp,
+        down_payment_egp=split.down_payment_egp + upfront_egp,
+        monthly_instalment_egp=ceil(split.instalment_egp / MONTHS_PER_PERIOD[plan.frequency]),
+        later_extras_egp=extras_egp - upfront_egp,
+    )
+
+
+def is_upfront(extra: ExtraPayment, unit: UnitFacts) -> bool:
+    if extra.after_months is not None:
+        return extra.after_months <= UPFRONT_MONTHS
+    return unit.is_ready_to_move or (unit.delivery_date or date.max) <= get_upfront_end_date()
+
+
+def is_within_limits(plan: MatchingPlan, filters: UnitFilters) -> bool:
+    monthly_max = filters.monthly_instalment_max
+    if monthly_max is not None and plan.monthly_instalment_egp > monthly_max:
+        return False
+    if filters.down_payment_max is None:
+        return plan.years > 0
+    return plan.down_payment_egp <= filters.down_payment_max
