@@ -34,8 +34,6 @@ interface DialogFormProps {
   form: FormSubmission & { isDirty: () => boolean };
   submitLabel: string;
   isDestructive?: boolean;
-  /** A second decision, shown at the start of the footer. */
-  secondaryAction?: ReactNode;
   children: ReactNode;
 }
 
@@ -43,7 +41,6 @@ export function DialogForm({
   form,
   submitLabel,
   isDestructive,
-  secondaryAction,
   children,
 }: DialogFormProps): ReactElement {
   // Escape must not discard typed text, hide a request's outcome, or do more than close a dropdown.
@@ -57,9 +54,8 @@ export function DialogForm({
   );
 
   const footer = (
-    <Group gap="xs" mt="xs">
-      {secondaryAction}
-      <Button variant="default" ml="auto" onClick={closeDialog}>
+    <Group gap="xs" mt="xs" justify="flex-end">
+      <Button variant="default" onClick={closeDialog}>
         {isDestructive ? 'Go back' : 'Cancel'}
       </Button>
       <Button type="submit" color={isDestructive ? 'red' : undefined} loading={form.isPending}>
