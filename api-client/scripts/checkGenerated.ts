@@ -12,7 +12,7 @@ function readGeneratedFiles(): string {
 }
 
 const previousContent = readGeneratedFiles();
-execSync('npm run generate');
+execSync('npm run generate', { stdio: ['ignore', 'ignore', 'inherit'] });
 if (readGeneratedFiles() !== previousContent) {
   console.error(
     `server/openapi.json or ${GENERATED_DIRECTORY} was out of date. Commit the regenerated files.`,

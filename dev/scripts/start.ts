@@ -24,7 +24,7 @@ function startChild(command: string, args: string[], options: SpawnOptions): voi
 }
 
 if (!existsSync('server/.venv/bin/moftah')) {
-  console.error("The server's packages are missing. Run: poetry -C server install");
+  console.error("The server's packages are missing. Run: poetry -P server install");
   process.exit(1);
 }
 if (spawnSync(PYTHON_PATH, ['-m', 'dev', 'prepare'], SERVER_OPTIONS).status !== 0) process.exit(1);
