@@ -2,7 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { isRightToLeft } from '@/i18n';
+import { containsArabic } from '@/lib/text';
 import {
+  ARABIC_LINE_HEIGHT_RATIO,
   colors,
   fontFamilies,
   type FontWeight,
@@ -27,11 +29,17 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactNode {
+  const isArabic =
+    isRightToLeft() ||
+    (typeof textProps.children === 'string' && containsArabic(textProps.children));
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         typography[variant],
+        isArabic && {
+          lineHeight: Math.round(typography[variant].fontSize * ARABIC_LINE_HEIGHT_RATIO),
+        },
         styles[align],
         { color: colors.text[color], writingDirection: isRightToLeft() ? 'rtl' : 'ltr' },
         weight && { fontFamily: fontFamilies[weight] },

@@ -15,8 +15,12 @@ export function isolateDirection(text: string): string {
   return isBidirectional(text) ? FIRST_STRONG_ISOLATE + text + POP_ISOLATE : text;
 }
 
+export function containsArabic(text: string): boolean {
+  return /[\u0600-\u06ff]/.test(text);
+}
+
 function isBidirectional(text: string): boolean {
-  return isRightToLeft() || /[\u0600-\u06ff]/.test(text);
+  return isRightToLeft() || containsArabic(text);
 }
 
 /** Joins the non-empty parts with middle dots, in the reading order of the app's language. */
@@ -39,6 +43,6 @@ export function getInitials(name: string): string {
     .trim()
     .split(/\s+/)
     .map((word) => [...word][0] ?? '');
-  const initialCount = /[\u0600-\u06ff]/.test(name) ? 1 : 2;
+  const initialCount = containsArabic(name) ? 1 : 2;
   return initials.slice(0, initialCount).join('').toUpperCase();
 }

@@ -20,6 +20,12 @@ export const fontAssets = {
 
 export const MAX_FONT_SCALE = 1.6;
 
+/**
+ * Arabic letters reach from 0.46 em below the baseline to 0.93 em above it. Phones clip text to its
+ * lines, so at the line heights of `typography` Android would cut off the dots of a final ي.
+ */
+export const ARABIC_LINE_HEIGHT_RATIO = 1.58;
+
 export const typography = {
   display: { fontFamily: fontFamilies.bold, fontSize: 32, lineHeight: 42 },
   amount: { fontFamily: fontFamilies.bold, fontSize: 28, lineHeight: 36 },
