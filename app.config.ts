@@ -38,7 +38,14 @@ const config: ExpoConfig = {
     googleServicesFile: process.env.MOFTAH_ANDROID_PUSH_CONFIG,
     // The offline cache holds clients' names and phone numbers.
     allowBackup: false,
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    // Libraries declare these for features that the app does not use.
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+    ],
   },
   plugins: [
     ['expo-secure-store', { faceIDPermission: false }],
