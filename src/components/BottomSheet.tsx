@@ -4,10 +4,8 @@ import {
   Animated,
   Easing,
   KeyboardAvoidingView,
-  Modal,
   PanResponder,
   Pressable,
-  ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
@@ -16,6 +14,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, globalStyles, radius, spacing } from '@/theme';
 
 import { AppText } from './AppText';
+import { FormScrollView } from './FormScrollView';
+import { ModalWindow } from './ModalWindow';
 import { Footer } from './Screen';
 
 const ENTER_OFFSET = 320;
@@ -39,7 +39,15 @@ function animateToOpenPosition(offset: Animated.Value): void {
  * The backdrop, Android back and a downward drag of the header call onClose. It has no exit
  * animation, because iOS cannot present a modal while another is being dismissed.
  */
-export function BottomSheet({
+export function BottomSheet(sheetProps: BottomSheetProps): ReactNode {
+  return (
+    <ModalWindow onClose={sheetProps.onClose}>
+      <SheetLayout {...sheetProps} />
+    </ModalWindow>
+  );
+}
+
+function SheetLayout({
   title,
   onClose,
   headerAction,
@@ -66,42 +74,40 @@ export function BottomSheet({
   );
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
-        style={[styles.backdrop, { paddingTop: insets.top + spacing.xxl }]}
-      >
-        <Pressable
-          role="button"
-          aria-label={t('common.close')}
-          onPress={onClose}
-          style={StyleSheet.absoluteFill}
-        />
-        <Animated.View style={[styles.sheet, { transform: [{ translateY: offset }] }]}>
-          <View style={styles.header} {...dragResponder.panHandlers}>
-            <View style={styles.handle} />
-            <View style={globalStyles.rowBetween}>
-              <AppText role="heading" variant="headline" style={globalStyles.shrink}>
-                {title}
-              </AppText>
-              {headerAction}
-            </View>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      onAccessibilityEscape={onClose}
+      style={[styles.backdrop, { paddingTop: insets.top + spacing.xxl }]}
+    >
+      <Pressable
+        role="button"
+        aria-label={t('common.close')}
+        onPress={onClose}
+        style={StyleSheet.absoluteFill}
+      />
+      <Animated.View style={[styles.sheet, { transform: [{ translateY: offset }] }]}>
+        <View style={styles.header} {...dragResponder.panHandlers}>
+          <View style={styles.handle} />
+          <View style={globalStyles.rowBetween}>
+            <AppText role="heading" variant="headline" style={globalStyles.shrink}>
+              {title}
+            </AppText>
+            {headerAction}
           </View>
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[
-              styles.content,
-              !footer && { paddingBottom: insets.bottom + spacing.lg },
-            ]}
-          >
-            {children}
-          </ScrollView>
-          {footer && <Footer bottomInset={insets.bottom}>{footer}</Footer>}
-        </Animated.View>
-      </KeyboardAvoidingView>
-    </Modal>
+        </View>
+        <FormScrollView
+          alwaysBounceVertical={false}
+          contentContainerStyle={[
+            styles.content,
+            !footer && { paddingBottom: insets.bottom + spacing.lg },
+          ]}
+        >
+          {children}
+        </FormScrollView>
+        {footer && <Footer bottomInset={insets.bottom}>{footer}</Footer>}
+      </Animated.View>
+    </KeyboardAvoidingView>
   );
 }
 

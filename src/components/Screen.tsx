@@ -1,11 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type PropsWithChildren, type ReactNode, useContext } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { colors, globalStyles, spacing } from '@/theme';
 
+import { FormScrollView } from './FormScrollView';
 import { OfflineBanner } from './OfflineBanner';
 
 interface ScreenProps extends PropsWithChildren {
@@ -51,13 +52,12 @@ interface ScreenScrollViewProps extends PropsWithChildren {
 export function ScreenScrollView({ onRefresh, children }: ScreenScrollViewProps): ReactNode {
   const refreshProps = usePullToRefresh(onRefresh);
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
+    <FormScrollView
       refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
       contentContainerStyle={styles.scrollContent}
     >
       {children}
-    </ScrollView>
+    </FormScrollView>
   );
 }
 

@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, type Ref, useContext, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   type StyleProp,
@@ -13,6 +13,7 @@ import { isRightToLeft } from '@/i18n';
 import { colors, fontFamilies, MAX_FONT_SCALE, radius, sizes, spacing, typography } from '@/theme';
 
 import { AppText } from './AppText';
+import { FocusedFieldContext } from './FormScrollView';
 
 export interface TextFieldProps extends Omit<
   TextInputProps,
@@ -51,10 +52,12 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
+  const fieldRef = useRef<View>(null);
+  const reportFocusedField = useContext(FocusedFieldContext);
   const helperText = error ?? hint;
 
   return (
-    <View style={[styles.field, style]}>
+    <View ref={fieldRef} style={[styles.field, style]}>
       {!isLabelHidden && (
         <AppText aria-hidden variant="caption" weight="semibold">
           {isOptional ? t('common.optionalLabel', { label }) : label}
@@ -67,13 +70,19 @@ export function TextField({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.text.secondary}
           cursorColor={colors.primary.default}
+          // An iOS number pad has no return key, and the default label of its button is English.
+          inputAccessoryViewButtonLabel={t(
+            inputProps.returnKeyType === 'next' ? 'common.next' : 'common.done',
+          )}
           onChangeText={onChange}
           onFocus={(event) => {
             setIsFocused(true);
+            reportFocusedField?.(fieldRef.current);
             onFocus?.(event);
           }}
           onBlur={(event) => {
             setIsFocused(false);
+            reportFocusedField?.(null);
             onBlur?.(event);
           }}
           style={[

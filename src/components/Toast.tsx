@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useSyncExternalStore } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, globalStyles, radius, shadows, spacing, tones } from '@/theme';
@@ -17,10 +17,24 @@ export interface ToastProps {
   message: string;
 }
 
+function subscribeToKeyboard(listener: () => void): () => void {
+  const subscriptions = [
+    Keyboard.addListener('keyboardDidShow', listener),
+    Keyboard.addListener('keyboardDidHide', listener),
+  ];
+  return () => subscriptions.forEach((subscription) => subscription.remove());
+}
+
+function getKeyboardHeight(): number {
+  return Keyboard.isVisible() ? (Keyboard.metrics()?.height ?? 0) : 0;
+}
+
 export function Toast({ kind, message }: ToastProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useSyncExternalStore(subscribeToKeyboard, getKeyboardHeight);
+  const bottom = keyboardHeight + insets.bottom + BOTTOM_OFFSET;
   return (
-    <View style={[globalStyles.row, styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <View style={[globalStyles.row, styles.toast, { bottom }]}>
       {kind === 'success' ? (
         <Icon icon={CircleCheck} color={tones.success.border} />
       ) : (

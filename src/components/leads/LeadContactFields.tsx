@@ -1,5 +1,5 @@
 import Lock from 'lucide-react-native/icons/lock';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +10,9 @@ import { getFieldProps } from '@/lib/forms';
 import { getNextKeyProps } from '@/lib/returnKey';
 
 import type { LeadForm } from './useLeadForm';
+
+// autoFocus opens no keyboard in an Android modal, whose window is not focusable while it attaches.
+const FOCUS_DELAY_MS = 250;
 
 interface LeadContactFieldsProps {
   form: LeadForm;
@@ -24,6 +27,14 @@ export function LeadContactFields({
   onSubmit,
 }: LeadContactFieldsProps): ReactNode {
   const { t } = useTranslation();
+
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      if (form.getValues('name') === '') form.setFocus('name');
+    }, FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [form]);
+
   // Autofill is off because it would offer the member's own name and number.
   return (
     <>
@@ -34,7 +45,6 @@ export function LeadContactFields({
           <TextField
             {...getFieldProps(controller)}
             label={t('leadPicker.name')}
-            autoFocus={!form.formState.defaultValues?.name}
             autoCapitalize="words"
             autoComplete="off"
             autoCorrect={false}

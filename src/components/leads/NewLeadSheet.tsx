@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '@/components/BottomSheet';
@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { FormErrorNotice } from '@/components/FormErrorNotice';
 import { showFieldErrors } from '@/lib/forms';
+import { runAfterModalTransition } from '@/lib/modalTransitions';
 import { useCreateLead } from '@/queries/leads';
 
 import { DuplicateLeadNotice } from './DuplicateLeadNotice';
@@ -23,21 +24,31 @@ export function NewLeadSheet({ onCreate, onClose }: NewLeadSheetProps): ReactNod
   const { t } = useTranslation();
   const [leadId] = useState(randomUUID);
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+  const [selectedLeadId, setSelectedLeadId] = useState<string | null>(null);
   const createLead = useCreateLead();
   const form = useLeadForm();
 
-  function selectLead(selectedLeadId: string): void {
+  const reportSelection = useEffectEvent((id: string) => {
     onClose();
-    onCreate(selectedLeadId);
-  }
+    onCreate(id);
+  });
+
+  // The sheet closes first, because onCreate can unmount a modal that contains it.
+  useEffect(() => {
+    if (selectedLeadId) return runAfterModalTransition(() => reportSelection(selectedLeadId));
+  }, [selectedLeadId]);
 
   const submitForm = form.handleSubmit((values) =>
     createLead.mutate(
       { id: leadId, ...values },
-      { onSuccess: () => selectLead(leadId), onError: (error) => showFieldErrors(form, error) },
+      {
+        onSuccess: () => setSelectedLeadId(leadId),
+        onError: (error) => showFieldErrors(form, error),
+      },
     ),
   );
 
+  if (selectedLeadId) return null;
   if (isConfirmingClose) {
     return (
       <ConfirmSheet
@@ -64,7 +75,7 @@ export function NewLeadSheet({ onCreate, onClose }: NewLeadSheetProps): ReactNod
         form={form}
         leadId={leadId}
         actionLabel={t('leadForm.useDuplicate')}
-        onSelect={selectLead}
+        onSelect={setSelectedLeadId}
       />
       <FormErrorNotice form={form} error={createLead.error} />
     </BottomSheet>

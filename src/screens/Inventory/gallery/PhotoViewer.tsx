@@ -3,10 +3,11 @@ import { StatusBar } from 'expo-status-bar';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/IconButton';
+import { ModalWindow } from '@/components/ModalWindow';
 import { resolveMediaUrl } from '@/lib/mediaUrl';
 import { colors, spacing } from '@/theme';
 
@@ -27,12 +28,7 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
   const { width, height } = useWindowDimensions();
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}
-    >
+    <ModalWindow onClose={onClose}>
       <StatusBar style="light" />
       <View style={styles.viewer}>
         <PhotoPager
@@ -56,7 +52,7 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
           <IconButton icon={X} label={t('common.close')} variant="translucent" onPress={onClose} />
         </View>
       </View>
-    </Modal>
+    </ModalWindow>
   );
 }
 
