@@ -50,10 +50,19 @@ async def load_records(context: DemoContext) -> None:
                 project.is_hot_launch = True
                 project.launched_at = get_now() - timedelta(hours=HOURS_SINCE_LAUNCH[name])
             context.projects[name] = project
+        vary_cover_photos(context.projects)
         session.add_all(context.projects.values())
         await session.flush()
         for project in context.projects.values():
             session.add_all(build_plans(context, project))
+
+
+def vary_cover_photos(projects_by_name: dict[str, Project]) -> None:
+    """Give each project another cover than the two before it in the alphabetical catalog."""
+    cover_ids: list[UUID] = []
+    for _, project in sorted(projects_by_name.items()):
+        project.photo_ids.sort(key=lambda photo_id: photo_id in cover_ids[-2:])
+        cover_ids.append(project.photo_ids[0])
 
 
 async def store_photos(session: AsyncSession, context: DemoContext, style: str) -> list[UUID]:
