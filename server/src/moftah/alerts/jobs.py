@@ -1,0 +1,29 @@
+from datetime import timedelta
+
+from sqlalchemy import func, select, text
+
+from moftah.alerts.candidates import delete_expired_candidates
+from moftah.alerts.lead_alerts import check_saved_searches
+from moftah.alerts.unit_changes import consume_unit_events
+from moftah.core.clock import get_now
+from moftah.core.jobs import Job, JobContext
+from moftah.notifications.batches import notify_members
+
+ACQUIRE_LOCK = select(func.pg_try_advisory_xact_lock(func.hashtext("moftah_unit_alerts")))
+
+
+async def send_unit_alerts(context: JobContext) -> None:
+    """Report what syncs have changed. It is one transaction, so no alert is lost or repeated."""
+    async with context.session_factory.begin() as session:
+        if not await session.scalar(ACQUIRE_LOCK):
+            return
+        # Compiling the match statement takes longer than running it.
+        await session.execute(text("SET LOCAL jit = off"))
+        now = get_now()
+        await delete_expired_candidates(session, now=now)
+        deliveries = await consume_unit_events(session, now=now)
+        deliveries += await check_saved_searches(session, now=now)
+        await notify_members(session, deliveries)
+
+
+JOBS = [Job(send_unit_alerts, interval=timedelta(seconds=30))]
