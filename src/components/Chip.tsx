@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,11 +14,12 @@ const HIT_SLOP = (sizes.touchTarget - sizes.chip) / 2;
 
 interface ChipProps {
   label: string;
+  icon?: LucideIcon;
   isSelected: boolean;
   onPress: () => void;
 }
 
-export function Chip({ label, isSelected, onPress }: ChipProps): ReactNode {
+export function Chip({ label, icon, isSelected, onPress }: ChipProps): ReactNode {
   return (
     <Touchable
       aria-selected={isSelected}
@@ -25,6 +27,7 @@ export function Chip({ label, isSelected, onPress }: ChipProps): ReactNode {
       onPress={onPress}
       style={[styles.chip, isSelected && styles.selected]}
     >
+      {icon && <Icon icon={icon} size={16} color={colors.text[isSelected ? 'inverse' : 'brand']} />}
       <AppText variant="caption" weight="semibold" color={isSelected ? 'inverse' : 'primary'}>
         {label}
       </AppText>

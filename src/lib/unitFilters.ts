@@ -1,4 +1,4 @@
-import { type GetUnitCountParams, UnitStatus } from '@moftah/api-client';
+import { type GetUnitCountParams, type LeadMatchSummary, UnitStatus } from '@moftah/api-client';
 
 /** What a member has chosen to filter units by. The empty object selects all available units. */
 export type UnitFilters = Omit<GetUnitCountParams, 'searchQuery' | 'project' | 'status'> & {
@@ -25,4 +25,20 @@ export function buildUnitParams(filters: UnitFilters, searchText: string): GetUn
     project: project?.id,
     status: status === 'any' ? Object.values(UnitStatus) : status && [status],
   };
+}
+
+export function hasPaymentLimit(filters: UnitFilters): boolean {
+  return isSet(filters.downPaymentMax) || isSet(filters.monthlyInstalmentMax);
+}
+
+/** Returns the filters behind a lead's matches. The search text is not one of them. */
+export function parseLeadFilters({ filters, project }: LeadMatchSummary): UnitFilters {
+  const values = {
+    ...filters,
+    searchQuery: undefined,
+    status: undefined,
+    isReadyToMove: filters.isReadyToMove || undefined,
+    project: project ?? undefined,
+  };
+  return mergeFilters({}, values);
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { useClientMode } from '@/contexts/ClientModeContext';
 import { LeadQueueProvider } from '@/contexts/LeadQueueContext';
 
 import { LiveUpdates } from './LiveUpdates';
@@ -14,21 +15,27 @@ import { quoteRoutes } from './routes/quotes';
 import { visitRoutes } from './routes/visits';
 import { Stack } from './Stack';
 
+/** In client mode the private routes do not exist, which also removes them from the stack. */
 export function MemberNavigator(): ReactNode {
+  const { isClientMode } = useClientMode();
   return (
     <LeadQueueProvider>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={MemberTabs} />
         {inventoryRoutes}
-        {dealRoutes}
-        {homeRoutes}
-        {leadRoutes}
-        {networkRoutes}
-        {profileRoutes}
-        {quoteRoutes}
-        {visitRoutes}
+        {!isClientMode && (
+          <>
+            {dealRoutes}
+            {homeRoutes}
+            {leadRoutes}
+            {networkRoutes}
+            {profileRoutes}
+            {quoteRoutes}
+            {visitRoutes}
+          </>
+        )}
       </Stack.Navigator>
-      <LiveUpdates />
+      {!isClientMode && <LiveUpdates />}
     </LeadQueueProvider>
   );
 }

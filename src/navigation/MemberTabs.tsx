@@ -1,4 +1,4 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import BuildingComplex from 'lucide-react-native/icons/building-complex';
@@ -10,7 +10,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ClientModeBar } from '@/components/clientMode/ClientModeBar';
 import { Icon } from '@/components/Icon';
+import { useClientMode } from '@/contexts/ClientModeContext';
 import { DealsScreen } from '@/screens/Deals/DealsScreen';
 import { HomeScreen } from '@/screens/Home/HomeScreen';
 import { InventoryScreen } from '@/screens/Inventory/InventoryScreen';
@@ -34,9 +36,13 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function MemberTabs(): ReactNode {
   const { t } = useTranslation();
+  const { isClientMode } = useClientMode();
   const insets = useSafeAreaInsets();
   return (
     <Tab.Navigator
+      tabBar={(tabBarProps) =>
+        isClientMode ? <ClientModeBar /> : <BottomTabBar {...tabBarProps} />
+      }
       screenOptions={({ route }) => ({
         headerShown: false,
         title: t(`tabs.${route.name}`),
@@ -50,11 +56,15 @@ export function MemberTabs(): ReactNode {
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       })}
     >
-      <Tab.Screen name="Home" component={HomeScreen} />
+      {!isClientMode && <Tab.Screen name="Home" component={HomeScreen} />}
       <Tab.Screen name="Inventory" component={InventoryScreen} />
-      <Tab.Screen name="Leads" component={LeadsScreen} />
-      <Tab.Screen name="Deals" component={DealsScreen} />
-      <Tab.Screen name="Network" component={NetworkScreen} />
+      {!isClientMode && (
+        <>
+          <Tab.Screen name="Leads" component={LeadsScreen} />
+          <Tab.Screen name="Deals" component={DealsScreen} />
+          <Tab.Screen name="Network" component={NetworkScreen} />
+        </>
+      )}
     </Tab.Navigator>
   );
 }

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { ClientModeProvider } from '@/contexts/ClientModeContext';
 import { useSession } from '@/contexts/SessionContext';
 import { isRightToLeft } from '@/i18n';
 import { colors } from '@/theme';
@@ -22,7 +23,13 @@ export function RootNavigator(): ReactNode {
   const { session } = useSession();
   return (
     <NavigationContainer theme={navigationTheme} direction={isRightToLeft() ? 'rtl' : 'ltr'}>
-      {session ? <MemberNavigator /> : <SignedOutNavigator />}
+      {session ? (
+        <ClientModeProvider>
+          <MemberNavigator />
+        </ClientModeProvider>
+      ) : (
+        <SignedOutNavigator />
+      )}
     </NavigationContainer>
   );
 }

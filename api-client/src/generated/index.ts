@@ -14,6 +14,7 @@ export * from './quotes';
 export * from './visits';
 export * from './deals';
 export * from './cobroke';
+export * from './alerts';
 export * from './home';
 export * from './updates';
 export * from './admin-audit';

@@ -5,7 +5,7 @@ from dataclasses import replace
 from sqlalchemy import select
 
 from dev.demo.context import DemoContext
-from dev.demo.sheet_files import ENGLISH_FORMATS
+from dev.demo.sheet_files import SheetFormat, build_csv
 from dev.demo.units import FEATURED_UNITS
 from dev.settings import LOOPBACK_HOST, SHEET_DIRECTORY, SHEET_HOST_PORT
 from moftah.alerts.jobs import send_unit_alerts
@@ -39,7 +39,7 @@ async def load_records(context: DemoContext) -> None:
 
 
 async def sync_new_phase(context: DemoContext) -> None:
-    template_unit, sheet_format = FEATURED_UNITS[0], ENGLISH_FORMATS[0]
+    template_unit, sheet_format = FEATURED_UNITS[0], SheetFormat("csv", build_csv)
     path = SHEET_DIRECTORY / f"phase-2.{sheet_format.extension}"
     source = SheetSource(
         developer_id=context.projects[template_unit.project].developer_id,

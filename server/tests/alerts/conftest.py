@@ -3,8 +3,8 @@ from sqlalchemy import select
 
 from moftah.alerts.jobs import send_unit_alerts
 from moftah.notifications.models import Notification
-from tests.factories.leads import create_lead
 from tests.factories.catalog import create_project
+from tests.factories.leads import create_lead
 from tests.factories.sheets import create_sheet_source
 from tests.sheets.conftest import SheetDriver
 from tests.sheets.files import build_price_list

@@ -3,7 +3,7 @@ from datetime import datetime, timedelta
 
 import pytest
 import time_machine
-from sqlalchemy import Engine, event, select
+from sqlalchemy import select
 
 from moftah.alerts.jobs import send_unit_alerts
 from moftah.core.clock import CAIRO
@@ -13,6 +13,7 @@ from tests.factories.leads import create_lead
 from tests.factories.members import create_member
 from tests.sheets.files import HEADER, build_csv, build_price_list
 from tests.support.notified_members import list_notified_member_ids
+from tests.support.statements import record_statements
 
 NOON = datetime(2027, 3, 1, 12, tzinfo=CAIRO)
 
@@ -80,7 +81,9 @@ async def test_concurrent_workers_send_one_alert(job_context, session, member, s
 
 
 @pytest.mark.parametrize("hours", [1, 20])
-async def test_second_alert_is_not_sent_before_the_next_morning(session, clock, run_alert_job, hours):
+async def test_second_alert_is_not_sent_before_the_next_morning(
+    session, clock, run_alert_job, hours
+):
     await create_released_unit(session)
 
     clock.shift(timedelta(hours=hours))
@@ -133,7 +136,7 @@ async def test_reassigned_lead_alerts_neither_member(session, lead, saved_search
 async def test_alert_is_pushed_to_a_registered_phone(
     client, session, member, saved_search, run_alert_job
 ):
-    await client.put("PUSHPATH", json={"platform": "ios", "token": "device-token"})
+    await client.put("/push/device", json={"platform": "ios", "token": "device-token"})
     member.push_opt_in = True
     await create_released_unit(session)
 

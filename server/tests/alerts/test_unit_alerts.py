@@ -36,7 +36,11 @@ async def test_owner_of_an_open_deal_is_told_of_unlisting(deal, sync_sheet, run_
 
     (alert,) = await run_alert_job()
 
-    assert (alert.kind, alert.member_id, alert.ref_id) == ("unit_unlisted", deal.owner_id, deal.unit_id)
+    assert (alert.kind, alert.member_id, alert.ref_id) == (
+        "unit_unlisted",
+        deal.owner_id,
+        deal.unit_id,
+    )
 
 
 async def test_change_is_reported_once(deal, sync_sheet, run_alert_job):

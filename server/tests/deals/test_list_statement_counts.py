@@ -1,9 +1,9 @@
 import pytest
-from sqlalchemy import Engine, event
 
 from tests.deals.api import get_json
 from tests.factories.cobroke import create_offer, create_offer_request
 from tests.factories.deals import create_deal, create_deal_split
+from tests.support.statements import record_statements
 
 
 async def create_list_items(session, member, *, item_count):
@@ -15,16 +15,8 @@ async def create_list_items(session, member, *, item_count):
 
 
 async def count_statements(client, path):
-    statements = []
-
-    def record_statement(_connection, _cursor, statement, *_):
-        statements.append(statement)
-
-    event.listen(Engine, "before_cursor_execute", record_statement)
-    try:
+    with record_statements() as statements:
         await get_json(client, path)
-    finally:
-        event.remove(Engine, "before_cursor_execute", record_statement)
     return len(statements)
 
 

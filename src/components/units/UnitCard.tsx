@@ -3,13 +3,14 @@ import type { LucideIcon } from 'lucide-react-native';
 import Flame from 'lucide-react-native/icons/flame';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Card, Divider } from '@/components/Card';
+import { HiddenFromClient } from '@/components/clientMode/HiddenFromClient';
 import { Icon } from '@/components/Icon';
 import { Thumbnail } from '@/components/Photo';
 import { formatCompactNumber, formatEgp } from '@/lib/numbers';
@@ -17,7 +18,9 @@ import { isolateLeftToRight, joinParts } from '@/lib/text';
 import { formatLabeledDelivery, formatSyncTime, formatUnitLayout, isStale } from '@/lib/units';
 import { globalStyles, spacing } from '@/theme';
 
+import { MatchingPlanSummary } from './MatchingPlanSummary';
 import { StaleBadge } from './StaleBadge';
+import { UnitChangeBadges } from './UnitChangeBadges';
 import { UnitStatusBadge } from './UnitStatusBadge';
 
 export const UNIT_THUMBNAIL_SIZE = 84;
@@ -28,7 +31,11 @@ interface UnitCardProps {
   onPress: (unit: UnitSummary) => void;
 }
 
-export function UnitCard({ unit, developer, onPress }: UnitCardProps): ReactNode {
+export const UnitCard = memo(function UnitCard({
+  unit,
+  developer,
+  onPress,
+}: UnitCardProps): ReactNode {
   const delivery = formatLabeledDelivery(unit);
 
   return (
@@ -56,9 +63,10 @@ export function UnitCard({ unit, developer, onPress }: UnitCardProps): ReactNode
               <UnitStatusBadge status={unit.status} />
             )}
           </View>
+          <UnitChangeBadges unit={unit} />
         </View>
       </View>
-      <Divider />
+      {unit.matchingPlan ? <MatchingPlanSummary plan={unit.matchingPlan} /> : <Divider />}
       <View style={styles.wrappingRow}>
         {delivery !== null && <Footnote icon={KeyRound} text={delivery} />}
         {developer && (
@@ -70,7 +78,7 @@ export function UnitCard({ unit, developer, onPress }: UnitCardProps): ReactNode
       </View>
     </Card>
   );
-}
+});
 
 /** The title has room for one badge, and a stale price matters more than a launch. */
 function PriorityBadge({ unit, developer }: Omit<UnitCardProps, 'onPress'>): ReactNode {
@@ -82,7 +90,9 @@ function PriorityBadge({ unit, developer }: Omit<UnitCardProps, 'onPress'>): Rea
 function PayoutBadge({ payoutEgp }: { payoutEgp: number }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Badge label={t('unit.earn', { amount: formatCompactNumber(payoutEgp) })} tone="success" />
+    <HiddenFromClient>
+      <Badge label={t('unit.earn', { amount: formatCompactNumber(payoutEgp) })} tone="success" />
+    </HiddenFromClient>
   );
 }
 

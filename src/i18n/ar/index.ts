@@ -5,6 +5,7 @@ import deals from './deals.json';
 import home from './home.json';
 import inventory from './inventory.json';
 import leads from './leads.json';
+import matching from './matching.json';
 import network from './network.json';
 import notifications from './notifications.json';
 import profile from './profile.json';
@@ -19,6 +20,7 @@ export const ar = {
   ...home,
   ...inventory,
   ...leads,
+  ...matching,
   ...network,
   ...notifications,
   ...profile,
@@ -32,6 +34,7 @@ export const ar = {
     ...home.errors,
     ...inventory.errors,
     ...leads.errors,
+    ...matching.errors,
     ...network.errors,
     ...notifications.errors,
     ...profile.errors,

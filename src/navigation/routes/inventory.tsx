@@ -4,7 +4,8 @@ import { ProjectDetailScreen } from '@/screens/Inventory/ProjectDetailScreen';
 import { UnitDetailScreen } from '@/screens/Inventory/UnitDetailScreen';
 
 export type InventoryParamList = {
-  UnitDetail: { unitId: string };
+  /** planId and leadId preselect the plan and the client of the unit's actions. */
+  UnitDetail: { unitId: string; planId?: string; leadId?: string };
   ProjectDetail: { projectId: string };
 };
 
@@ -14,6 +15,8 @@ export interface InventoryTabParams {
   searchQuery?: string;
   isHotLaunch?: boolean;
   unitFilters?: UnitFilters;
+  /** The lead that the member is searching for. */
+  lead?: { id: string; name: string };
 }
 
 export const inventoryRoutes = (

@@ -2,6 +2,7 @@ import { Stack } from '@/navigation/Stack';
 import { CilDetailScreen } from '@/screens/Leads/CilDetailScreen';
 import { EditLeadScreen } from '@/screens/Leads/EditLeadScreen';
 import { LeadDetailScreen } from '@/screens/Leads/LeadDetailScreen';
+import { LeadMatchesScreen } from '@/screens/Leads/LeadMatchesScreen';
 import { LeadNoteScreen } from '@/screens/Leads/LeadNoteScreen';
 import { MyCilsScreen } from '@/screens/Leads/MyCilsScreen';
 import { NewLeadScreen } from '@/screens/Leads/NewLeadScreen';
@@ -11,6 +12,7 @@ export type LeadParamList = {
   /** rejectedLeadId opens a queued lead that the server refused, for correction. */
   NewLead: { rejectedLeadId: string } | undefined;
   LeadDetail: { leadId: string };
+  LeadMatches: { leadId: string };
   EditLead: { leadId: string };
   LeadNote: { leadId: string; note?: { id: string; text: string } };
   RegisterCil: { leadId: string; projectId?: string };
@@ -22,6 +24,7 @@ export const leadRoutes = (
   <>
     <Stack.Screen name="NewLead" component={NewLeadScreen} />
     <Stack.Screen name="LeadDetail" component={LeadDetailScreen} />
+    <Stack.Screen name="LeadMatches" component={LeadMatchesScreen} />
     <Stack.Screen name="EditLead" component={EditLeadScreen} />
     <Stack.Screen name="LeadNote" component={LeadNoteScreen} />
     <Stack.Screen name="RegisterCil" component={RegisterCilScreen} />

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { HiddenFromClient } from '@/components/clientMode/HiddenFromClient';
 import { SectionHeader } from '@/components/SectionHeader';
 import { ProjectVisitSlots } from '@/components/visits/ProjectVisitSlots';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -52,7 +53,9 @@ export function ProjectDetailScreen({ route }: ScreenProps<'ProjectDetail'>): Re
           )}
           <UnitTypesSection project={project} />
           <ProjectPlansSection project={project} />
-          <ProjectVisitSlots projectId={project.id} />
+          <HiddenFromClient>
+            <ProjectVisitSlots projectId={project.id} />
+          </HiddenFromClient>
         </>
       )}
     </GalleryScreen>

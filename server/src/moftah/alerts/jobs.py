@@ -1,6 +1,7 @@
 from datetime import timedelta
 
 from sqlalchemy import func, select, text
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from moftah.alerts.candidates import delete_expired_candidates
 from moftah.alerts.lead_alerts import check_saved_searches
@@ -13,17 +14,20 @@ ACQUIRE_LOCK = select(func.pg_try_advisory_xact_lock(func.hashtext("moftah_unit_
 
 
 async def send_unit_alerts(context: JobContext) -> None:
-    """Report what syncs have changed. It is one transaction, so no alert is lost or repeated."""
     async with context.session_factory.begin() as session:
-        if not await session.scalar(ACQUIRE_LOCK):
-            return
-        # Compiling the match statement takes longer than running it.
-        await session.execute(text("SET LOCAL jit = off"))
-        now = get_now()
-        await delete_expired_candidates(session, now=now)
-        deliveries = await consume_unit_events(session, now=now)
-        deliveries += await check_saved_searches(session, now=now)
-        await notify_members(session, deliveries)
+        if await session.scalar(ACQUIRE_LOCK):
+            await report_unit_changes(session)
+
+
+async def report_unit_changes(session: AsyncSession) -> None:
+    """Consume the events and send their alerts in one transaction, so none is lost or repeated."""
+    # PostgreSQL would otherwise compile the match statement, even with no rows to check.
+    await session.execute(text("SET LOCAL jit = off"))
+    now = get_now()
+    await delete_expired_candidates(session, now=now)
+    deliveries = await consume_unit_events(session, now=now)
+    deliveries += await check_saved_searches(session, now=now)
+    await notify_members(session, deliveries)
 
 
 JOBS = [Job(send_unit_alerts, interval=timedelta(seconds=30))]

@@ -4,7 +4,6 @@ inventory/filters.py builds conditions from the values of one search. Here the v
 and NULL means that the filter is unset. A seeded test holds the two to the same results.
 """
 
-from collections.abc import Callable
 from typing import Any
 from uuid import UUID
 
@@ -81,7 +80,10 @@ def build_searches(search_condition: Condition) -> CTE:
         SavedSearch.checked_at,
         SavedSearch.city_keys,
         SavedSearch.search_terms,
-        *(filters[name].label(name) for name in ("project", "developer", "type", "is_ready_to_move")),
+        *(
+            filters[name].label(name)
+            for name in ("project", "developer", "type", "is_ready_to_move")
+        ),
         *(cast(filters[name], BigInteger).label(name) for name in INTEGER_FILTER_NAMES),
     ]
     return materialize_rows(select(*columns).where(search_condition), "searches")

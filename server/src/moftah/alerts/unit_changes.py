@@ -3,13 +3,13 @@
 from datetime import datetime, timedelta
 
 from sqlalchemy import CTE, Subquery, delete, false, func, select, true, union_all
-from sqlalchemy.dialects.postgresql import aggregate_order_by, array_agg
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from moftah.alerts.candidates import build_candidate_upsert
 from moftah.alerts.messages import UnitChange, build_unit_change_message
-from moftah.deals.models import ACTIVE_DEAL_STAGES, Deal
 from moftah.catalog.models import Project
+from moftah.deals.models import ACTIVE_DEAL_STAGES, Deal
 from moftah.inventory.models import Unit, UnitEvent, UnitEventKind
 from moftah.members.models import Member, MemberStatus
 from moftah.notifications.batches import Delivery
@@ -56,8 +56,8 @@ async def consume_unit_events(session: AsyncSession, *, now: datetime) -> list[D
 def build_net_changes() -> CTE:
     """Return a CTE that deletes every event and has one row per changed unit."""
     events = delete(UnitEvent).returning(*UnitEvent.__table__.c).cte("events").c
-    first_prices = array_agg(aggregate_order_by(events.previous_price_egp, events.created_at))
-    last_prices = array_agg(aggregate_order_by(events.price_egp, events.created_at.desc()))
+    first_prices = func.array_agg(aggregate_order_by(events.previous_price_egp, events.created_at))
+    last_prices = func.array_agg(aggregate_order_by(events.price_egp, events.created_at.desc()))
     return (
         select(
             events.unit_id,

@@ -11,7 +11,7 @@ def split_search_terms(search_query: str | None) -> list[str]:
     return sorted({build_search_key(word) for word in (search_query or "").split()} - {""})
 
 
-def build_project_term_condition(term: str) -> ColumnElement[bool]:
+def build_project_term_condition(term: str | ColumnElement[str]) -> ColumnElement[bool]:
     """Return a condition for the projects whose name, developer or location contains term."""
     return or_(
         Project.search_key.contains(term),

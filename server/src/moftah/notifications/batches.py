@@ -46,11 +46,17 @@ async def enqueue_push_messages(
     notification_ids = await session.scalars(
         select(Notification.id).where(
             Notification.id == any_(literal(list(deliveries_by_id), ARRAY(Uuid))),
-            Notification.member_id.in_(select_push_targets().with_only_columns(Member.id, maintain_column_froms=True)),
+            Notification.member_id.in_(
+                select_push_targets().with_only_columns(Member.id, maintain_column_froms=True)
+            ),
         )
     )
-    payloads = [PushPayload(notification_id=notification_id) for notification_id in notification_ids]
-    rows = [{"id": uuid4(), "channel": OutboxChannel.PUSH, "payload": payload} for payload in payloads]
+    payloads = [
+        PushPayload(notification_id=notification_id) for notification_id in notification_ids
+    ]
+    rows = [
+        {"id": uuid4(), "channel": OutboxChannel.PUSH, "payload": payload} for payload in payloads
+    ]
     await insert_rows(session, OutboxMessage, rows)
 
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { HiddenFromClient } from '@/components/clientMode/HiddenFromClient';
 import { IconTile } from '@/components/IconTile';
 import { globalStyles, spacing, tones } from '@/theme';
 
@@ -16,20 +17,22 @@ interface CommissionCardProps {
 /** What the member earns on a unit or in a project. */
 export function CommissionCard({ title, caption, value }: CommissionCardProps): ReactNode {
   return (
-    <Card style={styles.card}>
-      <IconTile icon={Wallet} tone="success" />
-      <View accessible style={styles.content}>
-        <View style={globalStyles.shrink}>
-          <AppText variant="title">{title}</AppText>
-          <AppText variant="caption" color="onTint">
-            {caption}
+    <HiddenFromClient>
+      <Card style={styles.card}>
+        <IconTile icon={Wallet} tone="success" />
+        <View accessible style={styles.content}>
+          <View style={globalStyles.shrink}>
+            <AppText variant="title">{title}</AppText>
+            <AppText variant="caption" color="onTint">
+              {caption}
+            </AppText>
+          </View>
+          <AppText variant="section" color="success">
+            {value}
           </AppText>
         </View>
-        <AppText variant="section" color="success">
-          {value}
-        </AppText>
-      </View>
-    </Card>
+      </Card>
+    </HiddenFromClient>
   );
 }
 

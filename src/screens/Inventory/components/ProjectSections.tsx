@@ -17,10 +17,10 @@ import { formatArea, formatCompactEgp, formatPercent } from '@/lib/numbers';
 import { formatPlanTerms, listPlanConditions } from '@/lib/plans';
 import { formatAvailableCount, formatStartingPrice } from '@/lib/projects';
 import { joinParts } from '@/lib/text';
+import { formatRange } from '@/lib/unitFilterLabels';
 import { formatSyncTime, isStale } from '@/lib/units';
 import { globalStyles } from '@/theme';
 
-import { formatRange } from '../filters/filterLabels';
 import { useOpenProjectUnits } from '../hooks/useOpenProjectUnits';
 import { AmountColumn } from './AmountColumn';
 import { HeroCard } from './HeroCard';

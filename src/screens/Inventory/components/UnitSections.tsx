@@ -28,14 +28,19 @@ interface UnitSectionProps {
 }
 
 export function UnitPlansSection({ unit }: UnitSectionProps): ReactNode {
-  const { canCreateQuote, createQuote } = useUnitActions(unit);
+  const { t } = useTranslation();
+  const { matchingPlanId, canCreateQuote, createQuote } = useUnitActions(unit);
   return (
     <PaymentPlanSection>
       {unit.paymentPlans.map((plan) => (
         <ListRow
           key={plan.id}
           title={formatPlanTerms(plan)}
-          subtitle={joinParts(listPricedConditions(plan))}
+          titleColor={plan.id === matchingPlanId ? 'brand' : 'primary'}
+          subtitle={joinParts([
+            plan.id === matchingPlanId && t('instalmentSearch.matchingPlan'),
+            ...listPricedConditions(plan),
+          ])}
           trailing={<AmountColumn {...formatPlanPayment(plan)} />}
           onPress={canCreateQuote ? () => createQuote(plan.id) : undefined}
         />

@@ -9,6 +9,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
+import { UnitChangeBadges } from '@/components/units/UnitChangeBadges';
 import { UnitStatusBadge } from '@/components/units/UnitStatusBadge';
 import { formatArea, formatEgp } from '@/lib/numbers';
 import { joinParts } from '@/lib/text';
@@ -55,6 +56,7 @@ export function UnitSummaryCard({ unit }: { unit: UnitDetail }): ReactNode {
       <AppText variant="caption" color="secondary">
         {joinParts([formatUnitType(unit), unit.city, developer.name, formatSyncTime(developer)])}
       </AppText>
+      <UnitChangeBadges unit={unit} />
     </HeroCard>
   );
 }

@@ -1,11 +1,13 @@
+import type { UnitSummary } from '@moftah/api-client';
 import { useNavigation } from '@react-navigation/native';
 import BuildingComplex from 'lucide-react-native/icons/building-complex';
 import SearchX from 'lucide-react-native/icons/search-x';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { HiddenFromClient } from '@/components/clientMode/HiddenFromClient';
 import { EmptyState, NoSearchResults } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { ListToolbar } from '@/components/Screen';
@@ -17,20 +19,29 @@ import { useUnits } from '@/queries/units';
 import { globalStyles } from '@/theme';
 
 import { ActiveFilterChips } from '../filters/ActiveFilterChips';
-import { FilterSheet } from '../filters/FilterSheet';
+import { type FilterScope, FilterSheet } from '../filters/FilterSheet';
 import { DEFAULT_UNIT_SORT, type InventoryStore } from '../hooks/useInventoryState';
+import { SaveSearchBar } from './SaveSearchBar';
 import { UnitResultsBar } from './UnitResultsBar';
 
 export function UnitsSegment({ state, updateState }: InventoryStore): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
+  const [filterScope, setFilterScope] = useState<FilterScope | null>(null);
   const appliedSearchText = useDebouncedValue(state.searchText);
   const params = {
     ...buildUnitParams(state.unitFilters, appliedSearchText),
     sort: state.unitSort === DEFAULT_UNIT_SORT ? undefined : state.unitSort,
   };
   const unitsQuery = useUnits(params);
+  const hasFilters = Object.keys(state.unitFilters).length > 0;
+  const isFiltered = hasFilters || state.searchText.trim() !== '';
+  const leadId = state.lead?.id;
+  const openUnit = useCallback(
+    (unit: UnitSummary) =>
+      navigation.navigate('UnitDetail', { unitId: unit.id, planId: unit.matchingPlan?.id, leadId }),
+    [navigation, leadId],
+  );
 
   return (
     <>
@@ -46,7 +57,7 @@ export function UnitsSegment({ state, updateState }: InventoryStore): ReactNode 
             icon={SlidersHorizontal}
             label={t('filters.title')}
             variant="primary"
-            onPress={() => setIsFilterSheetOpen(true)}
+            onPress={() => setFilterScope('all')}
           />
         </View>
       </ListToolbar>
@@ -59,6 +70,7 @@ export function UnitsSegment({ state, updateState }: InventoryStore): ReactNode 
             <ActiveFilterChips
               filters={state.unitFilters}
               onChange={(unitFilters) => updateState({ unitFilters })}
+              onAddPaymentLimits={() => setFilterScope('payments')}
             />
             <UnitResultsBar
               query={unitsQuery}
@@ -69,19 +81,27 @@ export function UnitsSegment({ state, updateState }: InventoryStore): ReactNode 
         }
         emptyState={
           <NoUnits
-            hasFilters={Object.keys(state.unitFilters).length > 0}
+            hasFilters={hasFilters}
             hasSearchText={appliedSearchText !== ''}
             updateState={updateState}
           />
         }
-        onPressUnit={(unit) => navigation.navigate('UnitDetail', { unitId: unit.id })}
+        onPressUnit={openUnit}
       />
-      {isFilterSheetOpen && (
+      <HiddenFromClient>
+        <SaveSearchBar
+          filters={isFiltered ? buildUnitParams(state.unitFilters, state.searchText) : null}
+          lead={state.lead}
+          onClearLead={() => updateState({ lead: undefined })}
+        />
+      </HiddenFromClient>
+      {filterScope && (
         <FilterSheet
+          scope={filterScope}
           filters={state.unitFilters}
           searchText={state.searchText}
           onApply={(unitFilters) => updateState({ unitFilters })}
-          onClose={() => setIsFilterSheetOpen(false)}
+          onClose={() => setFilterScope(null)}
         />
       )}
     </>

@@ -6,9 +6,8 @@ import { RowGroup } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { Touchable } from '@/components/Touchable';
+import { toggleValue } from '@/lib/unitFilterValues';
 import { colors } from '@/theme';
-
-import { toggleValue } from './filterValues';
 
 interface CheckboxListProps {
   options: { id: string; name: string }[];

@@ -4,15 +4,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipRow } from '@/components/Chip';
+import { formatLowerBound } from '@/lib/unitFilterLabels';
 import type { UnitFilters } from '@/lib/unitFilters';
-
-import { formatLowerBound } from './filterLabels';
 import {
   ANY_BEDROOM_COUNT,
   ANY_DELIVERY,
   type FilterControlProps,
   toggleValue,
-} from './filterValues';
+} from '@/lib/unitFilterValues';
 
 const EXACT_YEAR_OFFSETS = [0, 1, 2];
 const EXACT_BEDROOM_COUNTS = [0, 1, 2, 3, 4];

@@ -8,12 +8,12 @@ import { OptionSheet } from '@/components/OptionSheet';
 import { QueryView } from '@/components/QueryView';
 import { formatArea } from '@/lib/numbers';
 import { joinParts } from '@/lib/text';
+import { formatRange, formatStatusFilter } from '@/lib/unitFilterLabels';
+import { type FilterControlProps, getAreaRange } from '@/lib/unitFilterValues';
 import { useUnitFilterOptions } from '@/queries/units';
 
 import { CheckboxList } from './CheckboxList';
-import { formatRange, formatStatusFilter } from './filterLabels';
 import { FilterRow } from './FilterRow';
-import { type FilterControlProps, getAreaRange } from './filterValues';
 import { RangeField } from './RangeField';
 
 const AREA_STEPS_M2 = [40, 60, 80, 100, 120, 140, 160, 180, 200, 250, 300, 400, 500];

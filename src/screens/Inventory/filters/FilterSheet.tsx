@@ -7,19 +7,28 @@ import { Overline } from '@/components/Overline';
 import { TextButton } from '@/components/TextButton';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { buildUnitParams, mergeFilters, type UnitFilters } from '@/lib/unitFilters';
+import {
+  type FilterControlProps,
+  getAreaRange,
+  getPriceRange,
+  isRangeInverted,
+} from '@/lib/unitFilterValues';
 import { formatTotalCount } from '@/lib/units';
 import { useUnitCount } from '@/queries/units';
 
 import { BedroomChips, DeliveryChips, UnitTypeChips } from './FilterChips';
 import { FilterRows } from './FilterRows';
-import { getAreaRange, getPriceRange, isRangeInverted } from './filterValues';
+import { PaymentFields } from './PaymentFields';
 import { RangeField } from './RangeField';
 
 const PRICE_STEPS_EGP = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 12, 14, 16, 18, 20, 25, 30, 40, 50].map(
   (millions) => millions * 1_000_000,
 );
 
+export type FilterScope = 'all' | 'payments';
+
 interface FilterSheetProps {
+  scope: FilterScope;
   filters: UnitFilters;
   searchText: string;
   onApply: (filters: UnitFilters) => void;
@@ -27,6 +36,7 @@ interface FilterSheetProps {
 }
 
 export function FilterSheet({
+  scope,
   filters,
   searchText,
   onApply,
@@ -51,9 +61,11 @@ export function FilterSheet({
 
   return (
     <BottomSheet
-      title={t('filters.title')}
+      title={scope === 'all' ? t('filters.title') : t('instalmentSearch.title')}
       onClose={onClose}
-      headerAction={<TextButton label={t('filters.clearAll')} onPress={() => setDraft({})} />}
+      headerAction={
+        scope === 'all' && <TextButton label={t('filters.clearAll')} onPress={() => setDraft({})} />
+      }
       footer={
         <Button
           label={applyLabel}
@@ -62,21 +74,35 @@ export function FilterSheet({
         />
       }
     >
+      {scope === 'all' ? (
+        <AllFilterControls filters={draft} onChange={updateDraft} />
+      ) : (
+        <PaymentFields autoFocus filters={draft} onChange={updateDraft} />
+      )}
+    </BottomSheet>
+  );
+}
+
+function AllFilterControls({ filters, onChange }: FilterControlProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <PaymentFields filters={filters} onChange={onChange} />
       <Overline>{t('filters.price')}</Overline>
       <RangeField
         minLabel={t('filters.priceMin')}
         maxLabel={t('filters.priceMax')}
         steps={PRICE_STEPS_EGP}
-        range={getPriceRange(draft)}
-        onChange={({ min, max }) => updateDraft({ priceMin: min, priceMax: max })}
+        range={getPriceRange(filters)}
+        onChange={({ min, max }) => onChange({ priceMin: min, priceMax: max })}
       />
       <Overline>{t('filters.delivery')}</Overline>
-      <DeliveryChips filters={draft} onChange={updateDraft} />
+      <DeliveryChips filters={filters} onChange={onChange} />
       <Overline>{t('filters.type')}</Overline>
-      <UnitTypeChips filters={draft} onChange={updateDraft} />
+      <UnitTypeChips filters={filters} onChange={onChange} />
       <Overline>{t('filters.bedrooms')}</Overline>
-      <BedroomChips filters={draft} onChange={updateDraft} />
-      <FilterRows filters={draft} onChange={updateDraft} />
-    </BottomSheet>
+      <BedroomChips filters={filters} onChange={onChange} />
+      <FilterRows filters={filters} onChange={onChange} />
+    </>
   );
 }

@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { IntegerField } from '@/components/IntegerField';
+import { isRangeInverted, type NumberRange } from '@/lib/unitFilterValues';
 import { colors, globalStyles, radius, sizes, spacing } from '@/theme';
 
 import { nativeDirectionStyle } from '../nativeDirection';
-import { isRangeInverted, type NumberRange } from './filterValues';
 
 const THUMB_TOUCH_SIZE = { width: sizes.touchTarget, height: sizes.touchTarget };
 

@@ -4,11 +4,13 @@ import { RefreshControl, ScrollView, StyleSheet, useWindowDimensions, View } fro
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Card } from '@/components/Card';
+import { ClientModeBar } from '@/components/clientMode/ClientModeBar';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { QueryFallback } from '@/components/QueryView';
 import { Footer, Screen, ScreenScrollView } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { CardListSkeleton, SkeletonBlock } from '@/components/Skeleton';
+import { useClientMode } from '@/contexts/ClientModeContext';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { colors, sizes, spacing } from '@/theme';
 
@@ -25,7 +27,11 @@ interface GalleryScreenProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** A detail screen whose photos extend under the status bar, with every state of its query. */
+/**
+ * A detail screen whose photos extend under the status bar, with every state of its query.
+ *
+ * Client mode hides headerAction and footer.
+ */
 export function GalleryScreen<Data extends { photos: string[] }>({
   query,
   title,
@@ -33,6 +39,7 @@ export function GalleryScreen<Data extends { photos: string[] }>({
   footer,
   children,
 }: GalleryScreenProps<Data>): ReactNode {
+  const { isClientMode } = useClientMode();
   const insets = useSafeAreaInsets();
   const galleryHeight = Math.round(useWindowDimensions().height * GALLERY_HEIGHT_RATIO);
   const refreshProps = usePullToRefresh(query.refetch);
@@ -42,11 +49,14 @@ export function GalleryScreen<Data extends { photos: string[] }>({
 
   if (!query.data && !query.isLoading) {
     return (
-      <Screen header={<ScreenHeader title={title} />}>
-        <ScreenScrollView>
-          <QueryFallback query={query} />
-        </ScreenScrollView>
-      </Screen>
+      <>
+        <Screen header={<ScreenHeader title={title} />}>
+          <ScreenScrollView>
+            <QueryFallback query={query} />
+          </ScreenScrollView>
+        </Screen>
+        {isClientMode && <ClientModeBar />}
+      </>
     );
   }
 
@@ -54,7 +64,7 @@ export function GalleryScreen<Data extends { photos: string[] }>({
     <View style={styles.screen}>
       <OverlayHeader
         title={title}
-        trailing={headerAction}
+        trailing={!isClientMode && headerAction}
         isOpaque={isGalleryHidden}
         hasPhoto={photos.length > 0}
       />
@@ -69,7 +79,11 @@ export function GalleryScreen<Data extends { photos: string[] }>({
         <View style={styles.content}>{query.data ? children(query.data) : <DetailSkeleton />}</View>
       </ScrollView>
       <OfflineBanner />
-      {footer && <Footer bottomInset={insets.bottom}>{footer}</Footer>}
+      {isClientMode ? (
+        <ClientModeBar />
+      ) : (
+        footer && <Footer bottomInset={insets.bottom}>{footer}</Footer>
+      )}
     </View>
   );
 }

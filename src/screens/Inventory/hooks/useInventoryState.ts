@@ -12,6 +12,7 @@ interface InventoryState {
   unitFilters: UnitFilters;
   unitSort: UnitSort;
   catalogFilters: { city?: string; isHotLaunch?: true };
+  lead: InventoryTabParams['lead'];
 }
 
 export interface InventoryStore {
@@ -26,6 +27,7 @@ function buildInitialState(params: InventoryTabParams = {}): InventoryState {
     unitFilters: params.unitFilters ?? {},
     unitSort: DEFAULT_UNIT_SORT,
     catalogFilters: params.isHotLaunch ? { isHotLaunch: true } : {},
+    lead: params.lead,
   };
 }
 

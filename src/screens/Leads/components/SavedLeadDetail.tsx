@@ -11,9 +11,11 @@ import { OverflowMenu } from '@/components/OverflowMenu';
 import { Screen, ScreenScrollView } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { useCils } from '@/queries/cils';
+import { useLeadMatchSummary } from '@/queries/leadMatches';
 import { useLead } from '@/queries/leads';
 import { useLeadTimeline } from '@/queries/leadTimeline';
 
+import { LeadMatchesSection } from '../matches/LeadMatchesSection';
 import { ButtonRow } from './ButtonRow';
 import { FollowUpRow } from './FollowUpRow';
 import { FollowUpSheet } from './FollowUpSheet';
@@ -29,6 +31,7 @@ export function SavedLeadDetail({ leadId }: { leadId: string }): ReactNode {
   const [isEditingFollowUp, setIsEditingFollowUp] = useState(false);
   const leadQuery = useLead(leadId);
   const cilsQuery = useCils({ leadId });
+  const matchesQuery = useLeadMatchSummary(leadId);
   const timelineQuery = useLeadTimeline(leadId);
 
   // A reassigned lead is still in the cache.
@@ -36,7 +39,8 @@ export function SavedLeadDetail({ leadId }: { leadId: string }): ReactNode {
   if (!lead) return <LeadFallbackScreen title={t('lead.title')} query={leadQuery} />;
 
   function refetchLead(): Promise<unknown> {
-    return Promise.all([leadQuery.refetch(), cilsQuery.refetch(), timelineQuery.refetch()]);
+    const queries = [leadQuery, cilsQuery, matchesQuery, timelineQuery];
+    return Promise.all(queries.map((query) => query.refetch()));
   }
 
   const menu = (
@@ -88,6 +92,7 @@ export function SavedLeadDetail({ leadId }: { leadId: string }): ReactNode {
             },
           ]}
         />
+        <LeadMatchesSection lead={lead} query={matchesQuery} />
         <LeadTimeline leadId={leadId} query={timelineQuery} />
       </ScreenScrollView>
       {isEditingFollowUp && (

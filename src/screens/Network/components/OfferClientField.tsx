@@ -8,10 +8,9 @@ import { RowGroup } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { LeadPicker } from '@/components/leads/LeadPicker';
 import { ListRow } from '@/components/ListRow';
+import { PickerModal } from '@/components/PickerModal';
 import { formatPhone } from '@/lib/phone';
 import { useLead } from '@/queries/leads';
-
-import { PickerModal } from './PickerModal';
 
 interface OfferClientFieldProps {
   leadId: string | undefined;

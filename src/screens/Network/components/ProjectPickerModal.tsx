@@ -2,9 +2,8 @@ import type { ProjectReference } from '@moftah/api-client';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PickerModal } from '@/components/PickerModal';
 import { ProjectPicker } from '@/components/projects/ProjectPicker';
-
-import { PickerModal } from './PickerModal';
 
 interface ProjectPickerModalProps {
   onSelect: (project: ProjectReference) => void;

@@ -931,6 +931,20 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "match_candidates",
+        sa.Column("unit_id", sa.Uuid(), nullable=False),
+        sa.Column("is_released", sa.Boolean(), nullable=False),
+        sa.Column("previous_price_egp", sa.BigInteger(), nullable=False),
+        sa.Column("found_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["unit_id"], ["units.id"], name=op.f("fk_match_candidates_unit_id")
+        ),
+        sa.PrimaryKeyConstraint("unit_id", name=op.f("pk_match_candidates")),
+    )
+    op.create_index(
+        op.f("ix_match_candidates_found_at"), "match_candidates", ["found_at"], unique=False
+    )
+    op.create_table(
         "quotes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("number", sa.Integer(), sa.Identity(always=False, start=1001), nullable=False),
@@ -973,6 +987,20 @@ def upgrade() -> None:
     op.create_index(op.f("ix_quotes_pdf_id"), "quotes", ["pdf_id"], unique=False)
     op.create_index(op.f("ix_quotes_plan_id"), "quotes", ["plan_id"], unique=False)
     op.create_index(op.f("ix_quotes_unit_id"), "quotes", ["unit_id"], unique=False)
+    op.create_table(
+        "saved_searches",
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("lead_id", sa.Uuid(), nullable=False),
+        sa.Column("filters", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("city_keys", sa.ARRAY(sa.Text()), nullable=True),
+        sa.Column("search_terms", sa.ARRAY(sa.Text()), nullable=True),
+        sa.Column("checked_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["lead_id"], ["leads.id"], name=op.f("fk_saved_searches_lead_id")),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_saved_searches_member_id")
+        ),
+        sa.PrimaryKeyConstraint("member_id", "lead_id", name=op.f("pk_saved_searches")),
+    )
     op.create_table(
         "unit_events",
         sa.Column("id", sa.Uuid(), nullable=False),

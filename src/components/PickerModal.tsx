@@ -2,11 +2,11 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal } from 'react-native';
 
-import { IconButton } from '@/components/IconButton';
-import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
+import { IconButton } from './IconButton';
+import { ModalWindow } from './ModalWindow';
+import { Screen } from './Screen';
+import { ScreenHeader } from './ScreenHeader';
 
 interface PickerModalProps extends PropsWithChildren {
   title: string;
@@ -18,18 +18,13 @@ export function PickerModal({ title, onClose, children }: PickerModalProps): Rea
   const { t } = useTranslation();
   const closeButton = <IconButton icon={X} label={t('common.close')} onPress={onClose} />;
   return (
-    <Modal
-      animationType="slide"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
+    <ModalWindow onClose={onClose}>
       {/* The modal also covers the tab bar, so Screen must apply the bottom inset itself. */}
       <BottomTabBarHeightContext value={undefined}>
         <Screen header={<ScreenHeader title={title} leading={null} trailing={closeButton} />}>
           {children}
         </Screen>
       </BottomTabBarHeightContext>
-    </Modal>
+    </ModalWindow>
   );
 }

@@ -1,10 +1,10 @@
 import type { DeveloperSummary } from '@moftah/api-client';
 
 import { i18n } from '@/i18n';
-import { formatArea, formatCompactNumber } from '@/lib/numbers';
-import { isolateLeftToRight } from '@/lib/text';
-import type { UnitFilters } from '@/lib/unitFilters';
 
+import { formatArea, formatCompactNumber, formatNumber } from './numbers';
+import { isolateLeftToRight } from './text';
+import type { UnitFilters } from './unitFilters';
 import {
   ANY_BEDROOM_COUNT,
   ANY_DELIVERY,
@@ -12,7 +12,7 @@ import {
   getPriceRange,
   type NumberRange,
   toggleValue,
-} from './filterValues';
+} from './unitFilterValues';
 
 interface ActiveFilter {
   label: string;
@@ -51,6 +51,13 @@ function formatBedroomFilter({ bedroomCount = null, bedroomCountMin }: UnitFilte
   return bedroomCount === null ? null : i18n.t('unit.bedrooms', { count: bedroomCount });
 }
 
+function formatPaymentLimit(
+  labelKey: 'plan.downPaymentAmount' | 'instalmentSearch.monthlyAmount',
+  amountEgp: number | null = null,
+): string | null {
+  return amountEgp === null ? null : i18n.t(labelKey, { amount: formatNumber(amountEgp) });
+}
+
 export function listActiveFilters(
   filters: UnitFilters,
   developers: DeveloperSummary[],
@@ -61,6 +68,12 @@ export function listActiveFilters(
   }
 
   const priceLabel = formatRange(getPriceRange(filters), formatCompactNumber);
+  addFilter(formatPaymentLimit('plan.downPaymentAmount', filters.downPaymentMax), {
+    downPaymentMax: null,
+  });
+  addFilter(formatPaymentLimit('instalmentSearch.monthlyAmount', filters.monthlyInstalmentMax), {
+    monthlyInstalmentMax: null,
+  });
   addFilter(filters.project?.name, { project: undefined });
   addFilter(priceLabel, { priceMin: null, priceMax: null });
   addFilter(formatDeliveryFilter(filters), ANY_DELIVERY);
