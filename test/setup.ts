@@ -1,3 +1,5 @@
+import { globalAgent } from 'node:http';
+
 import '@shopify/flash-list/jestSetup';
 
 import { httpClient } from '@moftah/api-client';
@@ -44,3 +46,6 @@ beforeEach(async () => {
   httpClient.interceptors.request.clear();
   await Promise.all([server.resetState(), AsyncStorage.clear(), i18n.changeLanguage('en')]);
 });
+
+// Test files share Node's pool of sockets, and each file's copy of axios adds listeners to them.
+afterAll(() => globalAgent.destroy());
