@@ -1,8 +1,9 @@
-import { getErrorCode } from '@moftah/api-client';
 import type { UseQueryResult } from '@tanstack/react-query';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+
+import { getAccessibleData } from '@/lib/queryData';
 
 import { EmptyState } from './EmptyState';
 import { ErrorState } from './ErrorState';
@@ -44,9 +45,6 @@ interface QueryViewProps<Data> {
 
 /** Renders children with the query's data, cached or fresh, or else the query's state. */
 export function QueryView<Data>({ query, skeleton, children }: QueryViewProps<Data>): ReactNode {
-  // A record that the member can no longer open is not shown from the cache.
-  if (query.data === undefined || getErrorCode(query.error) === 'not_found') {
-    return <QueryFallback query={query} skeleton={skeleton} />;
-  }
-  return children(query.data);
+  const data = getAccessibleData(query);
+  return data === undefined ? <QueryFallback query={query} skeleton={skeleton} /> : children(data);
 }

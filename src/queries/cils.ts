@@ -24,7 +24,8 @@ import {
 import { cursorPaging } from '@/lib/paging';
 import { getPersistenceOptions } from '@/lib/queryPersistence';
 
-import { rootKeys, useInvalidateResources } from './rootKeys';
+import { useInvalidateRecord } from './invalidation';
+import { rootKeys } from './rootKeys';
 
 export function useCils(
   params: ListCilsParams,
@@ -62,7 +63,7 @@ function useCilMutation<Variables>(
     mutationFn,
     onSuccess: (cil) => queryClient.setQueryData([rootKeys.cils, 'detail', cil.id], cil),
     // A 409 also means that the cached state is out of date.
-    onSettled: useInvalidateResources('cils', 'leads', 'home'),
+    onSettled: useInvalidateRecord('cil'),
   });
 }
 

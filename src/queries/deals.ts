@@ -29,7 +29,8 @@ import {
 import { cursorPaging } from '@/lib/paging';
 import { getPersistenceOptions } from '@/lib/queryPersistence';
 
-import { rootKeys, useInvalidateResources } from './rootKeys';
+import { useInvalidateRecord } from './invalidation';
+import { rootKeys } from './rootKeys';
 
 type DealMutation<Variables = void> = UseMutationResult<DealDetail, Error, Variables>;
 
@@ -72,7 +73,7 @@ function useDealMutation<Variables = void>(
   return useMutation({
     mutationFn,
     onSuccess: (deal) => queryClient.setQueryData(getDealKey(deal.id), deal),
-    onSettled: useInvalidateResources('deals', 'leads', 'offers', 'units', 'projects', 'home'),
+    onSettled: useInvalidateRecord('deal'),
   });
 }
 

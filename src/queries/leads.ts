@@ -29,7 +29,8 @@ import {
 import { cursorPaging, flattenPages } from '@/lib/paging';
 import { getPersistenceOptions } from '@/lib/queryPersistence';
 
-import { rootKeys, useInvalidateResources } from './rootKeys';
+import { useInvalidateRecord } from './invalidation';
+import { rootKeys } from './rootKeys';
 
 type LeadPages = InfiniteData<PageLeadListItem>;
 
@@ -109,6 +110,6 @@ export function useUpdateLead(leadId: string): UseMutationResult<LeadDetail, Err
   return useMutation({
     mutationFn: (changes) => updateLead(leadId, changes),
     onSuccess: (lead) => queryClient.setQueryData([rootKeys.leads, 'detail', leadId], lead),
-    onSettled: useInvalidateResources('leads', 'home', 'deals', 'visits'),
+    onSettled: useInvalidateRecord('lead'),
   });
 }

@@ -29,7 +29,8 @@ import {
 import { cursorPaging } from '@/lib/paging';
 import { getPersistenceOptions } from '@/lib/queryPersistence';
 
-import { rootKeys, useInvalidateResources } from './rootKeys';
+import { useInvalidateRecord } from './invalidation';
+import { rootKeys } from './rootKeys';
 
 type OfferMutation<Variables = void> = UseMutationResult<OfferDetail, Error, Variables>;
 
@@ -64,7 +65,7 @@ function useOfferMutation<Variables = void>(
   return useMutation({
     mutationFn,
     onSuccess: (offer) => queryClient.setQueryData(getOfferKey(offer.id), offer),
-    onSettled: useInvalidateResources('offers', 'deals', 'home'),
+    onSettled: useInvalidateRecord('offer'),
   });
 }
 

@@ -22,8 +22,10 @@ import {
 } from '@tanstack/react-query';
 
 import { cursorPaging } from '@/lib/paging';
+import { getPersistenceOptions } from '@/lib/queryPersistence';
 import type { UploadFile } from '@/services/uploadFile';
 
+import { useInvalidateRecord } from './invalidation';
 import { uploadMedia } from './media';
 import { rootKeys, useInvalidateResources } from './rootKeys';
 
@@ -45,6 +47,7 @@ export function useQuotes(
     queryFn: ({ pageParam, signal }) => listQuotes({ searchQuery, cursor: pageParam }, { signal }),
     placeholderData: keepPreviousData,
     ...cursorPaging,
+    ...getPersistenceOptions(),
   });
 }
 
@@ -52,13 +55,14 @@ export function useQuote(quoteId: string): UseQueryResult<QuoteDetail> {
   return useQuery({
     queryKey: [rootKeys.quotes, 'detail', quoteId],
     queryFn: () => getQuote(quoteId),
+    ...getPersistenceOptions(),
   });
 }
 
 export function useCreateQuote(): UseMutationResult<QuoteDetail, Error, QuoteCreate> {
   return useMutation({
     mutationFn: (quote) => createQuote(quote),
-    onSuccess: useInvalidateResources('quotes', 'leads'),
+    onSuccess: useInvalidateRecord('quote'),
     // A refusal means that the cached unit or its plans are out of date.
     onError: useInvalidateResources('units'),
   });
@@ -82,6 +86,6 @@ export function useUploadQuotePdf(): UseMutationResult<QuoteDetail, Error, Quote
 export function useDeleteQuote(): UseMutationResult<unknown, Error, string> {
   return useMutation({
     mutationFn: (quoteId) => deleteQuote(quoteId),
-    onSuccess: useInvalidateResources('quotes', 'leads'),
+    onSuccess: useInvalidateRecord('quote'),
   });
 }

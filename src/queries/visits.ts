@@ -22,12 +22,21 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { cursorPaging } from '@/lib/paging';
+import { cursorPaging, flattenPages } from '@/lib/paging';
+import { getPersistenceOptions } from '@/lib/queryPersistence';
 
-import { rootKeys, useInvalidateResources } from './rootKeys';
+import { useInvalidateRecord } from './invalidation';
+import { rootKeys } from './rootKeys';
 
-const getDetailKey = (visitId: string): string[] => [rootKeys.visits, 'detail', visitId];
+function getVisitKey(visitId: string): string[] {
+  return [rootKeys.visits, 'detail', visitId];
+}
 
+function getVisitListKey(period: VisitPeriod): string[] {
+  return [rootKeys.visits, 'list', period];
+}
+
+type VisitPages = InfiniteData<PageVisitSummary>;
 export type OpenSlotsQuery = UseInfiniteQueryResult<InfiniteData<PageVisitSlotSummary>>;
 
 export function useOpenVisitSlots(projectId: string | undefined): OpenSlotsQuery {
@@ -42,18 +51,27 @@ export function useOpenVisitSlots(projectId: string | undefined): OpenSlotsQuery
   });
 }
 
-export function useVisits(
-  period: VisitPeriod,
-): UseInfiniteQueryResult<InfiniteData<PageVisitSummary>> {
+export function useVisits(period: VisitPeriod): UseInfiniteQueryResult<VisitPages> {
   return useInfiniteQuery({
-    queryKey: [rootKeys.visits, 'list', period],
+    queryKey: getVisitListKey(period),
     queryFn: ({ pageParam }) => listVisits({ period, cursor: pageParam }),
     ...cursorPaging,
+    ...getPersistenceOptions({ isPinned: period === 'upcoming' }),
   });
 }
 
+/** Until the server answers, and offline, the data is the visit's row in the cached upcoming list. */
 export function useVisit(visitId: string): UseQueryResult<VisitSummary> {
-  return useQuery({ queryKey: getDetailKey(visitId), queryFn: () => getVisit(visitId) });
+  const queryClient = useQueryClient();
+  return useQuery({
+    queryKey: getVisitKey(visitId),
+    queryFn: () => getVisit(visitId),
+    placeholderData() {
+      const pages = queryClient.getQueryData<VisitPages>(getVisitListKey('upcoming'));
+      return flattenPages(pages).find(({ id }) => id === visitId);
+    },
+    ...getPersistenceOptions(),
+  });
 }
 
 function useVisitMutation<Variables>(
@@ -62,9 +80,9 @@ function useVisitMutation<Variables>(
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn,
-    onSuccess: (visit) => queryClient.setQueryData(getDetailKey(visit.id), visit),
+    onSuccess: (visit) => queryClient.setQueryData(getVisitKey(visit.id), visit),
     // A conflict also means that the cached slots or visits are out of date.
-    onSettled: useInvalidateResources('visits', 'leads', 'home'),
+    onSettled: useInvalidateRecord('visit'),
   });
 }
 

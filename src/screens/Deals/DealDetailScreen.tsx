@@ -11,6 +11,7 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
 import { TextButton } from '@/components/TextButton';
 import { formatDealNumber, isPayoutVoided } from '@/lib/deals';
+import { getAccessibleData } from '@/lib/queryData';
 import type { ScreenProps } from '@/navigation/types';
 import { useDeal } from '@/queries/deals';
 
@@ -27,7 +28,7 @@ import { PayoutTrackerCard } from './components/PayoutTrackerCard';
 export function DealDetailScreen({ route }: ScreenProps<'DealDetail'>): ReactNode {
   const { t } = useTranslation();
   const dealQuery = useDeal(route.params.dealId);
-  const deal = dealQuery.data;
+  const deal = getAccessibleData(dealQuery);
   const title = deal
     ? t('deal.numberedTitle', { number: formatDealNumber(deal) })
     : t('deal.title');

@@ -1,4 +1,4 @@
-import { getErrorCode, type OfferDetail } from '@moftah/api-client';
+import type { OfferDetail } from '@moftah/api-client';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +14,7 @@ import { Screen, ScreenScrollView } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SectionHeader } from '@/components/SectionHeader';
 import { CardListSkeleton } from '@/components/Skeleton';
+import { getAccessibleData } from '@/lib/queryData';
 import type { ScreenProps } from '@/navigation/types';
 import { useOffer } from '@/queries/offers';
 
@@ -27,7 +28,7 @@ export function OfferDetailScreen({ navigation, route }: ScreenProps<'OfferDetai
   const { offerId } = route.params;
   const { t } = useTranslation();
   const offerQuery = useOffer(offerId);
-  const visibleOffer = getErrorCode(offerQuery.error) === 'not_found' ? null : offerQuery.data;
+  const visibleOffer = getAccessibleData(offerQuery);
 
   function renderPrimaryAction(offer: OfferDetail): ReactNode {
     const { canPickUp, canClose, canWithdraw, canRelease } = offer.actions;

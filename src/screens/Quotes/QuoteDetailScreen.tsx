@@ -5,6 +5,7 @@ import { Button } from '@/components/Button';
 import { QueryFallback } from '@/components/QueryView';
 import { Screen, ScreenScrollView } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { getAccessibleData } from '@/lib/queryData';
 import { formatQuoteNumber } from '@/lib/quotes';
 import type { ScreenProps } from '@/navigation/types';
 import { useQuote } from '@/queries/quotes';
@@ -17,7 +18,7 @@ import { useQuoteSharing } from './hooks/useQuoteSharing';
 export function QuoteDetailScreen({ route }: ScreenProps<'QuoteDetail'>): ReactNode {
   const { t } = useTranslation();
   const quoteQuery = useQuote(route.params.quoteId);
-  const quote = quoteQuery.data;
+  const quote = getAccessibleData(quoteQuery);
   const sharing = useQuoteSharing(quote);
   const title = quote
     ? t('quote.numberedTitle', { number: formatQuoteNumber(quote) })

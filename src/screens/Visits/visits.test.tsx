@@ -1,7 +1,7 @@
 import type { LoginResponse } from '@moftah/api-client';
 import { screen } from '@testing-library/react-native';
 
-import { openTab, pressControl, renderApp } from '@test/renderApp';
+import { openTab, pressControl, renderApp, restartApp } from '@test/renderApp';
 import { server } from '@test/server';
 
 // Tuesday at 11:00 and Wednesday at 14:00 in Cairo.
@@ -135,4 +135,18 @@ test("sends the Cairo time and the meeting point to the client's WhatsApp chat",
     'Tuesday 10 January at 11:00 AM, Cairo time',
     'Meeting point: Gate 2',
   ]);
+});
+
+test('a listed visit opens after an offline restart', async () => {
+  await createOwnVisit({ startsAt: FIRST_START, meetingPoint: 'Gate 2' });
+  const services = await openMyVisits();
+  await screen.findByText('Gate 2');
+  services.connectivity.setOnline(false);
+  await restartApp(services);
+
+  await pressControl('Profile');
+  await pressControl('My visits');
+  await pressControl(/Mona Adel/);
+
+  expect(await screen.findByText('11:00 AM, Cairo time')).toBeOnTheScreen();
 });
