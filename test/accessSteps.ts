@@ -13,7 +13,7 @@ export async function fillApplicationForm() {
   await fillField('Full name', 'Yasmin Khaled');
   await fillField('Mobile', '01000000200');
   await fillField('Email', APPLICANT_EMAIL);
-  await fillField('License number', 'EG-2');
+  await fillField('Licence number', 'EG-2');
   await pressControl('Add photo');
   await pressControl('Choose from photos');
   await screen.findByRole('button', { name: 'Replace photo' });

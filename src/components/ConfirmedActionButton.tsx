@@ -9,6 +9,8 @@ import { ConfirmSheet } from './ConfirmSheet';
 interface ConfirmedActionButtonProps extends Omit<ButtonProps, 'onPress' | 'isLoading'> {
   title: string;
   message: string;
+  /** Defaults to label. */
+  confirmLabel?: string;
   successMessage: string;
   isDestructive?: boolean;
   mutation: UseMutationResult<unknown, Error, void>;
@@ -19,6 +21,7 @@ interface ConfirmedActionButtonProps extends Omit<ButtonProps, 'onPress' | 'isLo
 export function ConfirmedActionButton({
   title,
   message,
+  confirmLabel,
   successMessage,
   isDestructive,
   mutation,
@@ -50,7 +53,7 @@ export function ConfirmedActionButton({
         <ConfirmSheet
           title={title}
           message={message}
-          confirmLabel={buttonProps.label}
+          confirmLabel={confirmLabel ?? buttonProps.label}
           isDestructive={isDestructive}
           mutation={mutation}
           onConfirm={runMutation}

@@ -1,35 +1,50 @@
-import { type NavigationAction, useNavigation } from '@react-navigation/native';
+import {
+  CommonActions,
+  type NavigationAction,
+  useNavigation,
+  useRoute,
+} from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useInterceptBack } from '@/hooks/useInterceptBack';
+import { BACK_ACTION_TYPES, useInterceptBack } from '@/hooks/useInterceptBack';
 
-import { ConfirmSheet } from './ConfirmSheet';
+import { DiscardChangesSheet } from './DiscardChangesSheet';
+
+// A screen above the form, such as one that a notification opened, can pop to the tabs.
+const GUARDED_ACTION_TYPES = [...BACK_ACTION_TYPES, 'POP_TO'];
 
 /**
- * Asks before back navigation discards a form's input.
+ * Asks before navigation discards a form's input.
  *
  * Pass hasChanges=false while the form is submitting or saved, so that it can close itself.
  */
 export function DiscardChangesGuard({ hasChanges }: { hasChanges: boolean }): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
+  const route = useRoute();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  useInterceptBack(hasChanges, setBlockedAction);
+
+  function popToForm(): void {
+    navigation.dispatch((state) => {
+      const index = state.routes.findIndex(({ key }) => key === route.key);
+      return CommonActions.reset({ ...state, index, routes: state.routes.slice(0, index + 1) });
+    });
+  }
+
+  function requestConfirmation(action: NavigationAction): void {
+    if (!navigation.isFocused()) popToForm();
+    setBlockedAction(action);
+  }
+
+  useInterceptBack(hasChanges, requestConfirmation, GUARDED_ACTION_TYPES);
   if (!blockedAction) return null;
 
   return (
-    <ConfirmSheet
-      title={t('common.discardTitle')}
-      message={t('common.discardMessage')}
-      confirmLabel={t('common.discard')}
-      dismissLabel={t('common.keepEditing')}
-      isDestructive
-      onConfirm={() => {
+    <DiscardChangesSheet
+      onDiscard={() => {
         setBlockedAction(null);
         navigation.dispatch(blockedAction);
       }}
-      onClose={() => setBlockedAction(null)}
+      onKeepEditing={() => setBlockedAction(null)}
     />
   );
 }

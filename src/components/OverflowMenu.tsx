@@ -9,7 +9,7 @@ import { IconButton } from './IconButton';
 import { IconTile } from './IconTile';
 import { ListRow } from './ListRow';
 
-export interface MenuAction {
+interface MenuAction {
   label: string;
   icon: LucideIcon;
   isDestructive?: boolean;

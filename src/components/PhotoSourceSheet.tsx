@@ -69,7 +69,7 @@ export function PhotoSourceSheet({
           message={t(`photoPicker.${pickPhoto.variables}.deniedMessage`)}
         >
           <Button
-            label={t('photoPicker.openSettings')}
+            label={t('common.openSettings')}
             variant="outline"
             size="compact"
             onPress={links.openSettings}

@@ -21,7 +21,7 @@ export function TabHeader({ title }: { title: string }): ReactNode {
 
   const profileButton = (
     <Touchable
-      aria-label={t('tabHeader.profile')}
+      aria-label={t('profile.title')}
       hitSlop={spacing.xs}
       onPress={() => navigation.navigate('Profile')}
     >

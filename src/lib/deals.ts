@@ -23,7 +23,7 @@ export function formatDealUnit({ project, code }: DealUnit): string {
 }
 
 export function formatAffiliation({ firmName, type }: MemberReference): string {
-  return firmName ?? i18n.t(`dealSplit.memberType.${type}`);
+  return firmName ?? i18n.t(`membership.types.${type}`);
 }
 
 export function isPayoutVoided({ stage, payoutStatus }: DealSummary): boolean {

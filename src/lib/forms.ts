@@ -18,12 +18,12 @@ export const MAX_TEXT_LENGTH = 5_000;
 export const optionalNameSchema = z
   .string()
   .check(z.trim(), z.maxLength(MAX_NAME_LENGTH, 'string_too_long'));
-export const nameSchema = optionalNameSchema.check(z.minLength(1, 'required'));
+export const nameSchema = optionalNameSchema.check(z.minLength(1, 'missing'));
 
 export const optionalLongTextSchema = z
   .string()
   .check(z.trim(), z.maxLength(MAX_TEXT_LENGTH, 'string_too_long'));
-export const longTextSchema = optionalLongTextSchema.check(z.minLength(1, 'required'));
+export const longTextSchema = optionalLongTextSchema.check(z.minLength(1, 'missing'));
 
 export const emailSchema = z.pipe(nameSchema, z.email('invalid_email'));
 

@@ -13,7 +13,7 @@ export const egyptianMobileSchema = z.pipe(
 
 export const passwordSchema = z
   .string()
-  .check(z.minLength(1, 'required'), z.maxLength(MAX_PASSWORD_LENGTH, 'string_too_long'));
+  .check(z.minLength(1, 'missing'), z.maxLength(MAX_PASSWORD_LENGTH, 'string_too_long'));
 
 export const newPasswordSchema = passwordSchema.check(
   z.minLength(MIN_PASSWORD_LENGTH, 'password_too_short'),

@@ -94,8 +94,8 @@ scenario('CILs', async ({ app }) => {
   await app.pressControl(new RegExp(app.t('cil.status.rejected')));
   await app.captureScreen('cils-rejected');
   await goBack(app, 2);
-  await app.pressControl(app.t('tabHeader.profile'));
-  await app.pressControl(app.t('profile.routes.MyCils'));
+  await app.pressControl(app.t('profile.title'));
+  await app.pressControl(app.t('myCils.title'));
   await app.captureScreen('cils-active');
   await app.editResponses<PageCilSummary>('/cils', () => ({ items: [], nextCursor: null }));
   await app.pressControl(app.t('myCils.segments.past'), 'tab');

@@ -19,7 +19,7 @@ async function captureSheet(app: PreviewDriver, rowTitle: string, name: string):
 
 scenario('profile', async ({ app }) => {
   await app.openApp('broker');
-  await app.pressControl(app.t('tabHeader.profile'));
+  await app.pressControl(app.t('profile.title'));
   await app.captureScreen('profile');
   await captureRoute(app, 'ProfileDetails', 'profile-details');
   await captureRoute(app, 'FirmLogo', 'profile-logo');
@@ -49,7 +49,7 @@ scenario('profile with long names, no logo and a deletion request', async ({ app
     deletionRequestedAt: member.createdAt,
   }));
   await app.openApp('broker');
-  await app.pressControl(app.t('tabHeader.profile'));
+  await app.pressControl(app.t('profile.title'));
   await app.captureScreen('profile-state-long-names');
   await captureRoute(app, 'DeleteAccount', 'profile-state-deletion-requested');
   await app.setOffline(true);

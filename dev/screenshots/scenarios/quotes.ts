@@ -44,7 +44,7 @@ scenario('my quotes', async ({ app }) => {
   }));
   await app.editResponses<QuoteDetail>(/^\/quotes\/./, (quote) => ({ ...quote, ...changes }));
   await app.openApp('broker');
-  await app.pressControl(app.t('tabHeader.profile'));
+  await app.pressControl(app.t('profile.title'));
   await app.pressControl(app.t('myQuotes.title'));
   await app.captureScreen('quotes-list');
   await app.pressControl(/Abdelrahman/);
@@ -60,7 +60,7 @@ scenario('my quotes', async ({ app }) => {
 
   await app.editResponses('/quotes', () => ({ items: [], nextCursor: null }));
   await app.page.reload();
-  await app.pressControl(app.t('tabHeader.profile'));
+  await app.pressControl(app.t('profile.title'));
   await app.pressControl(app.t('myQuotes.title'));
   await app.captureScreen('quotes-empty');
   await app.setOffline(true);

@@ -46,7 +46,7 @@ scenario('my visits', async ({ app }) => {
     items: page.items.map((visit, index) => (index === 0 ? { ...visit, ...changes } : visit)),
   }));
   await app.openApp('broker');
-  await app.pressControl(app.t('tabHeader.profile'));
+  await app.pressControl(app.t('profile.title'));
   await app.pressControl(app.t('myVisits.title'));
   await app.captureScreen('visits-upcoming');
   await app.pressControl(/Azure Bay/);
@@ -66,7 +66,7 @@ scenario('my visits', async ({ app }) => {
 
   await app.editResponses('/visits', () => EMPTY_PAGE);
   await app.page.reload();
-  await app.pressControl(app.t('tabHeader.profile'));
+  await app.pressControl(app.t('profile.title'));
   await app.pressControl(app.t('myVisits.title'));
   await app.captureScreen('visits-empty');
 });

@@ -1,12 +1,10 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { type ReactNode, useEffect } from 'react';
-import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { FormField } from '@/components/FormField';
 import { Icon } from '@/components/Icon';
 import { PhoneField } from '@/components/PhoneField';
-import { TextField } from '@/components/TextField';
-import { getFieldProps } from '@/lib/forms';
 import { getNextKeyProps } from '@/lib/returnKey';
 
 import type { LeadForm } from './useLeadForm';
@@ -38,35 +36,26 @@ export function LeadContactFields({
   // Autofill is off because it would offer the member's own name and number.
   return (
     <>
-      <Controller
-        control={form.control}
+      <FormField
+        form={form}
         name="name"
-        render={(controller) => (
-          <TextField
-            {...getFieldProps(controller)}
-            label={t('leadPicker.name')}
-            autoCapitalize="words"
-            autoComplete="off"
-            autoCorrect={false}
-            {...getNextKeyProps(form, 'phone')}
-          />
-        )}
+        label={t('leadPicker.name')}
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+        {...getNextKeyProps(form, 'phone')}
       />
-      <Controller
-        control={form.control}
+      <FormField
+        form={form}
         name="phone"
-        render={(controller) => (
-          <PhoneField
-            {...getFieldProps(controller)}
-            label={t('leadPicker.phone')}
-            hint={isPhoneLocked ? t('errors.lead_phone_locked') : t('leadForm.phoneHint')}
-            readOnly={isPhoneLocked}
-            trailing={isPhoneLocked && <Icon icon={Lock} size={16} />}
-            autoComplete="off"
-            returnKeyType="done"
-            onSubmitEditing={() => onSubmit()}
-          />
-        )}
+        component={PhoneField}
+        label={t('leadPicker.phone')}
+        hint={isPhoneLocked ? t('errors.lead_phone_locked') : t('leadForm.phoneHint')}
+        readOnly={isPhoneLocked}
+        trailing={isPhoneLocked && <Icon icon={Lock} size={16} />}
+        autoComplete="off"
+        returnKeyType="done"
+        onSubmitEditing={() => onSubmit()}
       />
     </>
   );

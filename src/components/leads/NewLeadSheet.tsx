@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { DiscardChangesSheet } from '@/components/DiscardChangesSheet';
 import { FormErrorNotice } from '@/components/FormErrorNotice';
 import { showFieldErrors } from '@/lib/forms';
 import { runAfterModalTransition } from '@/lib/modalTransitions';
@@ -51,15 +51,7 @@ export function NewLeadSheet({ onCreate, onClose }: NewLeadSheetProps): ReactNod
   if (selectedLeadId) return null;
   if (isConfirmingClose) {
     return (
-      <ConfirmSheet
-        title={t('leadQueue.discardTitle')}
-        message={t('common.discardMessage')}
-        confirmLabel={t('common.discard')}
-        dismissLabel={t('common.keepEditing')}
-        isDestructive
-        onConfirm={onClose}
-        onClose={() => setIsConfirmingClose(false)}
-      />
+      <DiscardChangesSheet onDiscard={onClose} onKeepEditing={() => setIsConfirmingClose(false)} />
     );
   }
   return (

@@ -1,16 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import type { ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmailField } from '@/components/EmailField';
+import { FormField } from '@/components/FormField';
 import { IconTile } from '@/components/IconTile';
 import { ErrorNotice } from '@/components/Notice';
-import { emailSchema, getFieldProps } from '@/lib/forms';
+import { emailSchema } from '@/lib/forms';
 import type { ScreenProps } from '@/navigation/types';
 import { useRequestPasswordReset } from '@/queries/auth';
 
@@ -50,17 +51,13 @@ export function ResetPasswordScreen({
       }
     >
       <Card>
-        <Controller
-          control={form.control}
+        <FormField
+          form={form}
           name="email"
-          render={(controller) => (
-            <EmailField
-              {...getFieldProps(controller)}
-              label={t('signIn.email')}
-              returnKeyType="send"
-              onSubmitEditing={() => submitForm()}
-            />
-          )}
+          component={EmailField}
+          label={t('signIn.email')}
+          returnKeyType="send"
+          onSubmitEditing={() => submitForm()}
         />
       </Card>
     </CredentialsLayout>

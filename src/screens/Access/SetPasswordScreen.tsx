@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import type { ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 
@@ -9,19 +9,19 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmailField } from '@/components/EmailField';
 import { FormErrorNotice } from '@/components/FormErrorNotice';
+import { FormField } from '@/components/FormField';
 import { IconTile } from '@/components/IconTile';
 import { PasswordField } from '@/components/PasswordField';
-import { TextField } from '@/components/TextField';
 import { useToast } from '@/contexts/ToastContext';
 import { getErrorMessage } from '@/lib/errors';
-import { emailSchema, getFieldProps, showFieldErrors } from '@/lib/forms';
+import { emailSchema, showFieldErrors } from '@/lib/forms';
 import { newPasswordSchema } from '@/lib/memberFields';
 import { getNextKeyProps } from '@/lib/returnKey';
-import { convertToWesternDigits } from '@/lib/text';
 import type { ScreenProps } from '@/navigation/types';
 import { useRequestPasswordReset, useSetPassword } from '@/queries/auth';
 import { globalStyles } from '@/theme';
 
+import { CodeField } from './components/CodeField';
 import { CredentialsLayout } from './components/CredentialsLayout';
 
 const CODE_LENGTH = 8;
@@ -31,10 +31,6 @@ const redemptionSchema = z.object({
   code: z.string().check(z.length(CODE_LENGTH, 'incomplete_code')),
   password: newPasswordSchema,
 });
-
-function extractDigits(text: string): string {
-  return convertToWesternDigits(text).replace(/\D/g, '');
-}
 
 export function SetPasswordScreen({ route }: ScreenProps<'SetPassword'>): ReactNode {
   const { email, purpose } = route.params;
@@ -82,46 +78,30 @@ export function SetPasswordScreen({ route }: ScreenProps<'SetPassword'>): ReactN
       }
     >
       <Card style={globalStyles.stack}>
-        <Controller
-          control={form.control}
+        <FormField
+          form={form}
           name="email"
-          render={(controller) => (
-            <EmailField
-              {...getFieldProps(controller)}
-              {...getNextKeyProps(form, 'code')}
-              label={t('signIn.email')}
-              textContentType="username"
-            />
-          )}
+          component={EmailField}
+          {...getNextKeyProps(form, 'code')}
+          label={t('signIn.email')}
+          textContentType="username"
         />
-        <Controller
-          control={form.control}
+        <FormField
+          form={form}
           name="code"
-          render={(controller) => (
-            <TextField
-              {...getFieldProps(controller)}
-              {...getNextKeyProps(form, 'password')}
-              label={t('setPassword.code')}
-              isLeftToRight
-              keyboardType="number-pad"
-              autoComplete="one-time-code"
-              onChange={(text) => controller.field.onChange(extractDigits(text))}
-            />
-          )}
+          component={CodeField}
+          {...getNextKeyProps(form, 'password')}
+          label={t('setPassword.code')}
         />
-        <Controller
-          control={form.control}
+        <FormField
+          form={form}
           name="password"
-          render={(controller) => (
-            <PasswordField
-              {...getFieldProps(controller)}
-              label={t('setPassword.newPassword')}
-              hint={t('setPassword.passwordHint')}
-              autoComplete="new-password"
-              returnKeyType="go"
-              onSubmitEditing={() => submitForm()}
-            />
-          )}
+          component={PasswordField}
+          label={t('setPassword.newPassword')}
+          hint={t('setPassword.passwordHint')}
+          autoComplete="new-password"
+          returnKeyType="go"
+          onSubmitEditing={() => submitForm()}
         />
       </Card>
       <Button

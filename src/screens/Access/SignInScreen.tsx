@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import * as z from 'zod/mini';
@@ -10,13 +10,14 @@ import * as z from 'zod/mini';
 import { Button } from '@/components/Button';
 import { Card, RowGroup } from '@/components/Card';
 import { EmailField } from '@/components/EmailField';
+import { FormField } from '@/components/FormField';
 import { Logo } from '@/components/Logo';
 import { MenuRow } from '@/components/MenuRow';
 import { ErrorNotice } from '@/components/Notice';
 import { PasswordField } from '@/components/PasswordField';
 import { SupportRow } from '@/components/SupportRow';
 import { TextButton } from '@/components/TextButton';
-import { emailSchema, getFieldProps } from '@/lib/forms';
+import { emailSchema } from '@/lib/forms';
 import { passwordSchema } from '@/lib/memberFields';
 import { getNextKeyProps } from '@/lib/returnKey';
 import type { ScreenProps } from '@/navigation/types';
@@ -51,30 +52,22 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
       }
     >
       <Card style={globalStyles.stack}>
-        <Controller
-          control={form.control}
+        <FormField
+          form={form}
           name="email"
-          render={(controller) => (
-            <EmailField
-              {...getFieldProps(controller)}
-              {...getNextKeyProps(form, 'password')}
-              label={t('signIn.email')}
-              textContentType="username"
-            />
-          )}
+          component={EmailField}
+          {...getNextKeyProps(form, 'password')}
+          label={t('signIn.email')}
+          textContentType="username"
         />
-        <Controller
-          control={form.control}
+        <FormField
+          form={form}
           name="password"
-          render={(controller) => (
-            <PasswordField
-              {...getFieldProps(controller)}
-              label={t('signIn.password')}
-              autoComplete="current-password"
-              returnKeyType="go"
-              onSubmitEditing={() => submitForm()}
-            />
-          )}
+          component={PasswordField}
+          label={t('signIn.password')}
+          autoComplete="current-password"
+          returnKeyType="go"
+          onSubmitEditing={() => submitForm()}
         />
         <View style={styles.resetLink}>
           <TextButton

@@ -26,11 +26,11 @@ test('an applicant goes from Apply to Home with the mailed invitation code', asy
 test('a rejected application shows the reason after a restart', async () => {
   const { services } = await renderApp();
   const { applicationId, adminOptions } = await submitApplicationForm();
-  await rejectApplication(applicationId, { reason: 'The license has expired.' }, adminOptions);
+  await rejectApplication(applicationId, { reason: 'The licence has expired.' }, adminOptions);
 
   await restartApp(services);
 
-  expect(await screen.findByText('The license has expired.')).toBeOnTheScreen();
+  expect(await screen.findByText('The licence has expired.')).toBeOnTheScreen();
 });
 
 test('the status survives an offline restart', async () => {
@@ -63,7 +63,7 @@ test('an empty form marks every required field', async () => {
   await pressControl('Submit application');
 
   expect(await screen.findAllByText('Fill in this field.')).toHaveLength(4);
-  expect(screen.getByText('Add a photo of your ID or license.')).toBeOnTheScreen();
+  expect(screen.getByText('Add a photo of your ID or licence.')).toBeOnTheScreen();
 });
 
 test('a foreign mobile number is refused at its field', async () => {

@@ -2,14 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/components/Avatar';
-import { Button } from '@/components/Button';
 import { RowGroup } from '@/components/Card';
 import { ConfirmedActionButton } from '@/components/ConfirmedActionButton';
 import { ShareField } from '@/components/deals/ShareField';
+import { FormScreen } from '@/components/FormScreen';
 import { ListRow } from '@/components/ListRow';
-import { ErrorNotice, Notice } from '@/components/Notice';
-import { Screen, ScreenScrollView } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
+import { Notice } from '@/components/Notice';
 import { useToast } from '@/contexts/ToastContext';
 import { formatAffiliation } from '@/lib/deals';
 import type { ScreenProps } from '@/navigation/types';
@@ -22,8 +20,16 @@ export function DealSplitScreen({ navigation, route }: ScreenProps<'DealSplit'>)
   const { dealId, partner } = route.params;
   const { t } = useTranslation();
   const toast = useToast();
-  const { savedSplit, shareText, setShareText, sharePct, previewQuery, canSave, canRemove } =
-    useShareEditor(dealId, partner.id);
+  const {
+    savedSplit,
+    shareText,
+    setShareText,
+    sharePct,
+    previewQuery,
+    hasChanges,
+    canSave,
+    canRemove,
+  } = useShareEditor(dealId, partner.id);
   const setShare = useSetDealShare(dealId, partner.id);
   const removeShare = useRemoveDealShare(dealId, partner.id);
 
@@ -39,57 +45,44 @@ export function DealSplitScreen({ navigation, route }: ScreenProps<'DealSplit'>)
     });
   }
 
-  const footer = (
-    <>
-      <ErrorNotice error={setShare.error} />
-      <Button
-        label={t('dealSplit.save')}
-        isDisabled={!canSave}
-        isLoading={setShare.isPending}
-        onPress={saveShare}
-      />
-    </>
-  );
-
   return (
-    <Screen
-      header={<ScreenHeader title={t('dealSplit.title')} />}
-      footer={footer}
-      offlineMessage={t('errors.network_error')}
+    <FormScreen
+      title={t('dealSplit.title')}
+      submitAction={{ label: t('dealSplit.save'), isDisabled: !canSave, onPress: saveShare }}
+      mutation={setShare}
+      hasChanges={hasChanges && !removeShare.isPending && !removeShare.isSuccess}
     >
-      <ScreenScrollView>
-        <RowGroup>
-          <ListRow
-            title={partner.fullName}
-            subtitle={formatAffiliation(partner)}
-            leading={<Avatar name={partner.fullName} />}
-          />
-        </RowGroup>
-        <ShareField
-          label={t('dealSplit.field')}
-          error={shareText && sharePct === null ? t('errors.invalid_share') : undefined}
-          value={shareText}
-          onChange={setShareText}
+      <RowGroup>
+        <ListRow
+          title={partner.fullName}
+          subtitle={formatAffiliation(partner)}
+          leading={<Avatar name={partner.fullName} />}
         />
-        {sharePct !== null && <PayoutPreview query={previewQuery} />}
-        {!previewQuery.isError && (
-          <Notice
-            message={savedSplit?.isFromBoard ? t('dealSplit.boardTerms') : t('dealSplit.terms')}
-          />
-        )}
-        {canRemove && (
-          <ConfirmedActionButton
-            label={t('dealSplit.remove')}
-            variant="outline"
-            title={t('dealSplit.removeTitle')}
-            message={t('dealSplit.removeMessage', { name: partner.fullName })}
-            successMessage={t('dealSplit.removed')}
-            isDestructive
-            mutation={removeShare}
-            onSuccess={returnToDeal}
-          />
-        )}
-      </ScreenScrollView>
-    </Screen>
+      </RowGroup>
+      <ShareField
+        label={t('dealSplit.field')}
+        error={shareText && sharePct === null ? t('errors.invalid_share') : undefined}
+        value={shareText}
+        onChange={setShareText}
+      />
+      {sharePct !== null && <PayoutPreview query={previewQuery} />}
+      {!previewQuery.isError && (
+        <Notice
+          message={savedSplit?.isFromBoard ? t('dealSplit.boardTerms') : t('dealSplit.terms')}
+        />
+      )}
+      {canRemove && (
+        <ConfirmedActionButton
+          label={t('dealSplit.remove')}
+          variant="outline"
+          title={t('dealSplit.removeTitle')}
+          message={t('dealSplit.removeMessage', { name: partner.fullName })}
+          successMessage={t('dealSplit.removed')}
+          isDestructive
+          mutation={removeShare}
+          onSuccess={returnToDeal}
+        />
+      )}
+    </FormScreen>
   );
 }

@@ -31,7 +31,7 @@ test('starts a deal at the discounted price of a plan', async () => {
   });
   await openPriceStep(project.id);
 
-  await pressControl('Cash · 30% off', 'radio');
+  await pressControl('Cash · 30% discount', 'radio');
   await pressControl('Next');
   await pressControl('Start deal');
 

@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar } from '@/components/Avatar';
 import { RowGroup } from '@/components/Card';
+import { ClientRow } from '@/components/leads/ClientRow';
 import { ListRow } from '@/components/ListRow';
 import { Thumbnail } from '@/components/Photo';
 import { QueryView } from '@/components/QueryView';
 import { Screen, ScreenScrollView } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { formatPhone } from '@/lib/phone';
 import { joinParts } from '@/lib/text';
 import type { ScreenProps } from '@/navigation/types';
 import { useCil } from '@/queries/cils';
@@ -33,10 +32,9 @@ export function CilDetailScreen({ navigation, route }: ScreenProps<'CilDetail'>)
             <>
               <CilStatusCard cil={cil} />
               <RowGroup>
-                <ListRow
-                  title={cil.clientName}
-                  subtitle={formatPhone(cil.phone)}
-                  leading={<Avatar name={cil.clientName} />}
+                <ClientRow
+                  name={cil.clientName}
+                  phone={cil.phone}
                   onPress={
                     cil.isLeadReassigned
                       ? undefined

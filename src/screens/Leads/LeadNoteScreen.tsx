@@ -2,19 +2,15 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 
-import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { DiscardChangesGuard } from '@/components/DiscardChangesGuard';
+import { FormField } from '@/components/FormField';
+import { FormScreen } from '@/components/FormScreen';
 import { IconButton } from '@/components/IconButton';
-import { ErrorNotice } from '@/components/Notice';
-import { Screen, ScreenScrollView } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
-import { TextField } from '@/components/TextField';
-import { getFieldProps, longTextSchema } from '@/lib/forms';
+import { longTextSchema } from '@/lib/forms';
 import type { ScreenProps } from '@/navigation/types';
 import { useDeleteNote, useSaveNote } from '@/queries/leadTimeline';
 
@@ -39,41 +35,25 @@ export function LeadNoteScreen({ route }: ScreenProps<'LeadNote'>): ReactNode {
   const deleteButton = note && (
     <IconButton icon={Trash} label={t('leadNote.delete')} onPress={() => setIsDeleting(true)} />
   );
-  const footer = (
-    <>
-      <ErrorNotice error={saveNote.error} />
-      <Button
-        label={t('common.save')}
-        isLoading={saveNote.isPending || saveNote.isSuccess}
-        onPress={form.handleSubmit(({ text }) => saveNote.mutate(text))}
-      />
-    </>
-  );
+  const submitForm = form.handleSubmit(({ text }) => saveNote.mutate(text));
 
   return (
-    <Screen
-      header={
-        <ScreenHeader title={t(note ? 'leadNote.edit' : 'leadNote.add')} trailing={deleteButton} />
-      }
-      footer={footer}
-      offlineMessage={t('errors.network_error')}
+    <FormScreen
+      title={t(note ? 'leadNote.edit' : 'leadNote.add')}
+      headerAction={deleteButton}
+      submitAction={{ label: t('common.save'), onPress: submitForm }}
+      mutation={saveNote}
+      hasChanges={form.formState.isDirty && !isClosing}
     >
-      <ScreenScrollView>
-        <Controller
-          control={form.control}
-          name="text"
-          render={(controller) => (
-            <TextField
-              {...getFieldProps(controller)}
-              label={t('leadNote.label')}
-              placeholder={t('leadNote.placeholder')}
-              hint={t('leadNote.hint')}
-              multiline
-              autoFocus
-            />
-          )}
-        />
-      </ScreenScrollView>
+      <FormField
+        form={form}
+        name="text"
+        label={t('leadNote.label')}
+        placeholder={t('leadNote.placeholder')}
+        hint={t('leadNote.hint')}
+        multiline
+        autoFocus
+      />
       {isDeleting && !isClosing && (
         <ConfirmSheet
           title={t('leadNote.deleteTitle')}
@@ -85,7 +65,6 @@ export function LeadNoteScreen({ route }: ScreenProps<'LeadNote'>): ReactNode {
           onClose={() => setIsDeleting(false)}
         />
       )}
-      <DiscardChangesGuard hasChanges={form.formState.isDirty && !isClosing} />
-    </Screen>
+    </FormScreen>
   );
 }

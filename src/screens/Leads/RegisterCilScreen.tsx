@@ -3,15 +3,13 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { RowGroup } from '@/components/Card';
-import { ListRow } from '@/components/ListRow';
+import { ClientRow } from '@/components/leads/ClientRow';
 import { ProjectPicker } from '@/components/projects/ProjectPicker';
 import { ListToolbar, Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { useToast } from '@/contexts/ToastContext';
-import { formatPhone } from '@/lib/phone';
 import type { ScreenProps } from '@/navigation/types';
 import { useRegisterCil } from '@/queries/cils';
 import { useLead } from '@/queries/leads';
@@ -73,11 +71,7 @@ export function RegisterCilScreen({ navigation, route }: ScreenProps<'RegisterCi
       {lead && (
         <ListToolbar>
           <RowGroup>
-            <ListRow
-              title={lead.name}
-              subtitle={formatPhone(lead.phone)}
-              leading={<Avatar name={lead.name} size="small" />}
-            />
+            <ClientRow name={lead.name} phone={lead.phone} />
           </RowGroup>
         </ListToolbar>
       )}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Divider } from '@/components/Card';
 import { DetailRow } from '@/components/DetailRow';
+import { FormScreen } from '@/components/FormScreen';
 import { Notice } from '@/components/Notice';
 import { useToast } from '@/contexts/ToastContext';
 import { formatPercent } from '@/lib/numbers';
@@ -10,7 +11,6 @@ import type { ScreenProps } from '@/navigation/types';
 import { useAcceptOfferRequest } from '@/queries/offers';
 
 import { OfferClientField } from './components/OfferClientField';
-import { OfferFormScreen } from './components/OfferFormScreen';
 import { RequestCard } from './components/RequestCard';
 
 export function AcceptRequestScreen({
@@ -36,7 +36,7 @@ export function AcceptRequestScreen({
   }
 
   return (
-    <OfferFormScreen
+    <FormScreen
       title={t('offerRequest.acceptTitle')}
       submitAction={{
         label: t('offerRequest.confirmAccept'),
@@ -52,6 +52,6 @@ export function AcceptRequestScreen({
       </RequestCard>
       {offer.isClientSide && <OfferClientField leadId={leadId} onChange={setLeadId} />}
       <Notice message={t('offerRequest.acceptTerms')} />
-    </OfferFormScreen>
+    </FormScreen>
   );
 }

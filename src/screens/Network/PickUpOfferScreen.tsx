@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FormScreen } from '@/components/FormScreen';
 import { Notice } from '@/components/Notice';
 import { TextField } from '@/components/TextField';
 import { useToast } from '@/contexts/ToastContext';
@@ -10,7 +11,6 @@ import { useSendOfferRequest } from '@/queries/offers';
 
 import { OfferOverview } from './components/OfferCard';
 import { OfferClientField } from './components/OfferClientField';
-import { OfferFormScreen } from './components/OfferFormScreen';
 
 export function PickUpOfferScreen({ navigation, route }: ScreenProps<'PickUpOffer'>): ReactNode {
   const { offer } = route.params;
@@ -33,7 +33,7 @@ export function PickUpOfferScreen({ navigation, route }: ScreenProps<'PickUpOffe
   }
 
   return (
-    <OfferFormScreen
+    <FormScreen
       title={t('offerRequest.pickUpTitle')}
       submitAction={{
         label: t('offerRequest.send'),
@@ -55,6 +55,6 @@ export function PickUpOfferScreen({ navigation, route }: ScreenProps<'PickUpOffe
         onChange={setMessage}
       />
       <Notice message={t(`offer.takerRole.${offer.kind}`)} />
-    </OfferFormScreen>
+    </FormScreen>
   );
 }

@@ -7,15 +7,15 @@ import * as z from 'zod/mini';
 
 import { AppText } from '@/components/AppText';
 import { ShareField } from '@/components/deals/ShareField';
+import { FormField } from '@/components/FormField';
+import { FormScreen } from '@/components/FormScreen';
 import { SegmentedControl } from '@/components/SegmentedControl';
-import { TextField } from '@/components/TextField';
 import { useToast } from '@/contexts/ToastContext';
-import { getFieldProps, longTextSchema, showFieldErrors } from '@/lib/forms';
+import { longTextSchema, showFieldErrors } from '@/lib/forms';
 import { sharePctSchema } from '@/lib/shares';
 import type { ScreenProps } from '@/navigation/types';
 import { useCreateOffer } from '@/queries/offers';
 
-import { OfferFormScreen } from './components/OfferFormScreen';
 import { OfferProjectField } from './components/OfferProjectField';
 
 const offerSchema = z.object({
@@ -49,10 +49,11 @@ export function PostOfferScreen({ navigation }: ScreenProps<'PostOffer'>): React
   );
 
   return (
-    <OfferFormScreen
+    <FormScreen
       title={t('postOffer.title')}
       submitAction={{ label: t('postOffer.submit'), onPress: submitForm }}
       mutation={createOffer}
+      form={form}
       hasChanges={form.formState.isDirty}
     >
       <SegmentedControl
@@ -73,30 +74,21 @@ export function PostOfferScreen({ navigation }: ScreenProps<'PostOffer'>): React
           <OfferProjectField project={field.value} onChange={field.onChange} />
         )}
       />
-      <Controller
-        control={form.control}
+      <FormField
+        form={form}
         name="summary"
-        render={(controller) => (
-          <TextField
-            {...getFieldProps(controller)}
-            label={t('postOffer.summary')}
-            placeholder={t(`postOffer.summaryPlaceholder.${kindField.value}`)}
-            hint={t('postOffer.summaryHint')}
-            multiline
-          />
-        )}
+        label={t('postOffer.summary')}
+        placeholder={t(`postOffer.summaryPlaceholder.${kindField.value}`)}
+        hint={t('postOffer.summaryHint')}
+        multiline
       />
-      <Controller
-        control={form.control}
+      <FormField
+        form={form}
         name="splitPct"
-        render={(controller) => (
-          <ShareField
-            {...getFieldProps(controller)}
-            label={t('offer.takerShare')}
-            hint={t('postOffer.shareHint')}
-          />
-        )}
+        component={ShareField}
+        label={t('offer.takerShare')}
+        hint={t('postOffer.shareHint')}
       />
-    </OfferFormScreen>
+    </FormScreen>
   );
 }

@@ -55,7 +55,7 @@ test('explains that a phone without a push token gets no alerts', async () => {
 
   await setPushSwitch(true);
 
-  expect(await screen.findByText(/This phone can't get alerts/)).toBeOnTheScreen();
+  expect(await screen.findByText(/This phone can't get notifications/)).toBeOnTheScreen();
 });
 
 test('shows a change that could not be saved', async () => {

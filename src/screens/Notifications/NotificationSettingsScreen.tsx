@@ -75,7 +75,7 @@ function PushStatusNotice(): ReactNode {
   if (permission === 'denied') {
     return (
       <Notice tone="warning" title={t('push.deniedTitle')} message={t('push.deniedMessage')}>
-        <TextButton label={t('push.openSettings')} onPress={links.openSettings} />
+        <TextButton label={t('common.openSettings')} onPress={links.openSettings} />
       </Notice>
     );
   }

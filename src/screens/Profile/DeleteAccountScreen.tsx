@@ -1,13 +1,13 @@
 import Archive from 'lucide-react-native/icons/archive';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { RowGroup } from '@/components/Card';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { ConfirmedActionButton } from '@/components/ConfirmedActionButton';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { ErrorNotice } from '@/components/Notice';
@@ -52,33 +52,18 @@ export function DeleteAccountScreen(): ReactNode {
 
 function RequestDeletionButton(): ReactNode {
   const { t } = useTranslation();
-  const toast = useToast();
-  const request = useRequestAccountDeletion();
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  function requestDeletion(): void {
-    request.mutate(undefined, { onSuccess: () => toast.showSuccess(t('deleteAccount.sent')) });
-  }
-
+  const requestDeletion = useRequestAccountDeletion();
   return (
-    <>
-      <Button
-        label={t('deleteAccount.request')}
-        variant="destructive"
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <ConfirmSheet
-          title={t('deleteAccount.confirmTitle')}
-          message={t('deleteAccount.confirmMessage')}
-          confirmLabel={t('deleteAccount.confirm')}
-          isDestructive
-          mutation={request}
-          onConfirm={requestDeletion}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+    <ConfirmedActionButton
+      label={t('deleteAccount.request')}
+      variant="destructive"
+      title={t('deleteAccount.confirmTitle')}
+      message={t('deleteAccount.confirmMessage')}
+      confirmLabel={t('deleteAccount.confirm')}
+      successMessage={t('deleteAccount.sent')}
+      isDestructive
+      mutation={requestDeletion}
+    />
   );
 }
 

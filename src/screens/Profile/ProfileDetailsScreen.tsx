@@ -1,26 +1,23 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { DiscardChangesGuard } from '@/components/DiscardChangesGuard';
-import { FormErrorNotice } from '@/components/FormErrorNotice';
+import { FormField } from '@/components/FormField';
+import { FormScreen } from '@/components/FormScreen';
 import { PhoneField } from '@/components/PhoneField';
 import { SectionHeader } from '@/components/SectionHeader';
-import { TextField } from '@/components/TextField';
 import { useMember } from '@/contexts/SessionContext';
 import { useToast } from '@/contexts/ToastContext';
-import { getFieldProps, optionalNameSchema, showFieldErrors } from '@/lib/forms';
+import { optionalNameSchema, showFieldErrors } from '@/lib/forms';
 import { egyptianMobileSchema } from '@/lib/memberFields';
 import { getNextKeyProps } from '@/lib/returnKey';
 import type { ScreenProps } from '@/navigation/types';
 import { useUpdateProfileDetails } from '@/queries/profile';
 import { globalStyles } from '@/theme';
 
-import { SettingsLayout } from './components/SettingsLayout';
 import { VerifiedDetails } from './components/VerifiedDetails';
 
 const detailsSchema = z.object({ phone: egyptianMobileSchema, firmName: optionalNameSchema });
@@ -45,52 +42,34 @@ export function ProfileDetailsScreen({ navigation }: ScreenProps<'ProfileDetails
     }),
   );
 
-  const footer = (
-    <>
-      <FormErrorNotice form={form} error={updateDetails.error} />
-      <Button
-        label={t('common.save')}
-        isDisabled={!isDirty}
-        isLoading={updateDetails.isPending}
-        onPress={submitForm}
-      />
-    </>
-  );
-
   return (
-    <SettingsLayout title={t('profile.routes.ProfileDetails')} footer={footer}>
+    <FormScreen
+      title={t('profile.routes.ProfileDetails')}
+      submitAction={{ label: t('common.save'), isDisabled: !isDirty, onPress: submitForm }}
+      mutation={updateDetails}
+      form={form}
+      hasChanges={isDirty}
+    >
       <SectionHeader title={t('profileDetails.editableSection')} />
       <Card style={globalStyles.stack}>
-        <Controller
-          control={form.control}
+        <FormField
+          form={form}
           name="phone"
-          render={(controller) => (
-            <PhoneField
-              {...getFieldProps(controller)}
-              {...getNextKeyProps(form, 'firmName')}
-              label={t('membership.phone')}
-              autoComplete="tel"
-            />
-          )}
+          component={PhoneField}
+          {...getNextKeyProps(form, 'firmName')}
+          label={t('membership.phone')}
+          autoComplete="tel"
         />
-        <Controller
-          control={form.control}
+        <FormField
+          form={form}
           name="firmName"
-          render={(controller) => (
-            <TextField
-              {...getFieldProps(controller)}
-              label={t('membership.firmName')}
-              isOptional
-              autoCapitalize="words"
-              returnKeyType="done"
-            />
-          )}
+          label={t('membership.firmName')}
+          isOptional
+          autoCapitalize="words"
+          returnKeyType="done"
         />
       </Card>
       <VerifiedDetails member={member} />
-      <DiscardChangesGuard
-        hasChanges={isDirty && (updateDetails.isIdle || updateDetails.isError)}
-      />
-    </SettingsLayout>
+    </FormScreen>
   );
 }

@@ -31,10 +31,10 @@ const ROUTE_LINKS = {
   Earnings: { icon: Wallet, titleKey: 'earnings.title' },
   MyQuotes: { icon: FileText, titleKey: 'myQuotes.title' },
   MyVisits: { icon: CalendarCheck, titleKey: 'myVisits.title' },
-  MyCils: { icon: ShieldCheck, titleKey: 'profile.routes.MyCils' },
+  MyCils: { icon: ShieldCheck, titleKey: 'myCils.title' },
   ProfileDetails: { icon: UserRound, titleKey: 'profile.routes.ProfileDetails' },
   FirmLogo: { icon: ImageIcon, titleKey: 'profile.routes.FirmLogo' },
-  NotificationSettings: { icon: Bell, titleKey: 'profile.routes.NotificationSettings' },
+  NotificationSettings: { icon: Bell, titleKey: 'push.settingsTitle' },
   ChangePassword: { icon: LockKeyhole, titleKey: 'profile.routes.ChangePassword' },
   DeleteAccount: { icon: UserRoundX, titleKey: 'profile.routes.DeleteAccount' },
 } as const;

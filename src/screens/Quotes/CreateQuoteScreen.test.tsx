@@ -1,8 +1,8 @@
 import { listQuotes } from '@moftah/api-client';
-import { openMyQuotes } from '@test/quotes';
 import { screen } from '@testing-library/react-native';
 
 import { createQuoteRecords, type QuoteRecordFields } from '@test/quoteRecords';
+import { openMyQuotes } from '@test/quotes';
 import { pressControl } from '@test/renderApp';
 import { server } from '@test/server';
 

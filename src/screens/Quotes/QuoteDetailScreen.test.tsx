@@ -1,9 +1,9 @@
 import { createQuote, listQuotes, type LoginResponse } from '@moftah/api-client';
-import { openMyQuotes } from '@test/quotes';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServices } from '@test/fakes/services';
 import { createQuoteRecords, type QuoteRecordFields } from '@test/quoteRecords';
+import { openMyQuotes } from '@test/quotes';
 import { pressControl } from '@test/renderApp';
 import { server } from '@test/server';
 

@@ -9,7 +9,7 @@ import { formatQuoteNumber } from '@/lib/quotes';
 // File systems allow 255 bytes, and a UTF-16 code unit takes up to 3 bytes of UTF-8.
 const MAX_FILE_STEM_LENGTH = 80;
 
-export interface LabelledValue {
+export interface LabeledValue {
   label: string;
   value: string;
 }
@@ -40,9 +40,9 @@ export function listScheduleRows({ payments }: PaymentSchedule, language: string
 }
 
 /** Returns what the client pays apart from the down payment and the regular instalments. */
-export function listOtherPayments(schedule: PaymentSchedule, language: string): LabelledValue[] {
+export function listOtherPayments(schedule: PaymentSchedule, language: string): LabeledValue[] {
   const t = i18n.getFixedT(language);
-  const otherPayments: LabelledValue[] = [];
+  const otherPayments: LabeledValue[] = [];
   const addPayment = (label: string, amountEgp: number): void => {
     otherPayments.push({ label, value: formatEgp(amountEgp, language) });
   };
@@ -64,7 +64,7 @@ export function listOtherPayments(schedule: PaymentSchedule, language: string): 
 }
 
 /** Returns the total price, and the down payment and regular instalment if the plan has them. */
-export function listMainAmounts({ plan }: QuoteSummary, language: Language): LabelledValue[] {
+export function listMainAmounts({ plan }: QuoteSummary, language: Language): LabeledValue[] {
   const t = i18n.getFixedT(language);
   const isCash = plan.downPaymentEgp === plan.totalEgp;
   const amounts = [

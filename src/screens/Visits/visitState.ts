@@ -3,7 +3,7 @@ import type { VisitStatus, VisitSummary } from '@moftah/api-client';
 import type { Tone } from '@/theme';
 
 /** A booked visit is `started` from its start time until an admin marks it done. */
-export type VisitState = VisitStatus | 'started' | 'slotCancelled';
+type VisitState = VisitStatus | 'started' | 'slotCancelled';
 
 export const VISIT_STATE_TONES: Record<VisitState, Tone> = {
   booked: 'success',

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
 import { EmailField } from '@/components/EmailField';
+import { FormField } from '@/components/FormField';
 import { PhoneField } from '@/components/PhoneField';
-import { TextField } from '@/components/TextField';
 import { getFieldProps } from '@/lib/forms';
 import { getNextKeyProps } from '@/lib/returnKey';
 import { globalStyles } from '@/theme';
@@ -17,44 +17,31 @@ export function ContactFields({ form }: { form: ApplicationForm }): ReactNode {
   const { t } = useTranslation();
   return (
     <Card style={globalStyles.stack}>
-      <Controller
-        control={form.control}
+      <FormField
+        form={form}
         name="fullName"
-        render={(controller) => (
-          <TextField
-            {...getFieldProps(controller)}
-            {...getNextKeyProps(form, 'phone')}
-            label={t('membership.fullName')}
-            placeholder={t('apply.fullNamePlaceholder')}
-            autoComplete="name"
-            autoCapitalize="words"
-            autoCorrect={false}
-          />
-        )}
+        {...getNextKeyProps(form, 'phone')}
+        label={t('membership.fullName')}
+        placeholder={t('apply.fullNamePlaceholder')}
+        autoComplete="name"
+        autoCapitalize="words"
+        autoCorrect={false}
       />
-      <Controller
-        control={form.control}
+      <FormField
+        form={form}
         name="phone"
-        render={(controller) => (
-          <PhoneField
-            {...getFieldProps(controller)}
-            {...getNextKeyProps(form, 'email')}
-            label={t('membership.phone')}
-            autoComplete="tel"
-          />
-        )}
+        component={PhoneField}
+        {...getNextKeyProps(form, 'email')}
+        label={t('membership.phone')}
+        autoComplete="tel"
       />
-      <Controller
-        control={form.control}
+      <FormField
+        form={form}
         name="email"
-        render={(controller) => (
-          <EmailField
-            {...getFieldProps(controller)}
-            {...getNextKeyProps(form, 'licenseNo')}
-            label={t('signIn.email')}
-            hint={t('apply.emailHint')}
-          />
-        )}
+        component={EmailField}
+        {...getNextKeyProps(form, 'licenseNo')}
+        label={t('signIn.email')}
+        hint={t('apply.emailHint')}
       />
     </Card>
   );
@@ -64,32 +51,22 @@ export function LicenseFields({ form }: { form: ApplicationForm }): ReactNode {
   const { t } = useTranslation();
   return (
     <Card style={globalStyles.stack}>
-      <Controller
-        control={form.control}
+      <FormField
+        form={form}
         name="licenseNo"
-        render={(controller) => (
-          <TextField
-            {...getFieldProps(controller)}
-            {...getNextKeyProps(form, 'firmName')}
-            label={t('membership.licenseNo')}
-            isLeftToRight
-            autoCapitalize="characters"
-            autoCorrect={false}
-          />
-        )}
+        {...getNextKeyProps(form, 'firmName')}
+        label={t('membership.licenseNo')}
+        isLeftToRight
+        autoCapitalize="characters"
+        autoCorrect={false}
       />
-      <Controller
-        control={form.control}
+      <FormField
+        form={form}
         name="firmName"
-        render={(controller) => (
-          <TextField
-            {...getFieldProps(controller)}
-            label={t('membership.firmName')}
-            isOptional
-            autoCapitalize="words"
-            returnKeyType="done"
-          />
-        )}
+        label={t('membership.firmName')}
+        isOptional
+        autoCapitalize="words"
+        returnKeyType="done"
       />
       <Controller
         control={form.control}

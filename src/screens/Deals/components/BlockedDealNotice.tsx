@@ -12,7 +12,7 @@ export function BlockedDealNotice({ error }: { error: unknown }): ReactNode {
     <Notice
       tone="danger"
       icon={ShieldAlert}
-      title={t('startDeal.protectedTitle')}
+      title={t('registerCil.conflictTitle')}
       message={t('startDeal.protectedMessage')}
     />
   ) : (

@@ -1,13 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { type ReactNode, useState } from 'react';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 
 import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { TextField } from '@/components/TextField';
+import { DiscardChangesSheet } from '@/components/DiscardChangesSheet';
+import { FormField } from '@/components/FormField';
 import { useToast } from '@/contexts/ToastContext';
-import { getFieldProps, longTextSchema } from '@/lib/forms';
+import { longTextSchema } from '@/lib/forms';
 import { useChangeDealStage } from '@/queries/deals';
 
 const cancellationSchema = z.object({ reason: longTextSchema });
@@ -21,6 +22,7 @@ export function CancelDealSheet({ dealId, onClose }: CancelDealSheetProps): Reac
   const { t } = useTranslation();
   const toast = useToast();
   const changeStage = useChangeDealStage(dealId);
+  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const form = useForm({
     resolver: zodResolver(cancellationSchema),
     defaultValues: { reason: '' },
@@ -38,6 +40,12 @@ export function CancelDealSheet({ dealId, onClose }: CancelDealSheetProps): Reac
     ),
   );
 
+  if (isConfirmingClose) {
+    return (
+      <DiscardChangesSheet onDiscard={onClose} onKeepEditing={() => setIsConfirmingClose(false)} />
+    );
+  }
+
   return (
     <ConfirmSheet
       title={t('cancelDeal.title')}
@@ -47,19 +55,14 @@ export function CancelDealSheet({ dealId, onClose }: CancelDealSheetProps): Reac
       isDestructive
       mutation={changeStage}
       onConfirm={submitForm}
-      onClose={onClose}
+      onClose={form.formState.isDirty ? () => setIsConfirmingClose(true) : onClose}
     >
-      <Controller
-        control={form.control}
+      <FormField
+        form={form}
         name="reason"
-        render={(controller) => (
-          <TextField
-            {...getFieldProps(controller)}
-            label={t('cancelDeal.reason')}
-            hint={t('cancelDeal.reasonHint')}
-            returnKeyType="done"
-          />
-        )}
+        label={t('cancelDeal.reason')}
+        hint={t('cancelDeal.reasonHint')}
+        returnKeyType="done"
       />
     </ConfirmSheet>
   );

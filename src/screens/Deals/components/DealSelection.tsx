@@ -2,12 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
-import { Avatar } from '@/components/Avatar';
 import { RowGroup } from '@/components/Card';
+import { ClientRow } from '@/components/leads/ClientRow';
 import { ListRow } from '@/components/ListRow';
 import { Thumbnail } from '@/components/Photo';
 import { formatArea } from '@/lib/numbers';
-import { formatPhone } from '@/lib/phone';
 import { joinParts } from '@/lib/text';
 import { formatUnitTitle } from '@/lib/units';
 import { useLead } from '@/queries/leads';
@@ -37,10 +36,9 @@ export function DealSelection({ draft }: { draft: DealDraft }): ReactNode {
         />
       )}
       {lead && (
-        <ListRow
-          title={lead.name}
-          subtitle={formatPhone(lead.phone)}
-          leading={<Avatar name={lead.name} />}
+        <ClientRow
+          name={lead.name}
+          phone={lead.phone}
           trailing={changeLabel}
           onPress={() => draft.wizard.goToStep('client')}
         />

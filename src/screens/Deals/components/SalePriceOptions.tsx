@@ -27,7 +27,7 @@ export function SalePriceOptions({ unit, priceEgp, onChange }: SalePriceOptionsP
       priceEgp: plan.totalEgp,
       description: joinParts([
         formatPlanTerms(plan),
-        t('startDeal.discount', { percent: formatPercent(plan.discountPct) }),
+        t('plan.discount', { percent: formatPercent(plan.discountPct) }),
       ]),
     }));
   const options = [

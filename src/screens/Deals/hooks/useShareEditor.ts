@@ -14,6 +14,7 @@ interface ShareEditor {
   /** Null while shareText is not a valid share. */
   sharePct: number | null;
   previewQuery: PayoutPreviewQuery;
+  hasChanges: boolean;
   /** True once the amounts on screen are those of a changed, acceptable share. */
   canSave: boolean;
   canRemove: boolean;
@@ -26,6 +27,7 @@ export function useShareEditor(dealId: string, memberId: string): ShareEditor {
   const sharePct = parseSharePct(shareText);
   const previewedPct = useDebouncedValue(sharePct);
   const previewQuery = useSharePreview({ dealId, memberId }, previewedPct);
+  const hasChanges = sharePct !== null && sharePct !== savedSplit?.sharePct;
 
   return {
     savedSplit,
@@ -33,8 +35,8 @@ export function useShareEditor(dealId: string, memberId: string): ShareEditor {
     setShareText,
     sharePct,
     previewQuery,
-    canSave:
-      previewQuery.isSuccess && sharePct === previewedPct && sharePct !== savedSplit?.sharePct,
+    hasChanges,
+    canSave: hasChanges && previewQuery.isSuccess && sharePct === previewedPct,
     canRemove: Boolean(deal?.actions.removablePartnerIds.includes(memberId)),
   };
 }

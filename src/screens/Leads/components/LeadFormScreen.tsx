@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { DiscardChangesGuard } from '@/components/DiscardChangesGuard';
+import { FormField } from '@/components/FormField';
 import { IntegerField } from '@/components/IntegerField';
 import { DuplicateLeadNotice } from '@/components/leads/DuplicateLeadNotice';
 import { LeadContactFields } from '@/components/leads/LeadContactFields';
@@ -13,7 +14,6 @@ import { Notice } from '@/components/Notice';
 import { Screen, ScreenScrollView } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SectionHeader } from '@/components/SectionHeader';
-import { TextField } from '@/components/TextField';
 import { getFieldProps } from '@/lib/forms';
 import { getNextKeyProps } from '@/lib/returnKey';
 
@@ -61,18 +61,13 @@ export function LeadFormScreen({
           onSelect={(duplicateId) => navigation.navigate('LeadDetail', { leadId: duplicateId })}
         />
         <SectionHeader title={t('leadForm.requirements')} />
-        <Controller
-          control={form.control}
+        <FormField
+          form={form}
           name="interest"
-          render={(controller) => (
-            <TextField
-              {...getFieldProps(controller)}
-              label={t('lead.interest')}
-              placeholder={t('leadForm.interestPlaceholder')}
-              isOptional
-              {...getNextKeyProps(form, 'budgetEgp')}
-            />
-          )}
+          label={t('lead.interest')}
+          placeholder={t('leadForm.interestPlaceholder')}
+          isOptional
+          {...getNextKeyProps(form, 'budgetEgp')}
         />
         <Controller
           control={form.control}

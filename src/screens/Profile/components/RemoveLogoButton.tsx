@@ -1,39 +1,21 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { useToast } from '@/contexts/ToastContext';
+import { ConfirmedActionButton } from '@/components/ConfirmedActionButton';
 import { useRemoveLogo } from '@/queries/profile';
 
 export function RemoveLogoButton(): ReactNode {
   const { t } = useTranslation();
-  const toast = useToast();
-  const removal = useRemoveLogo();
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  function removeLogo(): void {
-    removal.mutate(undefined, { onSuccess: () => toast.showSuccess(t('firmLogo.removed')) });
-  }
-
+  const removeLogo = useRemoveLogo();
   return (
-    <>
-      <Button
-        label={t('firmLogo.remove')}
-        variant="outline"
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <ConfirmSheet
-          title={t('firmLogo.removeTitle')}
-          message={t('firmLogo.removeMessage')}
-          confirmLabel={t('firmLogo.remove')}
-          isDestructive
-          mutation={removal}
-          onConfirm={removeLogo}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+    <ConfirmedActionButton
+      label={t('firmLogo.remove')}
+      variant="outline"
+      title={t('firmLogo.removeTitle')}
+      message={t('firmLogo.removeMessage')}
+      successMessage={t('firmLogo.removed')}
+      isDestructive
+      mutation={removeLogo}
+    />
   );
 }

@@ -8,6 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { ScreenScrollView } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { useServices } from '@/contexts/ServicesContext';
+import { LANGUAGE_NAMES } from '@/lib/language';
 import { colors, globalStyles, spacing } from '@/theme';
 
 import type { QuoteSharing } from '../hooks/useQuoteSharing';
@@ -33,7 +34,7 @@ export function QuotePreview({ quote, sharing }: QuotePreviewProps): ReactNode {
             <SegmentedControl
               options={Object.values(Language).map((value) => ({
                 value,
-                label: t('quoteDocument.languageName', { lng: value }),
+                label: LANGUAGE_NAMES[value],
               }))}
               value={sharing.language}
               onChange={sharing.setLanguage}

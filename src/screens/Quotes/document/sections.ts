@@ -8,7 +8,7 @@ import { formatQuoteNumber } from '@/lib/quotes';
 import { getInitials } from '@/lib/text';
 import { formatDelivery, formatFloor, formatUnitType } from '@/lib/units';
 
-import { type LabelledValue, listMainAmounts, listOtherPayments } from '../quoteText';
+import { type LabeledValue, listMainAmounts, listOtherPayments } from '../quoteText';
 import { html, type SafeHtml } from './html';
 import { ICON_PATHS } from './iconPaths';
 
@@ -105,7 +105,7 @@ export function renderMainAmounts({ quote, language }: QuoteDocument): SafeHtml 
   return html`<div class="amounts">${cells}</div>`;
 }
 
-export function listPriceDetails({ quote, language }: QuoteDocument): LabelledValue[] {
+export function listPriceDetails({ quote, language }: QuoteDocument): LabeledValue[] {
   const t = i18n.getFixedT(language);
   const { unit, plan, schedule } = quote;
   const discountDetails = [
@@ -121,12 +121,12 @@ export function listPriceDetails({ quote, language }: QuoteDocument): LabelledVa
   ];
 }
 
-export function renderPriceDetails(details: LabelledValue[]): SafeHtml | null {
+export function renderPriceDetails(details: LabeledValue[]): SafeHtml | null {
   const cells = details.map((detail) => renderAmount(detail, 'secondary'));
   return cells.length > 0 ? html`<div class="details">${cells}</div>` : null;
 }
 
-function renderAmount({ label, value }: LabelledValue, labelClass: string): SafeHtml {
+function renderAmount({ label, value }: LabeledValue, labelClass: string): SafeHtml {
   return html`<div>
     <p class="${labelClass}">${label}</p>
     <strong>${value}</strong>

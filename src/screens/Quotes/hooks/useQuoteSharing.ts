@@ -10,7 +10,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useMember } from '@/contexts/SessionContext';
 import { useToast } from '@/contexts/ToastContext';
 import { useContactLinks } from '@/hooks/useContactLinks';
-import { isRightToLeft } from '@/i18n';
+import { getAppLanguage } from '@/lib/language';
 import { formatPhone } from '@/lib/phone';
 import { useUploadQuotePdf } from '@/queries/quotes';
 
@@ -37,7 +37,7 @@ export function useQuoteSharing(quote: QuoteDetail | undefined): QuoteSharing {
   const toast = useToast();
   const member = useMember();
   const { openWhatsApp } = useContactLinks();
-  const [language, setLanguage] = useState<Language>(isRightToLeft() ? 'ar' : 'en');
+  const [language, setLanguage] = useState(getAppLanguage);
   const { assets, retryAssets } = useQuoteAssets(quote?.photoUrl ?? null, member.logoUrl);
   const html = useMemo(() => {
     if (!quote || !assets) return undefined;

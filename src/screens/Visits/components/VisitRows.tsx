@@ -3,12 +3,11 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar } from '@/components/Avatar';
 import { RowGroup } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
+import { ClientRow } from '@/components/leads/ClientRow';
 import { ListRow } from '@/components/ListRow';
 import { formatTime, formatWeekdayAndDate } from '@/lib/dates';
-import { formatPhone } from '@/lib/phone';
 
 interface VisitRowsProps {
   slot: { startsAt: string; meetingPoint: string };
@@ -33,12 +32,7 @@ export function VisitRows({ slot, client, onPressTime, onPressClient }: VisitRow
         subtitle={t('visit.meetingPoint')}
         leading={<IconTile icon={MapPin} tone="info" />}
       />
-      <ListRow
-        title={client.name}
-        subtitle={client.phone && formatPhone(client.phone)}
-        leading={<Avatar name={client.name} />}
-        onPress={onPressClient}
-      />
+      <ClientRow name={client.name} phone={client.phone} onPress={onPressClient} />
     </RowGroup>
   );
 }
