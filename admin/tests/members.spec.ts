@@ -96,6 +96,16 @@ test('completes a deletion request found on Overview', async ({ admin, server })
   await expect(admin.main).toContainText('The personal data of this account was erased');
 });
 
+test('records a deletion request made outside the app', async ({ admin, server }) => {
+  await server.callFactory('members/create_member');
+  await admin.openPage('/members');
+
+  await admin.chooseAction('Test Broker', 'Record deletion request');
+  await admin.submitDialog('Record request');
+
+  await expect(admin.main).toContainText('Deletion requested');
+});
+
 test('the audit log names the admin, the change and the record', async ({ admin, server }) => {
   await server.callFactory('members/create_member');
   await admin.openPage('/members');

@@ -2,10 +2,11 @@ import {
   type AdminMember,
   completeMemberDeletion,
   reactivateMember,
+  recordMemberDeletionRequest,
   resendMemberInvitation,
   suspendMember,
 } from '@moftah/api-client';
-import { Ban, Mail, Pencil, RotateCcw, Trash2 } from 'lucide-react';
+import { Ban, Mail, Pencil, RotateCcw, Trash2, UserX } from 'lucide-react';
 import type { ReactElement } from 'react';
 
 import { ActionMenu } from '../../components/ActionMenu';
@@ -22,6 +23,17 @@ export function confirmDeletion({ id, fullName }: AdminMember): void {
     successMessage: 'Account deleted',
     isDestructive: true,
     sendRequest: () => completeMemberDeletion(id),
+  });
+}
+
+function confirmDeletionRequest({ id, fullName }: AdminMember): void {
+  confirmAction({
+    title: `Record a deletion request from ${fullName}?`,
+    message:
+      'Check that the request came from their email address or mobile number. Nothing is erased until you complete the deletion.',
+    submitLabel: 'Record request',
+    successMessage: 'Deletion request recorded',
+    sendRequest: () => recordMemberDeletionRequest(id),
   });
 }
 
@@ -64,6 +76,12 @@ export function MemberMenu({ member }: { member: AdminMember }): ReactElement {
           isDestructive: true,
           isHidden: !isActive,
           onClick: () => confirmSuspension(member),
+        },
+        {
+          label: 'Record deletion request',
+          icon: UserX,
+          isHidden: member.deletionRequestedAt !== null,
+          onClick: () => confirmDeletionRequest(member),
         },
         {
           label: 'Complete deletion',
