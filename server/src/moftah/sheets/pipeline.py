@@ -10,7 +10,7 @@ import structlog
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from moftah.core.clock import get_now
-from moftah.core.database import SessionFactory
+from moftah.core.database import TRANSIENT_DATABASE_ERRORS, SessionFactory
 from moftah.sheets import outcomes
 from moftah.sheets.failures import SheetError, UnresolvedColumnsError
 from moftah.sheets.fetching.download import download_sheet
@@ -48,6 +48,9 @@ class Pipeline:
             logger.info("sheet_run_abandoned", run_id=str(run_id))
         except SheetError as error:
             await self.record_failure(run_id, error)
+        except TRANSIENT_DATABASE_ERRORS:
+            # The run keeps its file, and is claimed again once its lease expires.
+            logger.exception("sheet_run_interrupted", run_id=str(run_id))
         except Exception:
             logger.exception("sheet_run_crashed", run_id=str(run_id))
             message = "The import failed unexpectedly. The worker's log has the cause."
@@ -57,7 +60,7 @@ class Pipeline:
         async with self.lock_running_run(run_id) as (session, source, run):
             stored_file = await load_stored_file(session, run)
         if run.attempt_count > MAX_ATTEMPT_COUNT:
-            raise SheetError(f"The worker stopped during this import {MAX_ATTEMPT_COUNT} times.")
+            raise SheetError(f"This import was interrupted {MAX_ATTEMPT_COUNT} times.")
         if stored_file:
             return stored_file
         if source.url is None:

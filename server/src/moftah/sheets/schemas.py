@@ -1,16 +1,20 @@
 from datetime import datetime
 from enum import StrEnum
+from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, HttpUrl, field_validator
+from pydantic import Field, HttpUrl, StringConstraints, field_validator
 
 from moftah.core.pagination import PageQuery
-from moftah.core.schemas import ApiModel, Name, Percent, SearchQuery
+from moftah.core.schemas import MAX_TEXT_LENGTH, ApiModel, Name, Percent, SearchQuery
 from moftah.inventory.models import UnitStatus, UnitType
 from moftah.sheets.failures import SheetErrorCode
 from moftah.sheets.importing.schemas import SheetReport, SheetReviewReason
 from moftah.sheets.models import SheetRunStatus, SheetRunTrigger
 from moftah.sheets.reading.schemas import REQUIRED_FIELDS, SheetField, SheetMapping
+
+# A header, a tab name or a cell, exactly as the sheet spells it.
+SheetText = Annotated[str, StringConstraints(max_length=MAX_TEXT_LENGTH)]
 
 
 class SheetRunSummary(ApiModel):
@@ -97,15 +101,21 @@ class SheetSourceCreate(SheetSourceUpdate):
 class SheetMappingUpdate(ApiModel):
     """Choices to merge into the saved mapping."""
 
-    columns: dict[SheetField, str | None] = Field(
+    columns: dict[SheetField, SheetText | None] = Field(
         default={}, description="Field to header. Null leaves an optional field unread."
     )
-    types: dict[str, UnitType | None] = Field(default={}, description="Null removes a choice.")
-    statuses: dict[str, UnitStatus | None] = Field(default={}, description="Null removes a choice.")
-    projects: dict[str, UUID | None] = Field(
+    types: dict[SheetText, UnitType | None] = Field(
+        default={}, description="Null removes a choice."
+    )
+    statuses: dict[SheetText, UnitStatus | None] = Field(
+        default={}, description="Null removes a choice."
+    )
+    projects: dict[SheetText, UUID | None] = Field(
         default={}, description="Null skips the units with that project name."
     )
-    ignored_tabs: list[str] | None = Field(default=None, description="Replaces the saved list.")
+    ignored_tabs: list[SheetText] | None = Field(
+        default=None, description="Replaces the saved list."
+    )
 
     @field_validator("columns")
     @classmethod
@@ -117,7 +127,7 @@ class SheetMappingUpdate(ApiModel):
 
 
 class SheetProjectCreate(ApiModel):
-    sheet_value: str = Field(description="The project's name as the sheet spells it.")
+    sheet_value: SheetText = Field(description="The project's name as the sheet spells it.")
     name: Name
     city: Name
     commission_rate: Percent

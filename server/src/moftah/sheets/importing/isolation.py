@@ -26,7 +26,7 @@ async def build_batch_in_subprocess(content: bytes, options: ReadOptions) -> Uni
         return await asyncio.to_thread(run_subprocess, content, options)
     except (BrokenProcessPool, MemoryError) as error:
         raise SheetTooLargeError(
-            f"Reading the file takes more than {MAX_MEMORY_BYTES // MEGABYTE:,} MB of memory or "
+            f"Reading the file takes more than {get_memory_limit() // MEGABYTE:,} MB of memory or "
             f"{TIMEOUT_SECONDS} seconds. Delete any stray values far below or beside the table."
         ) from error
 
@@ -43,4 +43,11 @@ def configure_subprocess() -> None:
     signal.alarm(TIMEOUT_SECONDS)
     resource.setrlimit(resource.RLIMIT_CORE, (0, 0))
     if sys.platform == "linux":
-        resource.setrlimit(resource.RLIMIT_DATA, (MAX_MEMORY_BYTES, MAX_MEMORY_BYTES))
+        resource.setrlimit(resource.RLIMIT_DATA, (get_memory_limit(),) * 2)
+
+
+def get_memory_limit() -> int:
+    """Return MAX_MEMORY_BYTES, or the operator's lower limit, which a process cannot raise."""
+    limit_bytes, _ = resource.getrlimit(resource.RLIMIT_DATA)
+    is_unlimited = limit_bytes == resource.RLIM_INFINITY
+    return MAX_MEMORY_BYTES if is_unlimited else min(limit_bytes, MAX_MEMORY_BYTES)
