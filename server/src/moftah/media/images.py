@@ -10,8 +10,10 @@ from moftah.media.errors import ImageTooLargeError, UnsupportedFileTypeError
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 IMAGE_CONTENT_TYPE = "image/webp"
 MAX_MEGAPIXELS = 50
-FULL_SIZE_MAX_EDGE_PIXELS = 2_000
-THUMBNAIL_MAX_EDGE_PIXELS = 720
+# Decoding and scaling also take memory per row and per column.
+MAX_EDGE_PIXELS = 65_535
+FULL_SIZE_BOUNDS = (2_000, 2_000)
+THUMBNAIL_BOUNDS = (720, 720)
 
 
 @dataclass(frozen=True)
@@ -23,24 +25,29 @@ class EncodedImage:
 def reencode_image(content: bytes) -> EncodedImage:
     """Return content as upright WebP images without metadata."""
     image = decode_image(content)
-    return EncodedImage(
-        full_size=encode_webp(image, max_edge_pixels=FULL_SIZE_MAX_EDGE_PIXELS),
-        thumbnail=encode_webp(image, max_edge_pixels=THUMBNAIL_MAX_EDGE_PIXELS),
-    )
+    full_size = encode_webp(image)
+    image.thumbnail(THUMBNAIL_BOUNDS)
+    return EncodedImage(full_size=full_size, thumbnail=encode_webp(image))
 
 
 def decode_image(content: bytes) -> Image.Image:
+    """Return content upright and within FULL_SIZE_BOUNDS."""
     too_large = ImageTooLargeError(
-        f"image exceeds the limit of {MAX_MEGAPIXELS} megapixels", field="file"
+        f"image exceeds {MAX_MEGAPIXELS} megapixels or an edge of {MAX_EDGE_PIXELS} pixels",
+        field="file",
     )
     try:
-        with Image.open(BytesIO(content), formats=ACCEPTED_FORMATS) as image:
-            if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
+        with Image.open(BytesIO(content), formats=ACCEPTED_FORMATS) as original:
+            width, height = original.size
+            if width * height > MAX_MEGAPIXELS * 1_000_000 or max(width, height) > MAX_EDGE_PIXELS:
                 raise too_large
-            mode = "RGBA" if image.has_transparency_data else "RGB"
+            mode = "RGBA" if original.has_transparency_data else "RGB"
             # Lets a large JPEG decode at a fraction of its size, in less time and memory.
-            image.draft(mode, (FULL_SIZE_MAX_EDGE_PIXELS, FULL_SIZE_MAX_EDGE_PIXELS))
-            return ImageOps.exif_transpose(image).convert(mode)
+            original.draft(mode, FULL_SIZE_BOUNDS)
+            # convert and exif_transpose copy the image, which takes 200 MB before it is scaled.
+            image = original if original.mode == mode else original.convert(mode)
+            image.thumbnail(FULL_SIZE_BOUNDS)
+            return ImageOps.exif_transpose(image)
     except Image.DecompressionBombError as error:
         raise too_large from error
     except (OSError, SyntaxError, ValueError) as error:
@@ -49,9 +56,7 @@ def decode_image(content: bytes) -> Image.Image:
         ) from error
 
 
-def encode_webp(image: Image.Image, *, max_edge_pixels: int) -> bytes:
-    resized = image.copy()
-    resized.thumbnail((max_edge_pixels, max_edge_pixels))
+def encode_webp(image: Image.Image) -> bytes:
     output = BytesIO()
-    resized.save(output, format="WEBP", quality=80)
+    image.save(output, format="WEBP", quality=80)
     return output.getvalue()
