@@ -1,13 +1,31 @@
 """Structured logs: one JSON object per line on standard error."""
 
 import logging
+import re
 import time
 
 import structlog
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
-from structlog.typing import Processor
+from structlog.typing import EventDict, Processor, WrappedLogger
+
+# The parts of an exception's message that quote a row or an input, which can hold a secret.
+QUOTED_DATA_PATTERNS = (
+    # PostgreSQL's details, up to the statement or the next exception of the chain.
+    re.compile(
+        r"(DETAIL:  |CONTEXT:  ).*?(?=\n[ |]*(?:\[SQL: |The above exception)|\Z)", re.DOTALL
+    ),
+    # The input of a Pydantic or FastAPI validation error.
+    re.compile(r"(input_value=|'input': ).*"),
+)
 
 logger = structlog.get_logger()
+
+
+def redact_quoted_data(_: WrappedLogger, __: str, event: EventDict) -> EventDict:
+    for key in event.keys() & {"error", "exception"}:
+        for pattern in QUOTED_DATA_PATTERNS:
+            event[key] = pattern.sub(r"\1[redacted]", str(event[key]))
+    return event
 
 
 def configure_logging(level: int = logging.INFO) -> None:
@@ -15,6 +33,7 @@ def configure_logging(level: int = logging.INFO) -> None:
         structlog.processors.add_log_level,
         structlog.processors.TimeStamper(fmt="iso"),
         structlog.processors.format_exc_info,
+        redact_quoted_data,
     ]
     structlog.configure(
         processors=[*shared_processors, structlog.stdlib.ProcessorFormatter.wrap_for_formatter],
@@ -30,6 +49,7 @@ def configure_logging(level: int = logging.INFO) -> None:
         )
     )
     logging.basicConfig(level=level, handlers=[handler], force=True)
+    logging.captureWarnings(True)
     # httpx logs full URLs at INFO, and a sheet's share link is a credential.
     for logger_name in ("httpx", "apscheduler"):
         logging.getLogger(logger_name).setLevel(logging.ERROR)
