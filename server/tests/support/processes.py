@@ -74,7 +74,7 @@ def run_command_process(settings, arguments, variables):
     environment = build_environment(settings) | {"PGAPPNAME": SUBPROCESS_APPLICATION_NAME}
     with NamedTemporaryFile() as log_file:
         process = subprocess.Popen(
-            [Path(sys.executable).with_name("moftah"), *arguments],
+            [sys.executable, "-m", "moftah", *arguments],
             env=get_inherited_environment() | environment | variables,
             stdout=log_file,
             stderr=log_file,

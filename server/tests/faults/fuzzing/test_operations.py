@@ -4,6 +4,7 @@ import json
 from urllib.parse import urlencode
 
 import httpx
+import hypothesis
 import pytest
 import schemathesis
 from hypothesis import strategies
