@@ -2,7 +2,7 @@ import asyncio
 
 # Far more than any step takes, so that only a failure reaches it, on a slow machine too.
 TIMEOUT_SECONDS = 120
-POLL_INTERVAL_SECONDS = 0.1
+POLL_INTERVAL_SECONDS = 0.3
 
 
 async def wait_until(get_value):
