@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 export interface ConnectivityService {
   /** Calls listener with the current state and with each change. Returns an unsubscribe function. */
@@ -11,6 +12,10 @@ export function createConnectivityService(apiUrl: string): ConnectivityService {
     reachabilityUrl: new URL('/reachability', apiUrl).href,
     reachabilityTest: async (response) => response.status === 204,
     useNativeReachability: false,
+  });
+  // A suspended app misses network changes, and its last check may have failed in the background.
+  AppState.addEventListener('change', (state) => {
+    if (state === 'active') void NetInfo.refresh();
   });
   return {
     subscribe: (listener) =>
