@@ -14,6 +14,7 @@ export function WebViewPreview({ html, label }: HtmlPreviewProps): ReactNode {
       aria-label={label}
       source={source}
       javaScriptEnabled={false}
+      textZoom={100}
       dataDetectorTypes={['none']}
     />
   );

@@ -57,7 +57,8 @@ export const expoDocuments: DocumentService = {
   },
 
   async printPdf(html, fileName) {
-    const { uri } = await printToFileAsync({ html, ...A4_SIZE_POINTS });
+    // Without textZoom, Android applies the phone's font scale and the pages overflow.
+    const { uri } = await printToFileAsync({ html, textZoom: 100, ...A4_SIZE_POINTS });
     // A directory per print, because an earlier file with this name may still be uploading.
     const directory = new Directory(Paths.cache, 'documents', randomUUID());
     directory.create({ intermediates: true });
