@@ -9,6 +9,7 @@ import {
   fontFamilies,
   type FontWeight,
   MAX_FONT_SCALE,
+  MAX_FONT_SIZE,
   type TextColor,
   type TextVariant,
   typography,
@@ -29,17 +30,16 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactNode {
+  const { fontSize } = typography[variant];
   const isArabic =
     isRightToLeft() ||
     (typeof textProps.children === 'string' && containsArabic(textProps.children));
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, MAX_FONT_SIZE / fontSize)}
       style={[
         typography[variant],
-        isArabic && {
-          lineHeight: Math.round(typography[variant].fontSize * ARABIC_LINE_HEIGHT_RATIO),
-        },
+        isArabic && { lineHeight: Math.round(fontSize * ARABIC_LINE_HEIGHT_RATIO) },
         styles[align],
         { color: colors.text[color], writingDirection: isRightToLeft() ? 'rtl' : 'ltr' },
         weight && { fontFamily: fontFamilies[weight] },

@@ -19,6 +19,8 @@ export const fontAssets = {
 };
 
 export const MAX_FONT_SCALE = 1.6;
+/** The phone's font scale enlarges no text past this size, at which a price still fits one line. */
+export const MAX_FONT_SIZE = 36;
 
 /**
  * Arabic letters reach from 0.46 em below the baseline to 0.93 em above it. Phones clip text to its
