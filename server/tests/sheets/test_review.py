@@ -63,12 +63,24 @@ async def test_run_with_unresolved_columns_cannot_be_confirmed(driver, upload_so
 
 async def test_column_choice_follows_its_header_in_later_runs(driver, url_source):
     await driver.sync_source(url_source, TWO_PRICES)
-    await driver.update_mapping(url_source, columns={"price": "Final Price"})
+    preview = await driver.update_mapping(url_source, columns={"price": "Final Price"})
+    await driver.confirm_run(preview)
 
     content = build_csv(f"FINAL PRICE,{HEADER}", "5300000,Lotus Park,A1,120,4000000")
     await driver.sync_source(url_source, content)
 
     assert await driver.get_listed_prices() == {"A1": 5_300_000}
+
+
+async def test_next_sync_does_not_apply_a_discarded_column_choice(driver, url_source, admin_client):
+    await driver.sync_source(url_source, build_price_list(A1=5_200_000))
+    await driver.sync_source(url_source, TWO_PRICES)
+    preview = await driver.update_mapping(url_source, columns={"price": "Price"})
+    await admin_client.post(f"/admin/sheet-runs/{preview['id']}/discard")
+
+    await driver.sync_source(url_source, TWO_PRICES)
+
+    assert await driver.get_listed_prices() == {"A1": 5_200_000}
 
 
 async def test_unknown_project_waits_while_the_others_import(driver, url_source):
@@ -82,7 +94,7 @@ async def test_mapped_project_name_imports_its_units(driver, url_source, project
     await driver.sync_source(url_source, TWO_PROJECTS)
     await driver.update_mapping(url_source, projects={"LP East": str(project.id)})
 
-    await driver.sync_source(url_source, TWO_PROJECTS)
+    await driver.confirm_run(await driver.sync_source(url_source, TWO_PROJECTS))
 
     assert (await driver.get_unit("E1")).project_id == project.id
 

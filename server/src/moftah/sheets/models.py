@@ -3,7 +3,7 @@ from enum import StrEnum
 from urllib.parse import urlsplit
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ForeignKey, Index, Text, text
+from sqlalchemy import ARRAY, ForeignKey, Index, Text, false, text
 from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from moftah.core.models import Entity, InsertTimeColumn, JsonObject
@@ -43,6 +43,8 @@ class SheetSource(Entity):
     host: Mapped[str | None]
     # A serialized SheetMapping.
     mapping: Mapped[JsonObject] = mapped_column(default=dict)
+    # True from a change of mapping until a run is confirmed. Meanwhile every run is a preview.
+    is_mapping_unconfirmed: Mapped[bool] = mapped_column(server_default=false())
     # The upload that was applied last, which is read again when the mapping changes.
     file_name: Mapped[str | None]
     file_content: Mapped[bytes | None] = mapped_column(deferred=True, deferred_raiseload=True)

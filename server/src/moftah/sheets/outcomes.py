@@ -16,7 +16,7 @@ from moftah.sheets.importing.compare import (
 from moftah.sheets.importing.schemas import SheetChangeKind, SheetReport, SheetReviewReason
 from moftah.sheets.importing.staging import stage_batch
 from moftah.sheets.mapping import merge_mapping
-from moftah.sheets.models import SheetRun, SheetRunStatus, SheetRunTrigger, SheetSource
+from moftah.sheets.models import SheetRun, SheetRunStatus, SheetSource
 from moftah.sheets.runs import ReceivedFile, close_run
 from moftah.sheets.schemas import SheetMappingUpdate
 
@@ -38,7 +38,7 @@ async def import_batch(
     await record_comparison(session, run, batch=batch, comparison=comparison)
 
     reasons = list_review_reasons(comparison)
-    if source.url is None or run.trigger is SheetRunTrigger.MAPPING:
+    if source.url is None or source.is_mapping_unconfirmed:
         reasons.append(SheetReviewReason.PREVIEW)
     if reasons and run.confirmed_at is None:
         request_review(run, file=file, reasons=reasons)
@@ -48,6 +48,7 @@ async def import_batch(
     run.file_name, run.received_at = file.name, file.received_at
     close_run(run, SheetRunStatus.APPLIED)
     source.file_name, source.last_synced_at = file.name, file.received_at
+    source.is_mapping_unconfirmed = False
     if source.url is None:
         source.file_content = file.content
     if comparison.change_counts or source.content_changed_at is None:

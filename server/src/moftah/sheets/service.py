@@ -100,6 +100,7 @@ async def update_mapping(
 ) -> SheetRun:
     await require_own_projects(session, source, set(changes.projects.values()), field="projects")
     source.mapping = merge_mapping(source.mapping, changes)
+    source.is_mapping_unconfirmed = True
     return await queue_current_file(session, source, trigger=SheetRunTrigger.MAPPING)
 
 
