@@ -91,6 +91,7 @@ async def test_reactivated_member_must_sign_in_again(admin_client, client, membe
         {"searchQuery": "RANA@"},
         {"searchQuery": "0122 333"},
         {"searchQuery": "+20 122 333 4444"},
+        {"searchQuery": "+20 0122 333 4444"},
         {"searchQuery": "harbor"},
         {"searchQuery": "EG-777"},
         {"status": "suspended"},

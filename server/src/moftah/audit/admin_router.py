@@ -3,7 +3,7 @@
 from typing import Annotated
 
 from fastapi import APIRouter, Query
-from sqlalchemy import Select, func, or_, select
+from sqlalchemy import Select, func, select
 
 from moftah.applications.models import Application
 from moftah.audit.models import AuditRecord
@@ -14,6 +14,7 @@ from moftah.cobroke.models import CoBrokeOffer
 from moftah.core.dependencies import DatabaseSession
 from moftah.core.models import Entity
 from moftah.core.pagination import Page, fetch_page
+from moftah.core.search import build_substring_condition
 from moftah.deals.models import Deal
 from moftah.leads.models import Lead
 from moftah.members.models import Admin, Member
@@ -58,9 +59,7 @@ async def list_audit_records(
         TARGET_NAME.label("target_name"),
     ).join_from(AuditRecord, Admin)
     if search_query := query.search_query:
-        statement = statement.where(
-            or_(*(column.icontains(search_query, autoescape=True) for column in SEARCH_COLUMNS))
-        )
+        statement = statement.where(build_substring_condition(search_query, *SEARCH_COLUMNS))
     if query.admin_id:
         statement = statement.where(AuditRecord.admin_id == query.admin_id)
     if query.target_type:

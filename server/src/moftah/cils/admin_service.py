@@ -1,6 +1,5 @@
 """CILs as the network team lists, approves and rejects them."""
 
-import re
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, or_
@@ -17,24 +16,21 @@ from moftah.cils.models import PROTECTION_DURATION, Cil, CilStatus
 from moftah.cils.service import get_cil, select_cils
 from moftah.core.clock import get_now
 from moftah.core.pagination import Page, fetch_page
+from moftah.core.search import build_number_condition, build_phone_condition
 from moftah.core.text import build_search_key
 from moftah.leads.models import Lead
-from moftah.leads.search import build_client_condition
 from moftah.members.models import Member
 from moftah.notifications.service import notify_member
 
-NUMBER_SEARCH_KEY = re.compile(r"(?:cil)?(?P<number>[0-9]{1,9})")
-
 
 def build_search_condition(search_key: str) -> ColumnElement[bool]:
-    conditions = [
-        build_client_condition(search_key, name_key_column=Lead.search_key, phone_column=Cil.phone),
+    return or_(
+        Lead.search_key.contains(search_key),
         Member.search_key.contains(search_key),
         Project.search_key.contains(search_key),
-    ]
-    if match := NUMBER_SEARCH_KEY.fullmatch(search_key):
-        conditions.append(Cil.number == int(match["number"]))
-    return or_(*conditions)
+        build_phone_condition(search_key, Cil.phone),
+        build_number_condition(search_key, Cil.number, prefix="CIL-"),
+    )
 
 
 async def list_all_cils(session: AsyncSession, query: AdminCilQuery) -> Page[AdminCilSummary]:

@@ -7,6 +7,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from moftah.core.pagination import Page, fetch_page
 from moftah.core.records import get_record
+from moftah.core.search import (
+    build_phone_condition,
+)
 from moftah.core.text import build_search_key
 from moftah.leads.errors import LeadPhoneLockedError, LeadStatusLockedError
 from moftah.leads.models import Lead, LeadSource, LeadStatus
@@ -18,7 +21,6 @@ from moftah.leads.schemas import (
     LeadSummary,
     LeadUpdate,
 )
-from moftah.leads.search import build_client_condition
 
 SUMMARY_COLUMNS = [getattr(Lead, field_name) for field_name in LeadSummary.model_fields]
 
@@ -90,9 +92,7 @@ def build_filter_conditions(query: LeadQuery) -> list[ColumnElement[bool]]:
     conditions = []
     if search_key := build_search_key(query.search_query or ""):
         conditions.append(
-            build_client_condition(
-                search_key, name_key_column=Lead.search_key, phone_column=Lead.phone
-            )
+            Lead.search_key.contains(search_key) | build_phone_condition(search_key, Lead.phone)
         )
     if query.status:
         conditions.append(Lead.status == query.status)

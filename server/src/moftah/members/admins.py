@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
 from moftah.core.pagination import Page, fetch_page
+from moftah.core.search import build_substring_condition
 from moftah.members.errors import AccessUnchangedError, LastAdminError, SelfDeactivationError
 from moftah.members.models import Account, Admin
 from moftah.members.schemas import AdminAccount, PersonQuery
@@ -17,8 +18,7 @@ async def list_admins(session: AsyncSession, query: PersonQuery) -> Page[AdminAc
     statement = select(Admin).join(Admin.account).options(contains_eager(Admin.account))
     if query.search_query:
         statement = statement.where(
-            Admin.full_name.icontains(query.search_query, autoescape=True)
-            | Account.email.icontains(query.search_query, autoescape=True)
+            build_substring_condition(query.search_query, Admin.full_name, Account.email)
         )
     return await fetch_page(
         session,

@@ -2,11 +2,12 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, or_, select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute, contains_eager
 
 from moftah.core.pagination import Page, fetch_page
+from moftah.core.search import build_phone_condition, build_substring_condition
 from moftah.core.text import build_search_key
 from moftah.members.models import Account, Member, MemberDetails, MemberStatus
 from moftah.members.schemas import AdminMember, AdminMemberQuery, MemberReference, PersonQuery
@@ -16,16 +17,13 @@ def build_details_condition(
     model: type[MemberDetails], *, email_column: InstrumentedAttribute[str], search_query: str
 ) -> ColumnElement[bool]:
     """Match search_query against a name, email, firm, license number or phone number."""
-    conditions: list[ColumnElement[bool]] = [
-        column.icontains(search_query, autoescape=True)
-        for column in (email_column, model.firm_name, model.license_no)
-    ]
-    search_key = build_search_key(search_query)
-    if search_key:
-        conditions.append(model.search_key.contains(search_key))
-    if search_key.isdigit():
-        conditions.append(model.phone.contains(search_key.removeprefix("0020")))
-    return or_(*conditions)
+    condition = build_substring_condition(
+        search_query, email_column, model.firm_name, model.license_no
+    )
+    if search_key := build_search_key(search_query):
+        condition |= model.search_key.contains(search_key)
+        condition |= build_phone_condition(search_key, model.phone)
+    return condition
 
 
 async def list_other_members(
