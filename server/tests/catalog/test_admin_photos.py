@@ -72,3 +72,12 @@ async def test_removed_photo_leaves_the_gallery(admin_client, photos_path):
     response = await admin_client.delete(f"{photos_path}/{FIRST_ID}")
 
     assert [photo["id"] for photo in response.json()["photos"]] == [str(SECOND_ID)]
+
+
+async def test_removed_photo_is_no_longer_served(admin_client, client, session):
+    project = await create_project(session)
+    [photo] = (await upload_photo(admin_client, project)).json()["photos"]
+
+    await admin_client.delete(f"/admin/projects/{project.id}/photos/{photo['id']}")
+
+    assert (await client.get(photo["url"])).status_code == 404

@@ -13,6 +13,7 @@ from moftah.notifications.service import notify_all_members
 from moftah.realtime.listener import APPLICATION_NAME
 from moftah.realtime.schemas import RealtimeEventType
 from moftah.realtime.service import broadcast_event, publish_event, reauthenticate_sockets
+from tests.factories.catalog import create_project
 from tests.factories.members import create_member
 from tests.factories.notifications import build_content, send_notification
 from tests.support.database import terminate_connections
@@ -89,6 +90,15 @@ async def test_broadcast_reaches_more_sockets_than_the_pool_has_connections(
 
     kinds = [(await receive_message(socket))["notificationKind"] for socket in sockets]
     assert kinds == ["launch_published"] * 3
+
+
+async def test_end_of_a_launch_is_broadcast(session, client, admin_client, open_socket):
+    project = await create_project(session, is_hot_launch=True)
+    socket = await open_socket(client)
+
+    await admin_client.delete(f"/admin/projects/{project.id}/launch")
+
+    assert (await receive_message(socket))["type"] == "launch.ended"
 
 
 async def test_event_of_a_rolled_back_transaction_is_not_sent(

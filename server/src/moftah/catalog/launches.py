@@ -22,7 +22,8 @@ async def publish_launch(session: AsyncSession, project: Project) -> None:
     await notify_all_members(session, content=build_launch_notification(project, developer))
 
 
-def end_launch(project: Project) -> None:
+async def end_launch(session: AsyncSession, project: Project) -> None:
     if not project.is_hot_launch:
         raise LaunchNotPublishedError(f"project_id={project.id} is not a hot launch")
     project.is_hot_launch = False
+    await broadcast_event(session, event_type=RealtimeEventType.LAUNCH_ENDED, ref_id=project.id)

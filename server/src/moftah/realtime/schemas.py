@@ -9,6 +9,7 @@ from moftah.core.schemas import ApiModel
 
 class RealtimeEventType(StrEnum):
     LAUNCH_CREATED = "launch.created"
+    LAUNCH_ENDED = "launch.ended"
     NOTIFICATION_CREATED = "notification.created"
     DEAL_UPDATED = "deal.updated"
 

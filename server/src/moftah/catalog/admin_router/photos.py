@@ -8,6 +8,7 @@ from moftah.catalog.admin_schemas import ProjectPhotoOrder
 from moftah.core.dependencies import AppSettings, DatabaseSession
 from moftah.inventory.projects import get_admin_project_detail
 from moftah.inventory.schemas import AdminProjectDetail
+from moftah.media.dependencies import DeferredFileRemover
 
 router = APIRouter(prefix="/projects/{project_id}/photos")
 
@@ -38,8 +39,13 @@ async def reorder_project_photos(
 
 @router.delete("/{photo_id}")
 async def remove_project_photo(
-    project: LockedProject, photo_id: UUID, audit: Audit, session: DatabaseSession
+    project: LockedProject,
+    photo_id: UUID,
+    audit: Audit,
+    session: DatabaseSession,
+    remove_files: DeferredFileRemover,
 ) -> AdminProjectDetail:
     photos.remove_photo(project, photo_id)
+    remove_files(await photos.delete_unused_photos(session, [photo_id]))
     audit.write_record("project_photo.removed", project.id, {"name": project.name})
     return await get_admin_project_detail(session, project_id=project.id)

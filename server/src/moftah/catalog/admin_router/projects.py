@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from moftah.catalog import launches, service
+from moftah.catalog import launches, photos, service
 from moftah.catalog.admin_router.dependencies import Audit, LockedProject
 from moftah.catalog.admin_schemas import ProjectCreation, ProjectUpdate
 from moftah.catalog.schemas import ProjectQuery, ProjectSummary
@@ -11,6 +11,7 @@ from moftah.core.dependencies import DatabaseSession
 from moftah.core.pagination import Page
 from moftah.inventory.projects import get_admin_project_detail, search_projects
 from moftah.inventory.schemas import AdminProjectDetail
+from moftah.media.dependencies import DeferredFileRemover
 
 router = APIRouter(prefix="/projects")
 
@@ -52,8 +53,14 @@ async def update_project(
 
 
 @router.delete("/{project_id}", status_code=204)
-async def delete_project(project: LockedProject, audit: Audit, session: DatabaseSession) -> None:
+async def delete_project(
+    project: LockedProject,
+    audit: Audit,
+    session: DatabaseSession,
+    remove_files: DeferredFileRemover,
+) -> None:
     await service.delete_project(session, project)
+    remove_files(await photos.delete_unused_photos(session, project.photo_ids))
     audit.write_record("project.deleted", project.id, {"name": project.name})
 
 
@@ -70,6 +77,6 @@ async def publish_launch(
 async def end_launch(
     project: LockedProject, audit: Audit, session: DatabaseSession
 ) -> AdminProjectDetail:
-    launches.end_launch(project)
+    await launches.end_launch(session, project)
     audit.write_record("launch.ended", project.id, {"name": project.name})
     return await get_admin_project_detail(session, project_id=project.id)
