@@ -5,10 +5,14 @@ import pytest
 
 from moftah.media.service import get_file_path
 from tests.factories.applications import build_application_body, create_application
+from tests.factories.catalog import create_developer, create_project
+from tests.factories.inventory import create_unit
+from tests.factories.leads import create_lead
 from tests.factories.media import upload_file
 from tests.factories.members import create_member
 from tests.support.access import get_error
 from tests.support.database import read_all_rows
+from tests.support.notified_members import list_notified_member_ids
 
 PERSONAL_DATA = {
     "email": "rana@example.com",
@@ -51,17 +55,65 @@ async def test_deletion_leaves_no_personal_data_in_any_table(session, delete_mem
     assert await list_tables_matching(session, "rana@|ezzat|1223334444|EG-777|harbor") == []
 
 
-async def test_deletion_removes_the_logo_and_document_files(
-    anonymous_client, client, session, settings, member, delete_member
+async def test_deletion_removes_undelivered_mail_to_the_member(
+    anonymous_client, session, delete_member
 ):
+    await anonymous_client.post("/auth/reset", json={"email": "rana@example.com"})
+
+    await delete_member()
+
+    assert await list_tables_matching(session, "rana@") == []
+
+
+async def test_deletion_removes_an_undelivered_cil_letter(client, session, member, delete_member):
+    developer = await create_developer(session, cil_email="cil@example.com")
+    project = await create_project(session, developer_id=developer.id)
+    lead = await create_lead(session, owner_id=member.id, name="Mona Adel")
+    await client.post("/cils", json={"leadId": str(lead.id), "projectId": str(project.id)})
+
+    await delete_member()
+
+    assert await list_tables_matching(session, "ezzat|mona adel") == []
+
+
+async def test_deleted_member_gets_no_notification(admin_client, session, member, delete_member):
+    lead = await create_lead(session, owner_id=member.id, source="assigned")
+    body = {"ownerId": str((await create_member(session)).id), "currentOwnerId": str(member.id)}
+    await delete_member()
+
+    (await admin_client.post(f"/admin/leads/{lead.id}/reassign", json=body)).raise_for_status()
+
+    assert await list_notified_member_ids(session, "lead_unassigned") == []
+
+
+async def test_deleted_member_gets_no_new_deal(admin_client, session, member, delete_member):
+    lead = await create_lead(session, owner_id=member.id)
+    unit = await create_unit(session)
+    body = {"memberId": str(member.id), "leadId": str(lead.id), "unitId": str(unit.id)}
+    await delete_member()
+
+    response = await admin_client.post("/admin/deals", json=body)
+
+    assert (response.status_code, response.json().get("code")) == (409, "member_deleted")
+
+
+async def test_deletion_removes_the_logo_file(client, settings, delete_member):
     logo_id = (await upload_file(client, "firm_logo")).json()["id"]
     await client.put("/me/logo", json={"logoId": logo_id})
+
+    await delete_member()
+
+    assert not get_file_path(settings.media_directory, UUID(logo_id)).exists()
+
+
+async def test_deletion_removes_the_document_file(
+    anonymous_client, session, settings, member, delete_member
+):
     document_id = (await upload_file(anonymous_client, "application_document")).json()["id"]
     await create_application(session, member_id=member.id, document_id=document_id)
 
     await delete_member()
 
-    assert not get_file_path(settings.media_directory, UUID(logo_id)).exists()
     assert not get_file_path(settings.media_directory, UUID(document_id)).exists()
 
 

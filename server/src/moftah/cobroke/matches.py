@@ -22,7 +22,7 @@ from moftah.deals.board_splits import create_board_split
 from moftah.deals.locks import lock_owner
 from moftah.deals.rules import Actor
 from moftah.leads.models import Lead
-from moftah.members.models import Member, MemberStatus
+from moftah.members.service import lock_active_member
 from moftah.notifications.models import NotificationKind
 
 
@@ -47,13 +47,13 @@ async def accept_request(
         session, CoBrokeRequest, request_id, CoBrokeRequest.offer_id == offer_id
     )
     owner_id, partner_id = get_owner_and_partner_ids(offer, taker_id=request.requester_id)
+    await lock_parties(session, poster_id=poster_id, requester_id=request.requester_id)
     await lock_owner(session, owner_id)
     offer = await lock_offer(session, offer_id)
     await session.refresh(request)
 
     service.require_open_offer(offer)
     service.require_pending_request(request)
-    await require_active_requester(session, request)
     if owner_id == poster_id:
         lead = await service.lock_named_lead(session, lead_id=lead_id, owner_id=poster_id)
     else:
@@ -77,10 +77,10 @@ async def accept_request(
     await service.decline_pending_requests(session, offer)
 
 
-async def require_active_requester(session: AsyncSession, request: CoBrokeRequest) -> None:
-    requester = await get_record(session, Member, request.requester_id)
-    if requester.status is not MemberStatus.ACTIVE:
-        raise RequestOutdatedError(f"requester_id={requester.id} is not active")
+async def lock_parties(session: AsyncSession, *, poster_id: UUID, requester_id: UUID) -> None:
+    for member_id in (poster_id, requester_id):
+        if await lock_active_member(session, member_id) is None:
+            raise RequestOutdatedError(f"member_id={member_id} is not active")
 
 
 async def lock_requester_lead(session: AsyncSession, request: CoBrokeRequest) -> Lead:

@@ -108,6 +108,8 @@ async def list_attachable_splits(
             or_(DealSplit.project_id == project_id, DealSplit.project_id.is_(None)),
         )
         .order_by(DealSplit.created_at, DealSplit.id)
+        # The deletion of a partner's account removes a waiting split without the owner's lock.
+        .with_for_update(of=DealSplit, read=True, key_share=True)
     )
     splits_by_member: dict[UUID, DealSplit] = {}
     remaining_pct = TOTAL_PCT

@@ -2,11 +2,12 @@
 
 A transaction takes those that it needs in this order, so that no two deadlock:
 
-1. The deal owner (lock_owner): guards the owner's waiting splits and the start of a deal.
-2. The offer row: guards the offer and its requests.
-3. The lead row: guards the lead's owner and phone.
-4. The deal row (lock_deal): guards the deal and its attached splits.
-5. The unit row (lock_unit): guards the unit's hold.
+1. The rows of the members who become parties (lock_active_member): guard their status.
+2. The deal owner (lock_owner): guards the owner's waiting splits and the start of a deal.
+3. The offer row: guards the offer and its requests.
+4. The lead row: guards the lead's owner and phone.
+5. The deal row (lock_deal): guards the deal and its attached splits.
+6. The unit row (lock_unit): guards the unit's hold.
 """
 
 from uuid import UUID

@@ -141,7 +141,9 @@ class DealSummary(DealFacts, PayoutCalculation):
 
 
 class DealDetail(DealSummary, DealHistory):
-    client_phone: str | None = Field(description="Null for a partner.")
+    client_phone: str | None = Field(
+        description="Null for a partner, and once the lead belongs to another member."
+    )
     actions: DealActions
 
 

@@ -25,6 +25,7 @@ from moftah.inventory.service import get_unit, require_available_unit
 from moftah.leads.models import Lead, LeadStatus
 from moftah.leads.service import get_own_lead
 from moftah.members.models import Member
+from moftah.members.service import require_undeleted_member
 from moftah.notifications.models import NotificationKind
 
 
@@ -44,6 +45,7 @@ async def create_deal(
         return active_deal
 
     owner = await get_record(session, Member, owner_id)
+    require_undeleted_member(owner)
     board_splits = await list_attachable_splits(session, lead=lead, project_id=unit.project_id)
     deal = Deal(
         lead=lead,

@@ -7,7 +7,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from moftah.core.errors import NotFoundError
 from moftah.core.language import LocalizedText
-from moftah.core.records import get_record
 from moftah.deals import messages, rules
 from moftah.deals.errors import (
     InvalidPartnerError,
@@ -22,7 +21,7 @@ from moftah.deals.rules import Actor
 from moftah.deals.schemas import PayoutCalculation
 from moftah.deals.shares import TOTAL_PCT, update_amounts
 from moftah.deals.views import build_deal_calculation
-from moftah.members.models import Member, MemberStatus
+from moftah.members.service import lock_active_member
 from moftah.notifications.models import NotificationKind
 
 MAX_PARTNER_COUNT = 10
@@ -76,12 +75,11 @@ async def build_valid_split(
     require_unlocked_shares(deal)
 
     current_split = deal.find_split(member_id)
-    if current_split is None:
-        member = await get_record(session, Member, member_id, Member.status == MemberStatus.ACTIVE)
-    else:
-        member = current_split.member
-        if share_pct < current_split.share_pct:
-            require_lowerable_share(deal, current_split, actor=actor)
+    member = current_split.member if current_split else await lock_active_member(session, member_id)
+    if member is None:
+        raise NotFoundError(f"member_id={member_id} is not an active member")
+    if current_split and share_pct < current_split.share_pct:
+        require_lowerable_share(deal, current_split, actor=actor)
 
     other_pcts = [split.share_pct for split in deal.partner_splits if split is not current_split]
     if len(other_pcts) >= MAX_PARTNER_COUNT:

@@ -31,8 +31,8 @@ from moftah.leads.messages import build_assignment_message, build_unassignment_m
 from moftah.leads.models import Lead, LeadSource, LeadStatus
 from moftah.leads.schemas import LeadSummary
 from moftah.leads.service import build_filter_conditions, insert_lead
-from moftah.members.models import Member, MemberStatus
 from moftah.members.schemas import MemberReference
+from moftah.members.service import lock_active_member
 from moftah.notifications.service import notify_member
 
 
@@ -80,8 +80,7 @@ async def list_all_leads(
 
 
 async def require_active_assignee(session: AsyncSession, *, member_id: UUID) -> None:
-    status = await session.scalar(select(Member.status).where(Member.id == member_id))
-    if status != MemberStatus.ACTIVE:
+    if await lock_active_member(session, member_id) is None:
         raise InvalidAssigneeError(f"ownerId={member_id} is not an active member", field="ownerId")
 
 

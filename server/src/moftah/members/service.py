@@ -90,9 +90,23 @@ async def get_admin_profile(session: AsyncSession, *, admin_id: UUID) -> AdminPr
 async def lock_member(session: AsyncSession, member_id: UUID) -> Member:
     """Lock a member for a change. A deleted member accepts none."""
     member = await get_member(session, member_id, for_update=True)
-    if member.deleted_at:
-        raise MemberDeletedError(f"member_id={member_id} is deleted")
+    require_undeleted_member(member)
     return member
+
+
+def require_undeleted_member(member: Member) -> None:
+    if member.deleted_at:
+        raise MemberDeletedError(f"member_id={member.id} is deleted")
+
+
+async def lock_active_member(session: AsyncSession, member_id: UUID) -> Member | None:
+    """Return the member if active. A shared lock serializes this with a suspension or deletion."""
+    members = await session.scalars(
+        select(Member)
+        .filter_by(id=member_id, status=MemberStatus.ACTIVE)
+        .with_for_update(read=True)
+    )
+    return members.one_or_none()
 
 
 async def update_member(session: AsyncSession, member_id: UUID, fields: MemberFields) -> list[str]:

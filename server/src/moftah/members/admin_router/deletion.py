@@ -1,13 +1,14 @@
 from uuid import UUID
 
-from fastapi import APIRouter, BackgroundTasks
+from fastapi import APIRouter
 
 from moftah.audit.service import write_audit_record
 from moftah.auth.dependencies import CurrentAdmin
-from moftah.core.dependencies import AppSettings, DatabaseSession
+from moftah.core.dependencies import DatabaseSession
 from moftah.domains import import_domain_modules
+from moftah.media.dependencies import DeferredFileRemover
 from moftah.media.models import MediaFile
-from moftah.media.service import delete_unreferenced_media, remove_files
+from moftah.media.service import delete_unreferenced_media
 from moftah.members import service
 from moftah.members.schemas import AdminMember
 
@@ -32,8 +33,7 @@ async def complete_member_deletion(
     member_id: UUID,
     admin: CurrentAdmin,
     session: DatabaseSession,
-    settings: AppSettings,
-    background_tasks: BackgroundTasks,
+    remove_files: DeferredFileRemover,
 ) -> AdminMember:
     """Erase the personal data of a member who requested it. Deals and payouts remain."""
     service.require_deletion_request(await service.lock_member(session, member_id))
@@ -43,8 +43,6 @@ async def complete_member_deletion(
     service.anonymize_member(member)
 
     is_owned = MediaFile.owner_account_id == member.account_id
-    media_ids = await delete_unreferenced_media(session, is_owned)
-    # A background task runs after the commit, so a rollback loses no file.
-    background_tasks.add_task(remove_files, settings.media_directory, media_ids)
+    remove_files(await delete_unreferenced_media(session, is_owned))
     write_audit_record(session, admin_id=admin.id, action="member.deleted", target_id=member_id)
     return AdminMember.model_validate(member)
