@@ -6,8 +6,7 @@ from fastapi import APIRouter, Query
 from moftah.applications import service
 from moftah.applications.models import Application
 from moftah.applications.schemas import AdminApplication, ApplicationQuery, ApplicationRejection
-from moftah.audit.service import write_audit_record
-from moftah.auth.dependencies import CurrentAdmin
+from moftah.auth.auditing import Audit
 from moftah.core.dependencies import AppSettings, DatabaseSession
 from moftah.core.pagination import Page
 from moftah.core.records import get_record
@@ -29,19 +28,13 @@ async def get_application(application_id: UUID, session: DatabaseSession) -> Adm
 
 @router.post("/{application_id}/approve")
 async def approve_application(
-    application_id: UUID, admin: CurrentAdmin, session: DatabaseSession, settings: AppSettings
+    application_id: UUID, audit: Audit, session: DatabaseSession, settings: AppSettings
 ) -> AdminApplication:
     """Create the member and mail the invitation code."""
     application = await service.approve_application(
         session, settings, application_id=application_id
     )
-    write_audit_record(
-        session,
-        admin_id=admin.id,
-        action="application.approved",
-        target_id=application_id,
-        details={"memberId": application.member_id},
-    )
+    audit.write_record("application.approved", application_id, {"memberId": application.member_id})
     return AdminApplication.model_validate(application)
 
 
@@ -49,14 +42,12 @@ async def approve_application(
 async def reject_application(
     application_id: UUID,
     rejection: ApplicationRejection,
-    admin: CurrentAdmin,
+    audit: Audit,
     session: DatabaseSession,
 ) -> AdminApplication:
     """Reject the application and mail the reason."""
     application = await service.reject_application(
         session, application_id=application_id, reason=rejection.reason
     )
-    write_audit_record(
-        session, admin_id=admin.id, action="application.rejected", target_id=application_id
-    )
+    audit.write_record("application.rejected", application_id)
     return AdminApplication.model_validate(application)

@@ -25,4 +25,4 @@ async def erase_rejected_applications(context: JobContext) -> None:
         await remove_files(context.settings.media_directory, media_ids)
 
 
-JOBS = [Job(erase_rejected_applications, timedelta(hours=1))]
+JOBS = [Job(erase_rejected_applications, interval=timedelta(hours=1))]

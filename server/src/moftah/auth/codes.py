@@ -79,7 +79,7 @@ async def send_reset_code(
 
 
 async def attempt_code(session: AsyncSession, *, email: str, code_hash: str) -> UUID | None:
-    """Spend an attempt of each usable code of email. Return the account's id if one matches."""
+    """Count an attempt on each usable code of email. Return the account's id if one matches."""
     result = await session.execute(
         update(OneTimeCode)
         .where(

@@ -13,4 +13,4 @@ async def delete_expired_auth_records(context: JobContext) -> None:
             await session.execute(delete(model).where(model.expires_at <= get_now()))
 
 
-JOBS = [Job(delete_expired_auth_records, timedelta(hours=1))]
+JOBS = [Job(delete_expired_auth_records, interval=timedelta(hours=1))]

@@ -26,7 +26,7 @@ class CodePurpose(StrEnum):
 class OneTimeCode(Base):
     """A mailed code that sets a password.
 
-    An account has one per purpose, so a stranger's reset request cannot replace an invitation.
+    An account has one per purpose, so a reset request cannot replace an invitation.
     """
 
     __tablename__ = "one_time_codes"

@@ -34,7 +34,7 @@ class RateLimit:
 
 
 def build_account_limit(action: str, client_address: str, *, email: str) -> RateLimit:
-    """The subject includes client_address, so that a stranger cannot lock a member out."""
+    """The subject includes client_address, so that another client cannot lock a member out."""
     return RateLimit(action, f"{client_address} {email}", max_attempt_count=10, window_minutes=15)
 
 

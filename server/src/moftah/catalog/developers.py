@@ -6,11 +6,11 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from moftah.catalog.admin_schemas import AdminDeveloper, DeveloperInput, DeveloperQuery
-from moftah.catalog.constraints import flush_changes
 from moftah.catalog.errors import DeveloperInUseError, DeveloperNameTakenError
 from moftah.catalog.models import Developer, Project
 from moftah.catalog.search import split_search_terms
-from moftah.core.errors import NotFoundError
+from moftah.core.constraints import flush_changes
+from moftah.core.errors import RecordNotFoundError
 from moftah.core.pagination import Page, fetch_page
 
 PROJECT_COUNT = select(func.count()).where(Project.developer_id == Developer.id).scalar_subquery()
@@ -38,7 +38,7 @@ async def get_admin_developer(session: AsyncSession, *, developer_id: UUID) -> A
     rows = await session.execute(SELECT_ADMIN_DEVELOPERS.where(Developer.id == developer_id))
     row = rows.one_or_none()
     if row is None:
-        raise NotFoundError(f"Developer with id={developer_id} does not exist")
+        raise RecordNotFoundError(Developer, developer_id)
     return AdminDeveloper.model_validate(row)
 
 

@@ -2,12 +2,13 @@
 
 from moftah.catalog.models import Developer, Project
 from moftah.core.language import LocalizedText
+from moftah.core.money import format_percent
 from moftah.notifications.models import NotificationKind
 from moftah.notifications.service import NotificationContent
 
 
 def build_launch_notification(project: Project, developer: Developer) -> NotificationContent:
-    rate = f"{project.commission_rate.normalize():f}%"
+    rate = format_percent(project.commission_rate)
     return NotificationContent(
         kind=NotificationKind.LAUNCH_PUBLISHED,
         ref_id=project.id,

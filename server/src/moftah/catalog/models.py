@@ -6,7 +6,14 @@ from uuid import UUID
 from sqlalchemy import ARRAY, ForeignKey, Index, UniqueConstraint, Uuid
 from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
 
-from moftah.core.models import EgpColumn, Entity, InsertTimeColumn, JsonObject, PercentColumn
+from moftah.core.models import (
+    EgpColumn,
+    Entity,
+    InsertTimeColumn,
+    JsonObject,
+    NamedEntity,
+    PercentColumn,
+)
 from moftah.core.text import build_search_key
 from moftah.media.urls import build_media_url, build_thumbnail_url
 
@@ -21,23 +28,17 @@ class PaymentFrequency(StrEnum):
     ANNUAL = "annual"
 
 
-class Developer(Entity):
+class Developer(NamedEntity):
     __tablename__ = "developers"
 
-    name: Mapped[str]
     search_key: Mapped[str] = mapped_column(unique=True)
     cil_email: Mapped[str | None]
     # The time of the developer's least recently synced sheet source.
     last_synced_at: Mapped[datetime | None]
     created_at: Mapped[InsertTimeColumn]
 
-    @validates("name")
-    def update_search_key(self, _: str, name: str) -> str:
-        self.search_key = build_search_key(name)
-        return name
 
-
-class Project(Entity):
+class Project(NamedEntity):
     __tablename__ = "projects"
     __table_args__ = (
         UniqueConstraint("developer_id", "search_key"),
@@ -45,8 +46,6 @@ class Project(Entity):
     )
 
     developer_id: Mapped[UUID] = mapped_column(ForeignKey("developers.id"))
-    name: Mapped[str]
-    search_key: Mapped[str]
     city: Mapped[str]
     city_search_key: Mapped[str] = mapped_column(default="")
     district: Mapped[str] = mapped_column(default="")
@@ -62,11 +61,6 @@ class Project(Entity):
     created_at: Mapped[InsertTimeColumn]
 
     developer: Mapped[Developer] = relationship(lazy="raise")
-
-    @validates("name")
-    def update_search_key(self, _: str, name: str) -> str:
-        self.search_key = build_search_key(name)
-        return name
 
     @validates("city", "district")
     def update_location_search_key(self, field_name: str, location: str) -> str:

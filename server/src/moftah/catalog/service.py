@@ -5,11 +5,11 @@ from sqlalchemy import delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from moftah.catalog.admin_schemas import PaymentPlanInput, ProjectUpdate
-from moftah.catalog.constraints import flush_changes
 from moftah.catalog.errors import ProjectInUseError, ProjectNameTakenError
 from moftah.catalog.models import Developer, PaymentPlan, Project
 from moftah.catalog.schedule import validate_plan_terms
 from moftah.catalog.schemas import DeveloperSummary, PlanSummary
+from moftah.core.constraints import flush_changes
 from moftah.core.records import get_record
 from moftah.core.text import build_search_key
 

@@ -6,12 +6,11 @@ from sqlalchemy import ColumnElement, or_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
-from moftah.audit.service import write_audit_record
 from moftah.catalog.models import Project
 from moftah.cils.admin_schemas import AdminCilQuery, AdminCilSummary
 from moftah.cils.conditions import build_status_condition
 from moftah.cils.errors import CilAlreadyDecidedError
-from moftah.cils.messages import build_approval_message, build_rejection_message
+from moftah.cils.messages import build_approval_notification, build_rejection_notification
 from moftah.cils.models import PROTECTION_DURATION, Cil, CilStatus
 from moftah.cils.service import get_cil, select_cils
 from moftah.core.clock import get_now
@@ -54,38 +53,25 @@ async def list_all_cils(session: AsyncSession, query: AdminCilQuery) -> Page[Adm
     )
 
 
-async def record_decision(
-    session: AsyncSession, *, admin_id: UUID, cil_id: UUID, status: CilStatus
-) -> Cil:
+async def record_decision(session: AsyncSession, *, cil_id: UUID, status: CilStatus) -> Cil:
     cil = await get_cil(session, cil_id, for_update=True)
     if cil.status != CilStatus.SUBMITTED:
         raise CilAlreadyDecidedError(f"Cil with id={cil_id} has status={cil.current_status}")
     await session.refresh(cil, ["member"])
     cil.status = status
     cil.decided_at = get_now()
-    write_audit_record(
-        session,
-        admin_id=admin_id,
-        action=f"cil.{status}",
-        target_id=cil.id,
-        details={"number": cil.number, "memberId": cil.member_id, "projectId": cil.project_id},
-    )
     return cil
 
 
-async def approve_cil(session: AsyncSession, *, admin_id: UUID, cil_id: UUID) -> Cil:
-    cil = await record_decision(
-        session, admin_id=admin_id, cil_id=cil_id, status=CilStatus.APPROVED
-    )
+async def approve_cil(session: AsyncSession, *, cil_id: UUID) -> Cil:
+    cil = await record_decision(session, cil_id=cil_id, status=CilStatus.APPROVED)
     cil.expires_at = get_now() + PROTECTION_DURATION
-    await notify_member(session, member_id=cil.member_id, content=build_approval_message(cil))
+    await notify_member(session, member_id=cil.member_id, content=build_approval_notification(cil))
     return cil
 
 
-async def reject_cil(session: AsyncSession, *, admin_id: UUID, cil_id: UUID, reason: str) -> Cil:
-    cil = await record_decision(
-        session, admin_id=admin_id, cil_id=cil_id, status=CilStatus.REJECTED
-    )
+async def reject_cil(session: AsyncSession, *, cil_id: UUID, reason: str) -> Cil:
+    cil = await record_decision(session, cil_id=cil_id, status=CilStatus.REJECTED)
     cil.rejection_reason = reason
-    await notify_member(session, member_id=cil.member_id, content=build_rejection_message(cil))
+    await notify_member(session, member_id=cil.member_id, content=build_rejection_notification(cil))
     return cil

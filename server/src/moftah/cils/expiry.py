@@ -6,7 +6,7 @@ from sqlalchemy import Select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from moftah.cils.conditions import build_overdue_condition, build_status_condition
-from moftah.cils.messages import build_expiry_message, build_expiry_warning_message
+from moftah.cils.messages import build_expiry_notification, build_expiry_warning_notification
 from moftah.cils.models import EXPIRY_WARNING_PERIOD, Cil, CilStatus
 from moftah.cils.service import select_cils
 from moftah.core.clock import get_now
@@ -26,7 +26,7 @@ def select_unlocked_batch() -> Select[Cil]:
 
 async def mark_cil_expired(session: AsyncSession, cil: Cil) -> None:
     cil.status = CilStatus.EXPIRED
-    await notify_member(session, member_id=cil.member_id, content=build_expiry_message(cil))
+    await notify_member(session, member_id=cil.member_id, content=build_expiry_notification(cil))
 
 
 async def expire_overdue_cil(session: AsyncSession, *, phone: str, project_id: UUID) -> None:
@@ -56,5 +56,5 @@ async def send_expiry_warnings(session: AsyncSession) -> None:
     for cil in expiring_cils:
         cil.is_expiry_warning_sent = True
         await notify_member(
-            session, member_id=cil.member_id, content=build_expiry_warning_message(cil)
+            session, member_id=cil.member_id, content=build_expiry_warning_notification(cil)
         )

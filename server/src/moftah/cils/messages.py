@@ -1,12 +1,12 @@
 """The notifications about CILs."""
 
-from moftah.cils.models import PROTECTION_DURATION, Cil
+from moftah.cils.models import EXPIRY_WARNING_PERIOD, PROTECTION_DURATION, Cil
 from moftah.core.language import LocalizedText
 from moftah.notifications.models import NotificationKind
 from moftah.notifications.service import NotificationContent
 
 
-def build_approval_message(cil: Cil) -> NotificationContent:
+def build_approval_notification(cil: Cil) -> NotificationContent:
     client, project, days = cil.client_name, cil.project.name, PROTECTION_DURATION.days
     return NotificationContent(
         kind=NotificationKind.CIL_APPROVED,
@@ -19,7 +19,7 @@ def build_approval_message(cil: Cil) -> NotificationContent:
     )
 
 
-def build_rejection_message(cil: Cil) -> NotificationContent:
+def build_rejection_notification(cil: Cil) -> NotificationContent:
     client, project, reason = cil.client_name, cil.project.name, cil.rejection_reason
     return NotificationContent(
         kind=NotificationKind.CIL_REJECTED,
@@ -32,20 +32,20 @@ def build_rejection_message(cil: Cil) -> NotificationContent:
     )
 
 
-def build_expiry_warning_message(cil: Cil) -> NotificationContent:
-    client, project = cil.client_name, cil.project.name
+def build_expiry_warning_notification(cil: Cil) -> NotificationContent:
+    client, project, days = cil.client_name, cil.project.name, EXPIRY_WARNING_PERIOD.days
     return NotificationContent(
         kind=NotificationKind.CIL_EXPIRING,
         ref_id=cil.id,
         title=LocalizedText(en="CIL ends soon", ar="حماية العميل تنتهي قريبًا"),
         body=LocalizedText(
-            en=f"Your protection of {client} at {project} ends within 3 days.",
-            ar=f"تنتهي حماية {client} في {project} خلال 3 أيام.",
+            en=f"Your protection of {client} at {project} ends within {days} days.",
+            ar=f"تنتهي حماية {client} في {project} خلال {days} أيام.",
         ),
     )
 
 
-def build_expiry_message(cil: Cil) -> NotificationContent:
+def build_expiry_notification(cil: Cil) -> NotificationContent:
     client, project = cil.client_name, cil.project.name
     return NotificationContent(
         kind=NotificationKind.CIL_EXPIRED,

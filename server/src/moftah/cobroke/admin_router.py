@@ -3,8 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from moftah.audit.service import write_audit_record
-from moftah.auth.dependencies import CurrentAdmin
+from moftah.auth.auditing import Audit
 from moftah.cobroke import matches, service, views
 from moftah.cobroke.records import lock_offer
 from moftah.cobroke.schemas import AdminOffer, AdminOfferQuery
@@ -23,21 +22,19 @@ async def list_all_offers(
 
 
 @router.post("/{offer_id}/closure")
-async def close_member_offer(
-    offer_id: UUID, admin: CurrentAdmin, session: DatabaseSession
-) -> AdminOffer:
+async def close_member_offer(offer_id: UUID, audit: Audit, session: DatabaseSession) -> AdminOffer:
     offer = await lock_offer(session, offer_id)
     await service.close_offer_as_admin(session, offer)
-    write_audit_record(session, admin_id=admin.id, action="offer.closed", target_id=offer_id)
+    audit.write_record("offer.closed", offer_id)
     return AdminOffer.model_validate(offer)
 
 
 @router.delete("/{offer_id}/split")
 async def release_member_split(
-    offer_id: UUID, admin: CurrentAdmin, session: DatabaseSession
+    offer_id: UUID, audit: Audit, session: DatabaseSession
 ) -> AdminOffer:
     offer = await matches.release_split(
-        session, offer_id=offer_id, actor=Actor(admin.id, is_admin=True)
+        session, offer_id=offer_id, actor=Actor(audit.admin_id, is_admin=True)
     )
-    write_audit_record(session, admin_id=admin.id, action="offer.released", target_id=offer_id)
+    audit.write_record("offer.released", offer_id)
     return AdminOffer.model_validate(offer)

@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from moftah.cobroke.models import CoBrokeOffer
 from moftah.core.language import LocalizedText
+from moftah.core.money import format_percent
 from moftah.notifications.models import NotificationKind
 from moftah.notifications.service import NotificationContent, notify_member
 
@@ -38,10 +39,10 @@ async def notify_about_offer(
 ) -> None:
     """Notify member_id with title, which defaults to the title of kind."""
     project_name = offer.project.name if offer.project else None
-    share_pct = f"{offer.get_share_pct(member_id).normalize():f}"
+    share = format_percent(offer.get_share_pct(member_id))
     body = LocalizedText(
-        en=f"{project_name or 'Any project'} · {share_pct}% share",
-        ar=f"نسبة {share_pct}% في {project_name or 'أي مشروع'}",
+        en=f"{project_name or 'Any project'} · {share} share",
+        ar=f"نسبة {share} في {project_name or 'أي مشروع'}",
     )
     content = NotificationContent(
         kind=kind, ref_id=offer.id, title=title or TITLES[kind], body=body

@@ -5,6 +5,7 @@ programmers.
 """
 
 from typing import ClassVar
+from uuid import UUID
 
 from moftah.core.schemas import ApiModel
 
@@ -36,6 +37,11 @@ class NotFoundError(ApiError):
 
     status_code = 404
     code = "not_found"
+
+
+class RecordNotFoundError(NotFoundError):
+    def __init__(self, model: type, record_id: UUID) -> None:
+        super().__init__(f"{model.__name__} with id={record_id} does not exist")
 
 
 class ConflictError(ApiError):

@@ -8,9 +8,10 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import BigInteger, DateTime, Enum, MetaData, Numeric, Text
 from sqlalchemy.dialects.postgresql import JSONB
-from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
+from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, validates
 
 from moftah.core.clock import get_now
+from moftah.core.text import build_search_key
 
 EgpColumn = Annotated[int, mapped_column(BigInteger)]
 PercentColumn = Annotated[Decimal, mapped_column(Numeric(5, 2))]
@@ -47,3 +48,17 @@ class Entity(Base):
     __abstract__ = True
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4, sort_order=-1)
+
+
+class NamedEntity(Entity):
+    """An entity whose search_key follows its name."""
+
+    __abstract__ = True
+
+    name: Mapped[str]
+    search_key: Mapped[str]
+
+    @validates("name")
+    def update_search_key(self, _: str, name: str) -> str:
+        self.search_key = build_search_key(name)
+        return name

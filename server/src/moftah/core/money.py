@@ -11,3 +11,8 @@ def round_to_pound(amount: Decimal) -> int:
 def calculate_percentage(amount_egp: int, percent: Decimal) -> int:
     """Return `percent` percent of amount_egp, rounded half up to whole EGP."""
     return round_to_pound(amount_egp * percent / 100)
+
+
+def format_percent(percent: Decimal) -> str:
+    """Return percent without trailing zeros, such as "2.5%"."""
+    return f"{percent.normalize():f}%"

@@ -2,11 +2,11 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Depends, Query
-from sqlalchemy.ext.asyncio import AsyncSession
 
-from moftah.audit.service import write_audit_record
+from moftah.auth.auditing import Audit
 from moftah.auth.dependencies import CurrentAdmin
 from moftah.core.dependencies import DatabaseSession
+from moftah.core.models import JsonObject
 from moftah.core.pagination import Page
 from moftah.deals import admin_lists, payouts, service, splits, stages
 from moftah.deals.admin_schemas import (
@@ -39,17 +39,14 @@ LockedDeal = Annotated[Deal, Depends(lock_any_deal)]
 AdminActor = Annotated[Actor, Depends(get_admin_actor)]
 
 
-def audit_change(session: AsyncSession, deal: Deal, *, actor: Actor, action: str) -> None:
-    """Record action with the amounts that deal has after it."""
-    details = {
+def describe_deal(deal: Deal) -> JsonObject:
+    """Return the audit details: the amounts that deal has after a change."""
+    return {
         "number": deal.number,
         "salePriceEgp": deal.sale_price_egp,
         "payoutEgp": deal.payout_egp,
         "sharePcts": {split.member_id: float(split.share_pct) for split in deal.splits},
     }
-    write_audit_record(
-        session, admin_id=actor.id, action=action, target_id=deal.id, details=details
-    )
 
 
 @router.get("/deals")
@@ -61,10 +58,10 @@ async def list_all_deals(
 
 @router.post("/deals", status_code=201)
 async def create_member_deal(
-    body: AdminDealCreate, actor: AdminActor, session: DatabaseSession
+    body: AdminDealCreate, actor: AdminActor, audit: Audit, session: DatabaseSession
 ) -> AdminDeal:
     deal = await service.create_deal(session, owner_id=body.member_id, body=body, actor=actor)
-    audit_change(session, deal, actor=actor, action="deal.created")
+    audit.write_record("deal.created", deal.id, describe_deal(deal))
     return build_admin_deal(deal)
 
 
@@ -75,10 +72,14 @@ async def get_member_deal(deal_id: UUID, session: DatabaseSession) -> AdminDeal:
 
 @router.post("/deals/{deal_id}/cancellation")
 async def cancel_member_deal(
-    deal: LockedDeal, body: DealCancellation, actor: AdminActor, session: DatabaseSession
+    deal: LockedDeal,
+    body: DealCancellation,
+    actor: AdminActor,
+    audit: Audit,
+    session: DatabaseSession,
 ) -> AdminDeal:
     await stages.cancel_deal(session, deal, reason=body.reason, actor=actor)
-    audit_change(session, deal, actor=actor, action="deal.cancelled")
+    audit.write_record("deal.cancelled", deal.id, describe_deal(deal))
     return build_admin_deal(deal)
 
 
@@ -102,21 +103,22 @@ async def correct_member_share(
     member_id: UUID,
     body: ShareUpdate,
     actor: AdminActor,
+    audit: Audit,
     session: DatabaseSession,
 ) -> AdminDeal:
     await splits.set_share(
         session, deal, member_id=member_id, share_pct=body.share_pct, actor=actor
     )
-    audit_change(session, deal, actor=actor, action="deal.share_corrected")
+    audit.write_record("deal.share_corrected", deal.id, describe_deal(deal))
     return build_admin_deal(deal)
 
 
 @router.delete("/deals/{deal_id}/splits/{member_id}")
 async def remove_member_share(
-    deal: LockedDeal, member_id: UUID, actor: AdminActor, session: DatabaseSession
+    deal: LockedDeal, member_id: UUID, actor: AdminActor, audit: Audit, session: DatabaseSession
 ) -> AdminDeal:
     await splits.remove_share(session, deal, member_id=member_id, actor=actor)
-    audit_change(session, deal, actor=actor, action="deal.share_removed")
+    audit.write_record("deal.share_removed", deal.id, describe_deal(deal))
     return build_admin_deal(deal)
 
 
@@ -129,26 +131,26 @@ async def list_all_payouts(
 
 @router.post("/deals/{deal_id}/invoice")
 async def mark_payout_invoiced(
-    deal: LockedDeal, actor: AdminActor, session: DatabaseSession
+    deal: LockedDeal, actor: AdminActor, audit: Audit, session: DatabaseSession
 ) -> AdminDeal:
     await payouts.mark_invoiced(session, deal, actor=actor)
-    audit_change(session, deal, actor=actor, action="payout.invoiced")
+    audit.write_record("payout.invoiced", deal.id, describe_deal(deal))
     return build_admin_deal(deal)
 
 
 @router.delete("/deals/{deal_id}/invoice")
 async def revert_payout_invoice(
-    deal: LockedDeal, actor: AdminActor, session: DatabaseSession
+    deal: LockedDeal, actor: AdminActor, audit: Audit, session: DatabaseSession
 ) -> AdminDeal:
     await payouts.revert_invoice(session, deal, actor=actor)
-    audit_change(session, deal, actor=actor, action="payout.reverted")
+    audit.write_record("payout.reverted", deal.id, describe_deal(deal))
     return build_admin_deal(deal)
 
 
 @router.post("/deals/{deal_id}/payment")
 async def mark_payout_paid(
-    deal: LockedDeal, body: PayoutPayment, actor: AdminActor, session: DatabaseSession
+    deal: LockedDeal, body: PayoutPayment, actor: AdminActor, audit: Audit, session: DatabaseSession
 ) -> AdminDeal:
     await payouts.mark_paid(session, deal, payment=body, actor=actor)
-    audit_change(session, deal, actor=actor, action="payout.paid")
+    audit.write_record("payout.paid", deal.id, describe_deal(deal))
     return build_admin_deal(deal)

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from moftah.core.language import LocalizedText
-from moftah.deals.messages import build_change_message, build_removal_message
+from moftah.deals.messages import build_change_notification, build_removal_notification
 from moftah.deals.models import Deal
 from moftah.deals.rules import Actor
 from moftah.notifications.models import NotificationKind
@@ -22,7 +22,7 @@ async def publish_change(
     await emit_deal_updated(session, deal, [split.member_id for split in deal.splits])
     for split in deal.splits:
         if split.member_id != actor.id:
-            content = build_change_message(deal, split, kind=kind, title=title)
+            content = build_change_notification(deal, split, kind=kind, title=title)
             await notify_member(session, member_id=split.member_id, content=content)
 
 
@@ -31,7 +31,7 @@ async def publish_removal(
 ) -> None:
     """Inform member_id, who no longer has a share in deal."""
     await emit_deal_updated(session, deal, [member_id])
-    content = build_removal_message(deal, title=title)
+    content = build_removal_notification(deal, title=title)
     await notify_member(session, member_id=member_id, content=content)
 
 

@@ -31,7 +31,7 @@ def format_deal(deal: Deal) -> str:
     return f"D-{deal.number} · {deal.unit.project.name} · {deal.unit.code}"
 
 
-def build_change_message(
+def build_change_notification(
     deal: Deal, split: DealSplit, *, kind: NotificationKind, title: LocalizedText
 ) -> NotificationContent:
     """Return the notification for the member of split, with that member's amount."""
@@ -46,7 +46,7 @@ def build_change_message(
     return NotificationContent(kind=kind, ref_id=deal.id, title=title, body=body)
 
 
-def build_removal_message(deal: Deal, *, title: LocalizedText) -> NotificationContent:
+def build_removal_notification(deal: Deal, *, title: LocalizedText) -> NotificationContent:
     subject = format_deal(deal)
     return NotificationContent(
         kind=NotificationKind.DEAL_SPLIT_CHANGED,

@@ -11,7 +11,7 @@ from moftah.catalog.models import Project
 from moftah.catalog.schemas import ProjectFacts, ProjectQuery, ProjectSummary
 from moftah.catalog.search import build_project_term_condition, split_search_terms
 from moftah.catalog.service import list_plans
-from moftah.core.errors import NotFoundError
+from moftah.core.errors import RecordNotFoundError
 from moftah.core.pagination import Page, fetch_page
 from moftah.core.text import build_search_key
 from moftah.inventory.models import Unit, UnitStatus
@@ -100,7 +100,7 @@ async def get_admin_project_detail(
 async def get_project_row(session: AsyncSession, project_id: UUID) -> ProjectRow:
     row = (await session.execute(SELECT_PROJECT_ROWS.where(Project.id == project_id))).one_or_none()
     if row is None:
-        raise NotFoundError(f"Project with id={project_id} does not exist")
+        raise RecordNotFoundError(Project, project_id)
     return row
 
 

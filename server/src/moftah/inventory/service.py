@@ -10,7 +10,7 @@ from moftah.catalog.schedule import calculate_schedule
 from moftah.catalog.schemas import DeveloperSummary, PaymentSchedule, PlanTerms, PricedPlan
 from moftah.catalog.service import list_plans
 from moftah.core.clock import get_cairo_date
-from moftah.core.errors import NotFoundError
+from moftah.core.errors import RecordNotFoundError
 from moftah.inventory.badges import BADGE_COLUMNS
 from moftah.inventory.errors import UnitNotAvailableError, UnitNotListedError
 from moftah.inventory.models import Unit, UnitPriceChange, UnitStatus
@@ -31,7 +31,7 @@ async def get_unit(session: AsyncSession, *, unit_id: UUID) -> Unit:
         .where(Unit.id == unit_id)
     )
     if unit is None:
-        raise NotFoundError(f"Unit with id={unit_id} does not exist")
+        raise RecordNotFoundError(Unit, unit_id)
     return unit
 
 

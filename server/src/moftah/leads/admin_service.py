@@ -11,7 +11,6 @@ from sqlalchemy import ColumnElement, Row, Select, and_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
-from moftah.audit.service import write_audit_record
 from moftah.core.clock import get_now
 from moftah.core.pagination import Page, fetch_page
 from moftah.core.records import get_record
@@ -27,7 +26,7 @@ from moftah.leads.errors import (
     LeadNotFromNetworkError,
     LeadOwnerChangedError,
 )
-from moftah.leads.messages import build_assignment_message, build_unassignment_message
+from moftah.leads.messages import build_assignment_notification, build_unassignment_notification
 from moftah.leads.models import Lead, LeadSource, LeadStatus
 from moftah.leads.schemas import LeadSummary
 from moftah.leads.service import build_filter_conditions, insert_lead
@@ -84,26 +83,20 @@ async def require_active_assignee(session: AsyncSession, *, member_id: UUID) -> 
         raise InvalidAssigneeError(f"ownerId={member_id} is not an active member", field="ownerId")
 
 
-async def assign_lead(session: AsyncSession, *, admin_id: UUID, body: LeadAssignment) -> None:
-    """Create a lead for body.owner_id. A repeated request with the same body.id changes nothing."""
+async def assign_lead(session: AsyncSession, *, body: LeadAssignment) -> Lead | None:
+    """Create and return a lead for body.owner_id, or return None if body.id exists."""
     await require_active_assignee(session, member_id=body.owner_id)
     lead = await insert_lead(session, owner_id=body.owner_id, source=LeadSource.ASSIGNED, body=body)
-    if lead is None:
-        return
-    await notify_member(session, member_id=lead.owner_id, content=build_assignment_message(lead))
-    write_audit_record(
-        session,
-        admin_id=admin_id,
-        action="lead.assigned",
-        target_id=lead.id,
-        details={"ownerId": lead.owner_id},
-    )
+    if lead is not None:
+        await notify_member(
+            session, member_id=lead.owner_id, content=build_assignment_notification(lead)
+        )
+    return lead
 
 
 async def reassign_lead(
     session: AsyncSession,
     *,
-    admin_id: UUID,
     lead_id: UUID,
     body: LeadReassignment,
     has_active_records: ColumnElement[bool],
@@ -120,14 +113,11 @@ async def reassign_lead(
         raise LeadHasActiveRecordsError(f"Lead with id={lead_id} has an active CIL, deal or visit")
     await require_active_assignee(session, member_id=body.owner_id)
 
-    await notify_member(session, member_id=lead.owner_id, content=build_unassignment_message(lead))
-    await notify_member(session, member_id=body.owner_id, content=build_assignment_message(lead))
-    write_audit_record(
-        session,
-        admin_id=admin_id,
-        action="lead.reassigned",
-        target_id=lead.id,
-        details={"previousOwnerId": lead.owner_id, "ownerId": body.owner_id},
+    await notify_member(
+        session, member_id=lead.owner_id, content=build_unassignment_notification(lead)
+    )
+    await notify_member(
+        session, member_id=body.owner_id, content=build_assignment_notification(lead)
     )
     lead.owner_id = body.owner_id
     lead.status = LeadStatus.NEW

@@ -4,7 +4,7 @@ from sqlalchemy import select
 
 from moftah.core.clock import get_now
 from moftah.core.jobs import Job, JobContext
-from moftah.leads.messages import build_follow_up_message
+from moftah.leads.messages import build_follow_up_notification
 from moftah.leads.models import Lead
 from moftah.notifications.service import notify_member
 
@@ -23,7 +23,7 @@ async def notify_due_follow_ups(context: JobContext) -> None:
         for lead in due_leads:
             lead.is_follow_up_notified = True
             await notify_member(
-                session, member_id=lead.owner_id, content=build_follow_up_message(lead)
+                session, member_id=lead.owner_id, content=build_follow_up_notification(lead)
             )
 
 

@@ -6,7 +6,7 @@ from moftah.notifications.models import NotificationKind
 from moftah.notifications.service import NotificationContent
 
 
-def build_assignment_message(lead: Lead) -> NotificationContent:
+def build_assignment_notification(lead: Lead) -> NotificationContent:
     return NotificationContent(
         kind=NotificationKind.LEAD_ASSIGNED,
         ref_id=lead.id,
@@ -17,7 +17,7 @@ def build_assignment_message(lead: Lead) -> NotificationContent:
     )
 
 
-def build_unassignment_message(lead: Lead) -> NotificationContent:
+def build_unassignment_notification(lead: Lead) -> NotificationContent:
     return NotificationContent(
         kind=NotificationKind.LEAD_UNASSIGNED,
         ref_id=None,
@@ -29,7 +29,7 @@ def build_unassignment_message(lead: Lead) -> NotificationContent:
     )
 
 
-def build_follow_up_message(lead: Lead) -> NotificationContent:
+def build_follow_up_notification(lead: Lead) -> NotificationContent:
     return NotificationContent(
         kind=NotificationKind.LEAD_FOLLOW_UP_DUE,
         ref_id=lead.id,

@@ -4,10 +4,9 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, text
-from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from moftah.core.models import EgpColumn, Entity, InsertTimeColumn
-from moftah.core.text import build_search_key
+from moftah.core.models import EgpColumn, Entity, InsertTimeColumn, NamedEntity
 from moftah.members.models import Member
 
 
@@ -32,7 +31,7 @@ def get_inserted_creation_time(context: Any) -> datetime:  # noqa: ANN401 (untyp
     return created_at
 
 
-class Lead(Entity):
+class Lead(NamedEntity):
     __tablename__ = "leads"
     __table_args__ = (
         Index(None, "owner_id", "received_at", "id"),
@@ -56,8 +55,6 @@ class Lead(Entity):
     )
 
     owner_id: Mapped[UUID] = mapped_column(ForeignKey("members.id"))
-    name: Mapped[str]
-    search_key: Mapped[str]
     phone: Mapped[str]
     interest: Mapped[str | None]
     budget_egp: Mapped[EgpColumn | None]
@@ -70,11 +67,6 @@ class Lead(Entity):
     received_at: Mapped[datetime] = mapped_column(default=get_inserted_creation_time)
 
     owner: Mapped[Member] = relationship(lazy="raise")
-
-    @validates("name")
-    def update_search_key(self, _: str, name: str) -> str:
-        self.search_key = build_search_key(name)
-        return name
 
 
 class LeadNote(Entity):

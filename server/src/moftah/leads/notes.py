@@ -4,7 +4,7 @@ from sqlalchemy import and_, delete
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from moftah.core.errors import NotFoundError
+from moftah.core.errors import RecordNotFoundError
 from moftah.leads.models import Lead, LeadNote
 
 
@@ -21,7 +21,7 @@ async def save_note(session: AsyncSession, *, lead: Lead, note_id: UUID, text: s
         .returning(LeadNote.id)
     )
     if saved_id is None:
-        raise NotFoundError(f"LeadNote with id={note_id} does not exist")
+        raise RecordNotFoundError(LeadNote, note_id)
 
 
 async def delete_note(session: AsyncSession, *, lead: Lead, note_id: UUID) -> None:

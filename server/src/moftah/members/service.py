@@ -3,12 +3,12 @@ from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from moftah.core.clock import get_now
-from moftah.core.errors import NotFoundError
+from moftah.core.constraints import flush_changes
+from moftah.core.errors import RecordNotFoundError
 from moftah.members.errors import (
     AccessUnchangedError,
     DeletionNotRequestedError,
@@ -67,7 +67,7 @@ async def get_account_holder(
         statement = statement.with_for_update(key_share=True)
     holder = await session.scalar(statement.where(model.id == holder_id))
     if holder is None:
-        raise NotFoundError(f"{model.__name__} with id={holder_id} does not exist")
+        raise RecordNotFoundError(model, holder_id)
     return holder
 
 
@@ -115,10 +115,7 @@ async def update_member(session: AsyncSession, member_id: UUID, fields: MemberFi
     changes = {name: value for name, value in fields if getattr(member, name) != value}
     for name, value in changes.items():
         setattr(member.account if name == "email" else member, name, value)
-    try:
-        await session.flush()
-    except IntegrityError as error:
-        raise EmailInUseError(fields.email) from error
+    await flush_changes(session, on_violation=EmailInUseError(fields.email))
     return list(changes)
 
 

@@ -1,20 +1,14 @@
 from datetime import timedelta
-from functools import cache, partial
-from ssl import SSLContext
+from functools import partial
 
 import httpx
 from sqlalchemy import delete
 
 from moftah.core.jobs import Job, JobContext
+from moftah.core.tls import load_ssl_context
 from moftah.notifications.gorush import send_push_message
 from moftah.outbox.models import OutboxChannel, OutboxMessage
 from moftah.outbox.service import deliver_due_messages
-
-
-@cache
-def load_ssl_context() -> SSLContext:
-    """Parse the CA bundle once per process instead of once per run."""
-    return httpx.create_ssl_context()
 
 
 async def deliver_push_messages(context: JobContext) -> None:

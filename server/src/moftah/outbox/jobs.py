@@ -15,4 +15,4 @@ async def deliver_mail(context: JobContext) -> None:
     )
 
 
-JOBS = [Job(deliver_mail, timedelta(seconds=2))]
+JOBS = [Job(deliver_mail, interval=timedelta(seconds=2))]

@@ -9,7 +9,7 @@ from sqlalchemy.orm import defer, load_only
 
 from moftah.catalog.models import PaymentPlan, Project
 from moftah.catalog.schemas import PaymentSchedule, PlanSummary, PricedPlan
-from moftah.core.errors import NotFoundError
+from moftah.core.errors import RecordNotFoundError
 from moftah.core.pagination import Page, fetch_page
 from moftah.core.records import get_record
 from moftah.core.text import build_search_key
@@ -149,7 +149,7 @@ async def get_own_quote(session: AsyncSession, *, quote_id: UUID, member_id: UUI
     )
     row = result.one_or_none()
     if row is None:
-        raise NotFoundError(f"Quote with id={quote_id} does not exist")
+        raise RecordNotFoundError(Quote, quote_id)
     return QuoteDetail(
         **dict(build_quote_summary(row)),
         schedule=PaymentSchedule.model_validate(row.Quote.schedule),

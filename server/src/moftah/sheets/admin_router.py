@@ -5,8 +5,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends, Query, UploadFile
 
-from moftah.audit.service import write_audit_record
-from moftah.auth.dependencies import CurrentAdmin
+from moftah.auth.auditing import Audit
 from moftah.catalog.service import create_project
 from moftah.core.dependencies import DatabaseSession
 from moftah.core.models import JsonObject
@@ -29,21 +28,6 @@ from moftah.sheets.schemas import (
 router = APIRouter(tags=["admin-sheets"])
 
 
-class AuditWriter:
-    def __init__(self, session: DatabaseSession, admin: CurrentAdmin) -> None:
-        self.session = session
-        self.admin_id = admin.id
-
-    def write_record(self, action: str, target_id: UUID, details: JsonObject) -> None:
-        write_audit_record(
-            self.session,
-            admin_id=self.admin_id,
-            action=action,
-            target_id=target_id,
-            details=details,
-        )
-
-
 async def lock_source(source_id: UUID, session: DatabaseSession) -> SheetSource:
     return await service.lock_active_source(session, source_id)
 
@@ -53,7 +37,6 @@ def describe_source(source: SheetSource) -> JsonObject:
     return {"name": source.name, "host": source.host, "projectId": source.project_id}
 
 
-Audit = Annotated[AuditWriter, Depends()]
 LockedSource = Annotated[SheetSource, Depends(lock_source)]
 
 

@@ -13,7 +13,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import undefer
 
 from moftah.core.clock import get_now
-from moftah.core.errors import NotFoundError
+from moftah.core.errors import RecordNotFoundError
 from moftah.core.pagination import Page, fetch_page
 from moftah.core.records import get_record
 from moftah.sheets.errors import RunHasUnresolvedColumnsError, RunNotWaitingError
@@ -115,7 +115,7 @@ async def discard_run(session: AsyncSession, run_id: UUID) -> SheetRun:
 async def get_run_detail(session: AsyncSession, run_id: UUID) -> SheetRunDetail:
     run = await session.get(SheetRun, run_id, options=[undefer(SheetRun.report)])
     if run is None:
-        raise NotFoundError(f"SheetRun with id={run_id} does not exist")
+        raise RecordNotFoundError(SheetRun, run_id)
     return SheetRunDetail.model_validate(run)
 
 

@@ -8,7 +8,7 @@ from sqlalchemy.orm import joinedload
 
 from moftah.catalog.schemas import ProjectReference
 from moftah.core.clock import get_now
-from moftah.core.errors import NotFoundError
+from moftah.core.errors import RecordNotFoundError
 from moftah.core.pagination import Page, PageQuery, fetch_page
 from moftah.core.records import get_record
 from moftah.leads.service import get_own_lead
@@ -28,11 +28,6 @@ def select_visits() -> Select[Visit]:
 
 def build_upcoming_condition() -> ColumnElement[bool]:
     return and_(Visit.status == VisitStatus.BOOKED, Visit.starts_at > get_now())
-
-
-async def has_upcoming_visit(session: AsyncSession, *, lead_id: UUID) -> bool:
-    upcoming_visit = exists().where(Visit.lead_id == lead_id, build_upcoming_condition())
-    return bool(await session.scalar(select(upcoming_visit)))
 
 
 async def list_open_slots(
@@ -119,7 +114,7 @@ async def get_own_visit(session: AsyncSession, *, visit_id: UUID, member_id: UUI
         select_visits().where(Visit.id == visit_id, Visit.member_id == member_id)
     )
     if visit is None:
-        raise NotFoundError(f"Visit with id={visit_id} does not exist")
+        raise RecordNotFoundError(Visit, visit_id)
     return build_visit_summary(visit)
 
 

@@ -3,8 +3,8 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
+from moftah.auth.auditing import Audit
 from moftah.catalog import developers
-from moftah.catalog.admin_router.dependencies import Audit
 from moftah.catalog.admin_schemas import AdminDeveloper, DeveloperInput, DeveloperQuery
 from moftah.catalog.models import Developer
 from moftah.core.dependencies import DatabaseSession

@@ -2,8 +2,9 @@ from uuid import UUID
 
 from fastapi import APIRouter, UploadFile
 
+from moftah.auth.auditing import Audit
 from moftah.catalog import photos
-from moftah.catalog.admin_router.dependencies import Audit, LockedProject
+from moftah.catalog.admin_router.dependencies import LockedProject
 from moftah.catalog.admin_schemas import ProjectPhotoOrder
 from moftah.core.dependencies import AppSettings, DatabaseSession
 from moftah.inventory.projects import get_admin_project_detail

@@ -2,7 +2,8 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from moftah.catalog.admin_router.dependencies import Audit, LockedProject
+from moftah.auth.auditing import Audit
+from moftah.catalog.admin_router.dependencies import LockedProject
 from moftah.catalog.admin_schemas import PaymentPlanInput, SampleScheduleRequest
 from moftah.catalog.models import PaymentPlan
 from moftah.catalog.schedule import calculate_schedule, validate_plan_terms

@@ -3,8 +3,9 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
+from moftah.auth.auditing import Audit
 from moftah.catalog import launches, photos, service
-from moftah.catalog.admin_router.dependencies import Audit, LockedProject
+from moftah.catalog.admin_router.dependencies import LockedProject
 from moftah.catalog.admin_schemas import ProjectCreation, ProjectUpdate
 from moftah.catalog.schemas import ProjectQuery, ProjectSummary
 from moftah.core.dependencies import DatabaseSession

@@ -2,8 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from moftah.audit.service import write_audit_record
-from moftah.auth.dependencies import CurrentAdmin
+from moftah.auth.auditing import Audit
 from moftah.core.dependencies import DatabaseSession
 from moftah.domains import import_domain_modules
 from moftah.media.dependencies import DeferredFileRemover
@@ -17,21 +16,19 @@ router = APIRouter()
 
 @router.post("/members/{member_id}/deletion-request")
 async def record_member_deletion_request(
-    member_id: UUID, admin: CurrentAdmin, session: DatabaseSession
+    member_id: UUID, audit: Audit, session: DatabaseSession
 ) -> AdminMember:
     """Record a request that the member made outside the app."""
     member = await service.lock_member(session, member_id)
     service.record_deletion_request(member)
-    write_audit_record(
-        session, admin_id=admin.id, action="member.deletion_requested", target_id=member_id
-    )
+    audit.write_record("member.deletion_requested", member_id)
     return AdminMember.model_validate(member)
 
 
 @router.post("/members/{member_id}/deletion")
 async def complete_member_deletion(
     member_id: UUID,
-    admin: CurrentAdmin,
+    audit: Audit,
     session: DatabaseSession,
     remove_files: DeferredFileRemover,
 ) -> AdminMember:
@@ -44,5 +41,5 @@ async def complete_member_deletion(
 
     is_owned = MediaFile.owner_account_id == member.account_id
     remove_files(await delete_unreferenced_media(session, is_owned))
-    write_audit_record(session, admin_id=admin.id, action="member.deleted", target_id=member_id)
+    audit.write_record("member.deleted", member_id)
     return AdminMember.model_validate(member)

@@ -4,9 +4,8 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 from pydantic.alias_generators import to_camel
 
-from moftah.audit.service import write_audit_record
+from moftah.auth.auditing import Audit
 from moftah.auth.codes import revoke_codes, send_member_invitation
-from moftah.auth.dependencies import CurrentAdmin
 from moftah.auth.service import revoke_account_sessions
 from moftah.core.dependencies import AppSettings, DatabaseSession
 from moftah.core.pagination import Page
@@ -26,12 +25,12 @@ async def list_all_members(
 
 @router.post("", status_code=201)
 async def create_member(
-    fields: MemberCreate, admin: CurrentAdmin, session: DatabaseSession, settings: AppSettings
+    fields: MemberCreate, audit: Audit, session: DatabaseSession, settings: AppSettings
 ) -> AdminMember:
     """Create a member without an application, and mail the invitation."""
     member = await service.create_member(session, fields)
     await send_member_invitation(session, settings, member)
-    write_audit_record(session, admin_id=admin.id, action="member.created", target_id=member.id)
+    audit.write_record("member.created", member.id)
     return AdminMember.model_validate(member)
 
 
@@ -44,7 +43,7 @@ async def get_member(member_id: UUID, session: DatabaseSession) -> AdminMember:
 async def update_member(
     member_id: UUID,
     fields: MemberFields,
-    admin: CurrentAdmin,
+    audit: Audit,
     session: DatabaseSession,
     settings: AppSettings,
 ) -> AdminMember:
@@ -55,42 +54,34 @@ async def update_member(
         await revoke_codes(session, account_id=member.account_id)
         if member.is_invitation_pending:
             await send_member_invitation(session, settings, member)
-    write_audit_record(
-        session,
-        admin_id=admin.id,
-        action="member.updated",
-        target_id=member_id,
-        details={"fields": [to_camel(name) for name in changed_fields]},
+    audit.write_record(
+        "member.updated", member_id, {"fields": [to_camel(name) for name in changed_fields]}
     )
     return AdminMember.model_validate(member)
 
 
 @router.post("/{member_id}/suspend")
-async def suspend_member(
-    member_id: UUID, admin: CurrentAdmin, session: DatabaseSession
-) -> AdminMember:
+async def suspend_member(member_id: UUID, audit: Audit, session: DatabaseSession) -> AdminMember:
     """Suspend a member. The sessions remain, so that the next request gets 403 and not 401."""
     member = await service.set_member_status(session, member_id, MemberStatus.SUSPENDED)
-    write_audit_record(session, admin_id=admin.id, action="member.suspended", target_id=member_id)
+    audit.write_record("member.suspended", member_id)
     return AdminMember.model_validate(member)
 
 
 @router.post("/{member_id}/reactivate")
-async def reactivate_member(
-    member_id: UUID, admin: CurrentAdmin, session: DatabaseSession
-) -> AdminMember:
+async def reactivate_member(member_id: UUID, audit: Audit, session: DatabaseSession) -> AdminMember:
     """Let a member sign in again. Earlier sessions and their push tokens do not resume."""
     member = await service.set_member_status(session, member_id, MemberStatus.ACTIVE)
     await revoke_account_sessions(session, account_id=member.account_id)
-    write_audit_record(session, admin_id=admin.id, action="member.reactivated", target_id=member_id)
+    audit.write_record("member.reactivated", member_id)
     return AdminMember.model_validate(member)
 
 
 @router.post("/{member_id}/invitation", status_code=204)
 async def resend_member_invitation(
-    member_id: UUID, admin: CurrentAdmin, session: DatabaseSession, settings: AppSettings
+    member_id: UUID, audit: Audit, session: DatabaseSession, settings: AppSettings
 ) -> None:
     member = await service.lock_member(session, member_id)
     service.require_pending_invitation(member)
     await send_member_invitation(session, settings, member)
-    write_audit_record(session, admin_id=admin.id, action="member.reinvited", target_id=member_id)
+    audit.write_record("member.reinvited", member_id)

@@ -4,12 +4,12 @@ import asyncio
 from collections.abc import Collection
 from contextlib import aclosing
 from email.message import EmailMessage
-from functools import cache
 from pathlib import PurePosixPath
 from typing import NamedTuple
 
 import httpx
 
+from moftah.core.tls import load_ssl_context
 from moftah.sheets.failures import FetchError, check_file_size
 from moftah.sheets.fetching.guard import GuardedTransport, resolve_host
 from moftah.sheets.fetching.links import build_download_url
@@ -21,8 +21,6 @@ MAX_REDIRECT_COUNT = 10
 # Other encodings, and gzip applied twice, can expand one network chunk to gigabytes.
 CONTENT_ENCODINGS = ("gzip", "identity")
 
-get_ssl_context = cache(httpx.create_ssl_context)
-
 
 class SheetFile(NamedTuple):
     name: str
@@ -33,7 +31,7 @@ def create_transport(allowed_hosts: Collection[str]) -> httpx.AsyncBaseTransport
     # Connections are pooled by address, so a reused one would skip another host's certificate.
     limits = httpx.Limits(max_keepalive_connections=0)
     return GuardedTransport(
-        httpx.AsyncHTTPTransport(verify=get_ssl_context(), limits=limits),
+        httpx.AsyncHTTPTransport(verify=load_ssl_context(), limits=limits),
         resolver=resolve_host,
         allowed_hosts=allowed_hosts,
     )

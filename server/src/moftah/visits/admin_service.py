@@ -9,10 +9,9 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
-from moftah.audit.service import write_audit_record
 from moftah.catalog.models import Project
 from moftah.core.clock import get_now
-from moftah.core.errors import NotFoundError
+from moftah.core.errors import RecordNotFoundError
 from moftah.core.pagination import Page, PageQuery, fetch_page
 from moftah.core.records import get_record
 from moftah.core.text import build_search_key
@@ -20,15 +19,15 @@ from moftah.leads.models import Lead
 from moftah.members.models import Member
 from moftah.notifications.service import notify_member
 from moftah.visits import errors, messages
-from moftah.visits.models import Visit, VisitSlot, VisitStatus
-from moftah.visits.schemas import (
+from moftah.visits.admin_schemas import (
     AdminVisitSlot,
     AdminVisitSlotQuery,
     VisitAttendee,
-    VisitPeriod,
     VisitSlotCreate,
     VisitSlotUpdate,
 )
+from moftah.visits.models import Visit, VisitSlot, VisitStatus
+from moftah.visits.schemas import VisitPeriod
 from moftah.visits.service import lock_booked_visit, lock_upcoming_slot, release_seat, select_visits
 from moftah.visits.timing import list_weekly_start_times
 
@@ -58,13 +57,11 @@ async def list_slots(session: AsyncSession, query: AdminVisitSlotQuery) -> Page[
 async def get_slot(session: AsyncSession, *, slot_id: UUID) -> AdminVisitSlot:
     slot = await session.scalar(select_slots().where(VisitSlot.id == slot_id))
     if slot is None:
-        raise NotFoundError(f"VisitSlot with id={slot_id} does not exist")
+        raise RecordNotFoundError(VisitSlot, slot_id)
     return AdminVisitSlot.model_validate(slot)
 
 
-async def create_slots(
-    session: AsyncSession, *, admin_id: UUID, body: VisitSlotCreate
-) -> list[AdminVisitSlot]:
+async def create_slots(session: AsyncSession, *, body: VisitSlotCreate) -> list[AdminVisitSlot]:
     """Create and return the weekly slots of body that do not exist yet."""
     await get_record(session, Project, body.project_id)
     local_start = datetime.combine(body.start_date, time.fromisoformat(body.start_time))
@@ -85,14 +82,10 @@ async def create_slots(
         raise errors.SlotExistsError(
             f"project_id={body.project_id} has a slot with starts_at={start_times[0]}"
         )
-    for slot in slots:
-        write_slot_audit_record(session, admin_id=admin_id, action="visit_slot.created", slot=slot)
     return [AdminVisitSlot.model_validate(slot) for slot in slots]
 
 
-async def update_slot(
-    session: AsyncSession, *, admin_id: UUID, slot_id: UUID, body: VisitSlotUpdate
-) -> None:
+async def update_slot(session: AsyncSession, *, slot_id: UUID, body: VisitSlotUpdate) -> None:
     slot = await lock_upcoming_slot(session, slot_id=slot_id)
     if body.capacity < slot.booked:
         raise errors.CapacityBelowBookedError(
@@ -104,17 +97,15 @@ async def update_slot(
         for visit in await list_booked_visits(session, slot_id=slot_id):
             content = messages.build_meeting_point_notification(visit)
             await notify_member(session, member_id=visit.member_id, content=content)
-    write_slot_audit_record(session, admin_id=admin_id, action="visit_slot.updated", slot=slot)
 
 
-async def cancel_slot(session: AsyncSession, *, admin_id: UUID, slot_id: UUID) -> None:
+async def cancel_slot(session: AsyncSession, *, slot_id: UUID) -> None:
     slot = await lock_upcoming_slot(session, slot_id=slot_id)
     slot.cancelled_at = get_now()
     for visit in await list_booked_visits(session, slot_id=slot_id):
         release_seat(visit, slot)
         content = messages.build_cancellation_notification(visit)
         await notify_member(session, member_id=visit.member_id, content=content)
-    write_slot_audit_record(session, admin_id=admin_id, action="visit_slot.cancelled", slot=slot)
 
 
 async def list_booked_visits(session: AsyncSession, *, slot_id: UUID) -> Sequence[Visit]:
@@ -122,15 +113,6 @@ async def list_booked_visits(session: AsyncSession, *, slot_id: UUID) -> Sequenc
         select_visits().where(Visit.slot_id == slot_id, Visit.status == VisitStatus.BOOKED)
     )
     return visits.all()
-
-
-def write_slot_audit_record(
-    session: AsyncSession, *, admin_id: UUID, action: str, slot: VisitSlot
-) -> None:
-    details = {"projectId": slot.project_id, "startsAt": slot.starts_at, "capacity": slot.capacity}
-    write_audit_record(
-        session, admin_id=admin_id, action=action, target_id=slot.id, details=details
-    )
 
 
 async def list_attendees(
@@ -162,9 +144,8 @@ async def list_attendees(
     )
 
 
-async def mark_visit_done(session: AsyncSession, *, admin_id: UUID, visit_id: UUID) -> None:
+async def mark_visit_done(session: AsyncSession, *, visit_id: UUID) -> None:
     visit = await lock_booked_visit(session, visit_id=visit_id)
     if visit.starts_at > get_now():
         raise errors.VisitNotStartedError(f"visit_id={visit_id} has starts_at={visit.starts_at}")
     visit.status = VisitStatus.DONE
-    write_audit_record(session, admin_id=admin_id, action="visit.completed", target_id=visit_id)
