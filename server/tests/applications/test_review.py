@@ -8,7 +8,8 @@ from moftah.applications.models import ApplicationStatus
 from moftah.core.clock import get_now
 from moftah.core.language import Language
 from tests.factories.applications import create_application
-from tests.support.access import get_error, receive_code, receive_mail, redeem_code
+from tests.support.access import receive_code, receive_mail, redeem_code
+from tests.support.api import get_error
 
 
 async def approve_application(admin_client, application):

@@ -6,7 +6,7 @@ from moftah.applications.models import ApplicationStatus
 from moftah.media.models import MediaPurpose
 from tests.factories.applications import create_application, submit_application
 from tests.factories.media import create_media_file
-from tests.support.access import get_error
+from tests.support.api import get_error
 
 
 async def test_status_token_reads_the_pending_application(anonymous_client):

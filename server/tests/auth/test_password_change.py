@@ -1,6 +1,7 @@
 from moftah.auth.passwords import PASSWORD_CONTEXT
 from tests.factories.members import PASSWORD
-from tests.support.access import NEW_PASSWORD, get_error, log_in
+from tests.support.access import NEW_PASSWORD, log_in
+from tests.support.api import get_error
 
 CHANGE = {"currentPassword": PASSWORD, "newPassword": NEW_PASSWORD}
 

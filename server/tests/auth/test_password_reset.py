@@ -11,14 +11,8 @@ from moftah.core.language import Language
 from moftah.members.models import MemberStatus
 from moftah.outbox.jobs import deliver_mail
 from tests.factories.members import create_member
-from tests.support.access import (
-    NEW_PASSWORD,
-    get_error,
-    log_in,
-    receive_code,
-    receive_mail,
-    redeem_code,
-)
+from tests.support.access import NEW_PASSWORD, log_in, receive_code, receive_mail, redeem_code
+from tests.support.api import get_error
 
 WRONG_CODE = "0"
 

@@ -10,7 +10,8 @@ import time_machine
 from moftah.core.clock import get_now
 from tests.factories.applications import build_application_body
 from tests.factories.members import PASSWORD
-from tests.support.access import NEW_PASSWORD, get_error, log_in, receive_code, redeem_code
+from tests.support.access import NEW_PASSWORD, log_in, receive_code, redeem_code
+from tests.support.api import get_error
 from tests.support.processes import run_server_process
 
 

@@ -1,6 +1,7 @@
 import pytest
 
 from tests.factories.catalog import create_developer, create_project
+from tests.support.api import get_error
 
 
 async def test_created_developer_is_listed(admin_client):
@@ -26,7 +27,7 @@ async def test_name_in_another_spelling_is_a_conflict(admin_client, session):
 
     response = await admin_client.post("/admin/developers", json={"name": "marina-line"})
 
-    assert (response.status_code, response.json()["code"]) == (409, "developer_name_taken")
+    assert get_error(response) == (409, "developer_name_taken")
 
 
 @pytest.mark.parametrize(
@@ -60,7 +61,7 @@ async def test_developer_with_a_project_cannot_be_deleted(admin_client, session)
 
     response = await admin_client.delete(f"/admin/developers/{project.developer_id}")
 
-    assert (response.status_code, response.json()["code"]) == (409, "developer_in_use")
+    assert get_error(response) == (409, "developer_in_use")
 
 
 async def test_member_cannot_create_a_developer(client):

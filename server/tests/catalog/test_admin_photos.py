@@ -6,6 +6,7 @@ import pytest
 from PIL import Image
 
 from tests.factories.catalog import create_project
+from tests.support.api import get_error
 
 FIRST_ID = UUID(int=1)
 SECOND_ID = UUID(int=2)
@@ -45,13 +46,13 @@ async def test_upload_past_the_photo_limit_is_refused(admin_client, session):
 
     response = await upload_photo(admin_client, project)
 
-    assert (response.status_code, response.json()["code"]) == (422, "too_many_photos")
+    assert get_error(response) == (422, "too_many_photos")
 
 
 async def test_upload_that_is_no_image_is_refused(admin_client, photos_path):
     response = await admin_client.post(photos_path, files={"file": b"plain text"})
 
-    assert (response.status_code, response.json()["code"]) == (422, "unsupported_file_type")
+    assert get_error(response) == (422, "unsupported_file_type")
 
 
 async def test_reordering_changes_the_cover(admin_client, photos_path):
@@ -65,7 +66,7 @@ async def test_reordering_changes_the_cover(admin_client, photos_path):
 async def test_order_that_omits_a_photo_is_a_conflict(admin_client, photos_path):
     response = await admin_client.put(f"{photos_path}/order", json={"photoIds": [str(FIRST_ID)]})
 
-    assert (response.status_code, response.json()["code"]) == (409, "photos_changed")
+    assert get_error(response) == (409, "photos_changed")
 
 
 async def test_removed_photo_leaves_the_gallery(admin_client, photos_path):

@@ -6,6 +6,7 @@ from moftah.audit.models import AuditRecord
 from moftah.notifications.models import Notification
 from tests.factories.catalog import create_developer, create_payment_plan, create_project
 from tests.factories.inventory import create_unit
+from tests.support.api import get_error
 
 PROJECT_FIELDS = {"name": "Lotus Park", "city": "New Cairo", "commissionRate": 3.25}
 
@@ -35,7 +36,7 @@ async def test_duplicate_name_within_a_developer_is_a_conflict(admin_client, ses
 
     response = await post_project(admin_client, project.developer_id)
 
-    assert (response.status_code, response.json()["code"]) == (409, "project_name_taken")
+    assert get_error(response) == (409, "project_name_taken")
 
 
 async def test_rate_change_updates_the_estimated_payout(admin_client, client, session):
@@ -69,7 +70,7 @@ async def test_project_with_a_unit_cannot_be_deleted(admin_client, session):
 
     response = await admin_client.delete(f"/admin/projects/{unit.project_id}")
 
-    assert (response.status_code, response.json()["code"]) == (409, "project_in_use")
+    assert get_error(response) == (409, "project_in_use")
 
 
 async def test_publishing_a_launch_notifies_members(admin_client, session, member):
@@ -103,4 +104,4 @@ async def test_ending_an_unpublished_launch_is_a_conflict(admin_client, session)
 
     response = await admin_client.delete(f"/admin/projects/{project.id}/launch")
 
-    assert (response.status_code, response.json()["code"]) == (409, "launch_not_published")
+    assert get_error(response) == (409, "launch_not_published")

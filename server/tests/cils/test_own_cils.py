@@ -3,16 +3,13 @@ import pytest
 from moftah.cils.erasure import erase_member_data
 from tests.factories.cils import create_approved_cil, create_cil
 from tests.factories.leads import create_lead
-
-
-async def list_cils(client, **params):
-    return (await client.get("/cils", params=params)).json()["items"]
+from tests.support.api import get_error, list_items
 
 
 async def test_list_omits_the_cils_of_other_members(client, session):
     await create_cil(session)
 
-    assert await list_cils(client) == []
+    assert await list_items(client, "/cils") == []
 
 
 async def test_list_filters_by_lead(client, session, member, lead):
@@ -20,7 +17,7 @@ async def test_list_filters_by_lead(client, session, member, lead):
     await create_cil(session, lead_id=lead.id)
     await create_cil(session, lead_id=other_lead.id)
 
-    cils = await list_cils(client, leadId=str(lead.id))
+    cils = await list_items(client, "/cils", leadId=str(lead.id))
 
     assert [cil["clientName"] for cil in cils] == ["Mona Adel"]
 
@@ -35,7 +32,7 @@ async def test_list_separates_active_cils(client, session, lead, is_active, expe
     await create_approved_cil(session, lead_id=lead.id)
     await create_approved_cil(session, lead_id=lead.id, days_left=0)
 
-    cils = await list_cils(client, isActive=is_active)
+    cils = await list_items(client, "/cils", isActive=is_active)
 
     assert [cil["status"] for cil in cils] == expected_statuses
 
@@ -53,7 +50,7 @@ async def test_expired_cil_cannot_be_withdrawn(client, session, lead):
 
     response = await client.post(f"/cils/{cil.id}/withdraw")
 
-    assert (response.status_code, response.json()["code"]) == (409, "cil_not_active")
+    assert get_error(response) == (409, "cil_not_active")
 
 
 @pytest.mark.parametrize(("method", "path_suffix"), [("GET", ""), ("POST", "/withdraw")])
@@ -80,7 +77,7 @@ async def test_erasure_withdraws_and_anonymizes_the_members_cils(client, session
 
     await erase_member_data(session, member_id=member.id)
 
-    cils = await list_cils(client)
+    cils = await list_items(client, "/cils")
     assert {(cil["status"], cil["clientName"], cil["phone"]) for cil in cils} == {
         ("withdrawn", "Deleted client", "")
     }

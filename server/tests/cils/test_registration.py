@@ -10,6 +10,7 @@ from moftah.cils.models import Cil
 from tests.factories.cils import create_approved_cil, create_cil
 from tests.factories.leads import create_lead
 from tests.factories.members import create_member
+from tests.support.api import get_error
 
 PHONE_SPELLINGS = [
     "01000000001",
@@ -35,7 +36,7 @@ async def test_active_cil_of_another_member_is_a_conflict(
 
     response = await client.post("/cils", json=registration)
 
-    assert (response.status_code, response.json()["code"]) == (409, "cil_conflict")
+    assert get_error(response) == (409, "cil_conflict")
 
 
 async def test_conflict_does_not_identify_the_holder(client, session, project, registration):
@@ -54,7 +55,7 @@ async def test_second_registration_by_the_holder_has_its_own_code(client, regist
 
     response = await client.post("/cils", json=registration)
 
-    assert (response.status_code, response.json()["code"]) == (409, "cil_already_registered")
+    assert get_error(response) == (409, "cil_already_registered")
 
 
 async def test_cil_at_another_project_is_no_conflict(client, session, registration):

@@ -9,16 +9,12 @@ from moftah.core.clock import get_now
 from tests.factories.cils import create_approved_cil, create_cil
 from tests.factories.leads import create_lead
 from tests.factories.members import create_member
+from tests.support.api import list_item_ids
 from tests.support.notified_members import list_notified_member_ids
 
 
 async def decide_cil(admin_client, cil, decision, reason="Registered directly"):
     return await admin_client.post(f"/admin/cils/{cil.id}/{decision}", json={"reason": reason})
-
-
-async def list_cil_ids(admin_client, **params):
-    response = await admin_client.get("/admin/cils", params=params)
-    return [cil["id"] for cil in response.json()["items"]]
 
 
 async def test_30_days_run_from_approval(admin_client, session):
@@ -87,7 +83,7 @@ async def test_review_queue_is_oldest_first(admin_client, session):
     await create_approved_cil(session)
     second_cil = await create_cil(session)
 
-    cil_ids = await list_cil_ids(admin_client, status="submitted")
+    cil_ids = await list_item_ids(admin_client, "/admin/cils", status="submitted")
 
     assert cil_ids == [str(first_cil.id), str(second_cil.id)]
 
@@ -99,4 +95,6 @@ async def test_search_matches_each_listed_field(admin_client, session, project, 
     cil = await create_cil(session, lead_id=lead.id, project_id=project.id, number=777)
     await create_cil(session)
 
-    assert await list_cil_ids(admin_client, searchQuery=search_query) == [str(cil.id)]
+    assert await list_item_ids(admin_client, "/admin/cils", searchQuery=search_query) == [
+        str(cil.id)
+    ]

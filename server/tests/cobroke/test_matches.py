@@ -4,22 +4,14 @@ from collections import Counter
 import pytest
 
 from moftah.deals.erasure import erase_member_data
-from tests.deals.api import (
-    get_error,
-    get_json,
-    list_amounts,
-    list_item_ids,
-    list_notification_kinds,
-    post_deal,
-    post_stage,
-    put_share,
-)
+from tests.deals.api import list_amounts, list_notification_kinds, post_deal, post_stage, put_share
 from tests.factories.catalog import create_project
 from tests.factories.cobroke import create_offer, create_offer_request
 from tests.factories.deals import create_deal, create_deal_split
 from tests.factories.inventory import create_unit
 from tests.factories.leads import create_lead
 from tests.factories.members import create_member
+from tests.support.api import get_error, get_json, list_item_ids
 
 
 async def accept_request(client, request, lead=None):

@@ -1,5 +1,7 @@
 from uuid import uuid4
 
+from tests.support.api import get_error
+
 
 async def test_health_reports_ok(anonymous_client):
     response = await anonymous_client.get("/health")
@@ -10,7 +12,7 @@ async def test_health_reports_ok(anonymous_client):
 async def test_unknown_route_returns_an_error_code(anonymous_client):
     response = await anonymous_client.get("/unknown")
 
-    assert (response.status_code, response.json()["code"]) == (404, "not_found")
+    assert get_error(response) == (404, "not_found")
 
 
 async def test_validation_error_names_the_field(client):
@@ -48,7 +50,7 @@ async def test_chunked_body_over_one_megabyte_is_rejected(client):
 async def test_malformed_cursor_is_invalid_input(client):
     response = await client.get("/units", params={"cursor": "not-a-cursor"})
 
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_cursor")
+    assert get_error(response) == (422, "invalid_cursor")
 
 
 async def test_page_size_over_100_is_invalid_input(client):

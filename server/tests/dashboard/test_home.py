@@ -115,12 +115,18 @@ async def test_follow_ups_are_those_due_today_or_overdue(session, member, client
     assert [follow_up["leadName"] for follow_up in home["followUps"]] == ["Overdue", "Today"]
 
 
-async def test_old_follow_ups_are_counted_but_do_not_hide_recent_ones(session, member, client):
+@pytest.fixture
+async def six_due_follow_ups(session, member):
     for days_overdue in range(6):
         due_at = DAY_START - timedelta(days=days_overdue)
         await create_lead(session, owner_id=member.id, name=str(days_overdue), follow_up_at=due_at)
 
+
+async def test_old_follow_ups_do_not_hide_recent_ones(client, six_due_follow_ups):
     home = await get_home(client)
 
     assert [follow_up["leadName"] for follow_up in home["followUps"]] == ["3", "2", "1", "0"]
-    assert home["dueFollowUpCount"] == 6
+
+
+async def test_follow_ups_that_are_not_listed_are_counted(client, six_due_follow_ups):
+    assert (await get_home(client))["dueFollowUpCount"] == 6

@@ -18,18 +18,6 @@ async def put_share(client, deal_id, member_id, share_pct):
     return await client.put(f"/deals/{deal_id}/splits/{member_id}", json={"sharePct": share_pct})
 
 
-async def get_json(client, path, **params):
-    return (await client.get(path, params=params)).raise_for_status().json()
-
-
-async def list_item_ids(client, path, **params):
-    return [item["id"] for item in (await get_json(client, path, **params))["items"]]
-
-
-def get_error(response):
-    return response.status_code, response.json().get("code")
-
-
 def list_amounts(deal):
     return [split["amountEgp"] for split in deal["splits"]]
 

@@ -5,12 +5,13 @@ import pytest
 from sqlalchemy import select
 
 from moftah.audit.models import AuditRecord
-from tests.deals.api import get_error, get_json, list_amounts, list_item_ids
+from tests.deals.api import list_amounts
 from tests.factories.catalog import create_project
 from tests.factories.deals import create_deal, create_deal_split
 from tests.factories.inventory import create_unit
 from tests.factories.leads import create_lead
 from tests.factories.members import create_member
+from tests.support.api import get_error, get_json, list_item_ids
 
 
 async def post_payment(client, deal, **fields):

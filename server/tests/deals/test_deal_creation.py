@@ -3,12 +3,13 @@ from decimal import Decimal
 
 import pytest
 
-from tests.deals.api import get_error, get_json, list_item_ids, post_deal
+from tests.deals.api import post_deal
 from tests.factories.catalog import create_project
 from tests.factories.cils import create_approved_cil
 from tests.factories.deals import create_deal
 from tests.factories.inventory import create_unit
 from tests.factories.leads import create_lead
+from tests.support.api import get_error, get_json, list_item_ids
 
 
 @pytest.fixture

@@ -1,8 +1,9 @@
 import pytest
 
 from moftah.deals.erasure import erase_member_data
-from tests.deals.api import get_json, list_amounts, list_item_ids
+from tests.deals.api import list_amounts
 from tests.factories.deals import create_deal, create_deal_split
+from tests.support.api import get_json, list_item_ids
 
 OWNER_REQUESTS = [
     ("POST", "stage", {"stage": "contract"}),

@@ -3,8 +3,9 @@ from datetime import datetime, time, timedelta
 import pytest
 
 from moftah.core.clock import CAIRO, get_cairo_date
-from tests.deals.api import get_json, post_stage
+from tests.deals.api import post_stage
 from tests.factories.deals import create_deal, create_deal_split
+from tests.support.api import get_json
 
 
 @pytest.fixture

@@ -1,7 +1,8 @@
 import pytest
 
-from tests.deals.api import get_error, get_json, list_amounts
+from tests.deals.api import list_amounts
 from tests.factories.deals import create_deal, create_deal_split
+from tests.support.api import get_error, get_json
 
 
 async def put_sale_price(client, deal, sale_price_egp):

@@ -3,9 +3,10 @@ from collections import Counter
 
 import pytest
 
-from tests.deals.api import get_error, get_json, list_amounts, put_share
+from tests.deals.api import list_amounts, put_share
 from tests.factories.deals import create_deal, create_deal_split
 from tests.factories.members import create_member
+from tests.support.api import get_error, get_json
 
 
 @pytest.fixture

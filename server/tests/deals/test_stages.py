@@ -3,10 +3,11 @@ from collections import Counter
 
 import pytest
 
-from tests.deals.api import get_error, get_json, post_stage
+from tests.deals.api import post_stage
 from tests.factories.deals import create_deal
 from tests.factories.inventory import create_unit
 from tests.factories.members import create_member
+from tests.support.api import get_error, get_json
 
 SHEET_CHANGES = [{"sheet_status": "reserved"}, {"sheet_status": "sold"}, {"is_listed": False}]
 

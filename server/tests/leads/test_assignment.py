@@ -10,6 +10,7 @@ from tests.factories.deals import create_deal
 from tests.factories.leads import create_lead
 from tests.factories.members import create_member
 from tests.factories.visits import create_visit
+from tests.support.api import get_error, list_items
 from tests.support.notified_members import list_notified_member_ids
 
 
@@ -20,10 +21,6 @@ def build_assignment(owner):
 async def reassign_lead(admin_client, lead, *, owner):
     body = {"ownerId": str(owner.id), "currentOwnerId": str(lead.owner_id)}
     return await admin_client.post(f"/admin/leads/{lead.id}/reassign", json=body)
-
-
-async def list_leads(admin_client, **params):
-    return (await admin_client.get("/admin/leads", params=params)).json()["items"]
 
 
 @pytest.fixture
@@ -52,7 +49,7 @@ async def test_suspended_member_is_an_invalid_assignee(admin_client, session):
 
     response = await admin_client.post("/admin/leads", json=build_assignment(suspended_member))
 
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_assignee")
+    assert get_error(response) == (422, "invalid_assignee")
 
 
 async def test_reassigned_lead_is_new_for_its_owner(admin_client, assigned_lead, member):
@@ -89,7 +86,7 @@ async def test_each_change_is_audited(admin_client, session, assigned_lead, memb
 async def test_lead_entered_by_a_member_cannot_be_reassigned(admin_client, session, member):
     response = await reassign_lead(admin_client, await create_lead(session), owner=member)
 
-    assert (response.status_code, response.json()["code"]) == (409, "lead_not_from_network")
+    assert get_error(response) == (409, "lead_not_from_network")
 
 
 @pytest.mark.parametrize("create_record", [create_cil, create_deal, create_visit])
@@ -100,7 +97,7 @@ async def test_active_record_blocks_reassignment(
 
     response = await reassign_lead(admin_client, assigned_lead, owner=member)
 
-    assert (response.status_code, response.json()["code"]) == (409, "lead_has_active_records")
+    assert get_error(response) == (409, "lead_has_active_records")
 
 
 async def test_inactive_records_allow_reassignment(admin_client, session, assigned_lead, member):
@@ -128,20 +125,20 @@ async def test_list_says_which_leads_can_be_reassigned(admin_client, session, as
     lead_with_cil = await create_lead(session, source="assigned")
     await create_cil(session, lead_id=lead_with_cil.id)
 
-    leads = await list_leads(admin_client)
+    leads = await list_items(admin_client, "/admin/leads")
 
     assert [lead["id"] for lead in leads if lead["canReassign"]] == [str(assigned_lead.id)]
 
 
 @pytest.mark.usefixtures("lead")
 async def test_list_filters_by_source(admin_client, assigned_lead):
-    leads = await list_leads(admin_client, source="assigned")
+    leads = await list_items(admin_client, "/admin/leads", source="assigned")
 
     assert [lead["id"] for lead in leads] == [str(assigned_lead.id)]
 
 
 @pytest.mark.usefixtures("lead", "assigned_lead")
 async def test_list_filters_by_owner(admin_client, member):
-    leads = await list_leads(admin_client, ownerId=str(member.id))
+    leads = await list_items(admin_client, "/admin/leads", ownerId=str(member.id))
 
     assert [lead["name"] for lead in leads] == ["Mona Adel"]

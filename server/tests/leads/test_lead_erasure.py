@@ -5,12 +5,23 @@ from moftah.leads.models import LeadNote
 from tests.factories.leads import create_lead, create_lead_note
 
 
-async def test_erasure_anonymizes_and_closes_the_members_leads(session, member, lead):
+async def test_erasure_anonymizes_the_members_leads(session, member, lead):
     await erase_member_data(session, member_id=member.id)
 
     await session.refresh(lead)
-    assert (lead.name, lead.search_key, lead.phone) == ("Deleted client", "", "")
-    assert (lead.interest, lead.status) == (None, "lost")
+    assert (lead.name, lead.search_key, lead.phone, lead.interest) == (
+        "Deleted client",
+        "",
+        "",
+        None,
+    )
+
+
+async def test_erasure_closes_the_members_leads(session, member, lead):
+    await erase_member_data(session, member_id=member.id)
+
+    await session.refresh(lead)
+    assert lead.status == "lost"
 
 
 async def test_erasure_deletes_only_the_members_notes(session, member, lead):

@@ -2,11 +2,7 @@ import pytest
 
 from tests.factories.cils import create_approved_cil, create_cil
 from tests.factories.leads import create_lead
-
-
-async def list_names(client, **params):
-    response = await client.get("/leads", params=params)
-    return [lead["name"] for lead in response.json()["items"]]
+from tests.support.api import list_item_values
 
 
 async def get_first_lead(client):
@@ -42,24 +38,28 @@ async def leads(session, member):
     ],
 )
 async def test_search_matches_any_spelling(client, search_query, expected_name):
-    assert await list_names(client, searchQuery=search_query) == [expected_name]
+    assert await list_item_values(client, "/leads", "name", searchQuery=search_query) == [
+        expected_name
+    ]
 
 
 @pytest.mark.usefixtures("leads")
 async def test_status_filter_selects_one_status(client):
-    assert await list_names(client, status="lost") == ["أحمد علي"]
+    assert await list_item_values(client, "/leads", "name", status="lost") == ["أحمد علي"]
 
 
 @pytest.mark.usefixtures("leads")
 async def test_phone_filter_matches_the_whole_number(client):
-    assert await list_names(client, phone="0100 123 4567") == ["Mona Adel"]
+    assert await list_item_values(client, "/leads", "name", phone="0100 123 4567") == ["Mona Adel"]
 
 
 @pytest.mark.usefixtures("leads")
 async def test_next_page_holds_the_older_leads(client):
     first_page = (await client.get("/leads", params={"limit": 2})).json()
 
-    assert await list_names(client, cursor=first_page["nextCursor"]) == ["Mona Adel"]
+    assert await list_item_values(client, "/leads", "name", cursor=first_page["nextCursor"]) == [
+        "Mona Adel"
+    ]
 
 
 @pytest.mark.usefixtures("leads")
@@ -81,7 +81,7 @@ async def test_counts_cover_only_the_members_leads(client, session):
 async def test_list_omits_the_leads_of_other_members(client, session):
     await create_lead(session)
 
-    assert await list_names(client) == []
+    assert await list_item_values(client, "/leads", "name") == []
 
 
 @pytest.mark.parametrize(("days_left", "expected"), [(1, True), (0, False)])

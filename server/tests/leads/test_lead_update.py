@@ -3,6 +3,7 @@ import pytest
 from tests.factories.cils import create_approved_cil, create_cil
 from tests.factories.deals import create_deal
 from tests.factories.leads import create_lead
+from tests.support.api import get_error
 
 
 async def patch_lead(client, lead, **body):
@@ -48,7 +49,7 @@ async def test_active_cil_or_deal_locks_the_phone(client, session, lead, create_
 
     response = await patch_lead(client, lead, phone="01000000002")
 
-    assert (response.status_code, response.json()["code"]) == (409, "lead_phone_locked")
+    assert get_error(response) == (409, "lead_phone_locked")
 
 
 async def test_locked_phone_may_be_sent_unchanged(client, session, lead):
@@ -72,7 +73,7 @@ async def test_active_deal_locks_the_status(client, session, lead):
 
     response = await patch_lead(client, lead, status="lost")
 
-    assert (response.status_code, response.json()["code"]) == (409, "lead_status_locked")
+    assert get_error(response) == (409, "lead_status_locked")
 
 
 @pytest.mark.parametrize("method", ["GET", "PATCH"])

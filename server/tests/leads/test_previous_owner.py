@@ -3,11 +3,11 @@
 import pytest
 
 from moftah.core.clock import get_now
-from tests.deals.api import get_json
 from tests.factories.deals import create_deal
 from tests.factories.leads import create_lead
 from tests.factories.members import create_member
 from tests.factories.visits import create_visit, create_visit_slot
+from tests.support.api import get_json
 
 
 @pytest.fixture

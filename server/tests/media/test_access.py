@@ -2,6 +2,7 @@ import pytest
 
 from tests.factories.media import PDF_CONTENT, create_media_file, upload_file
 from tests.factories.members import create_member
+from tests.support.api import get_error
 
 
 @pytest.fixture
@@ -48,4 +49,4 @@ async def test_record_whose_file_is_missing_gets_404(anonymous_client, session, 
 
     response = await anonymous_client.get(f"/media/{logo.id}{url_suffix}")
 
-    assert (response.status_code, response.json()["code"]) == (404, "not_found")
+    assert get_error(response) == (404, "not_found")

@@ -4,7 +4,7 @@ import pytest
 from PIL import ExifTags, Image
 
 from tests.factories.media import PDF_CONTENT, encode_image, upload_file
-from tests.support.access import get_error
+from tests.support.api import get_error
 
 
 async def store_logo(client, content, url_suffix=""):

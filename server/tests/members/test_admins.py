@@ -4,7 +4,8 @@ from sqlalchemy import func, select
 
 from moftah.members.models import Admin
 from tests.factories.members import create_admin
-from tests.support.access import get_error, log_in, receive_code, redeem_code
+from tests.support.access import log_in, receive_code, redeem_code
+from tests.support.api import get_error
 
 LOGIN_PATH = "/admin/auth/login"
 NEW_ADMIN = {"fullName": "Salma Kamel", "email": "salma@example.com"}

@@ -10,7 +10,7 @@ from tests.factories.inventory import create_unit
 from tests.factories.leads import create_lead
 from tests.factories.media import upload_file
 from tests.factories.members import create_member
-from tests.support.access import get_error
+from tests.support.api import get_error
 from tests.support.database import read_all_rows
 from tests.support.notified_members import list_notified_member_ids
 
@@ -94,7 +94,7 @@ async def test_deleted_member_gets_no_new_deal(admin_client, session, member, de
 
     response = await admin_client.post("/admin/deals", json=body)
 
-    assert (response.status_code, response.json().get("code")) == (409, "member_deleted")
+    assert get_error(response) == (409, "member_deleted")
 
 
 async def test_deletion_removes_the_logo_file(client, settings, delete_member):

@@ -6,12 +6,13 @@ import pytest
 
 from moftah.deals.erasure import erase_member_data
 from moftah.members.service import anonymize_member, lock_member
-from tests.deals.api import get_error, list_amounts, post_deal, put_share
+from tests.deals.api import list_amounts, post_deal, put_share
 from tests.factories.cobroke import create_offer, create_offer_request
 from tests.factories.deals import create_deal
 from tests.factories.inventory import create_unit
 from tests.factories.leads import create_lead
 from tests.factories.members import create_member
+from tests.support.api import get_error
 from tests.support.locks import run_until_blocked
 
 

@@ -6,7 +6,8 @@ from moftah.core.clock import get_now
 from moftah.members.models import MemberStatus, MemberType
 from tests.factories.applications import build_application_body
 from tests.factories.members import create_member
-from tests.support.access import get_error, log_in, receive_code, redeem_code
+from tests.support.access import log_in, receive_code, redeem_code
+from tests.support.api import get_error
 
 
 @pytest.fixture

@@ -1,17 +1,13 @@
 from moftah.members.models import MemberStatus
 from tests.factories.media import upload_file
 from tests.factories.members import create_member
-from tests.support.access import get_error
-
-
-async def get_profile(client):
-    return (await client.get("/me")).json()
+from tests.support.api import get_error, get_json
 
 
 async def test_member_edits_the_phone_and_firm_name(client):
     await client.put("/me/details", json={"phone": "01100000001", "firmName": "Delta Realty"})
 
-    profile = await get_profile(client)
+    profile = await get_json(client, "/me")
 
     assert (profile["phone"], profile["firmName"]) == ("+201100000001", "Delta Realty")
 
@@ -27,7 +23,7 @@ async def test_member_cannot_edit_the_license_number(client):
 async def test_member_sets_the_language(client):
     await client.put("/me/language", json={"language": "ar"})
 
-    assert (await get_profile(client))["language"] == "ar"
+    assert (await get_json(client, "/me"))["language"] == "ar"
 
 
 async def test_upload_becomes_the_logo(client):
@@ -35,7 +31,7 @@ async def test_upload_becomes_the_logo(client):
 
     await client.put("/me/logo", json={"logoId": upload["id"]})
 
-    assert (await get_profile(client))["logoUrl"] == upload["url"]
+    assert (await get_json(client, "/me"))["logoUrl"] == upload["url"]
 
 
 async def test_another_members_upload_cannot_become_the_logo(client, sign_in, session):

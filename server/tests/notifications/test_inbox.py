@@ -8,11 +8,7 @@ from moftah.notifications.models import Notification
 from moftah.notifications.service import notify_all_members
 from tests.factories.members import create_member
 from tests.factories.notifications import build_content, create_notification, send_notification
-
-
-async def list_titles(client, **params):
-    response = await client.get("/notifications", params=params)
-    return [item["title"] for item in response.json()["items"]]
+from tests.support.api import list_item_values
 
 
 async def test_list_pages_from_newest_to_oldest(session, member, client):
@@ -21,13 +17,15 @@ async def test_list_pages_from_newest_to_oldest(session, member, client):
 
     first_page = (await client.get("/notifications", params={"limit": 1})).json()
 
-    assert await list_titles(client, cursor=first_page["nextCursor"]) == ["Second", "First"]
+    assert await list_item_values(
+        client, "/notifications", "title", cursor=first_page["nextCursor"]
+    ) == ["Second", "First"]
 
 
 async def test_list_omits_notifications_of_another_member(session, client):
     await send_notification(session, member_id=(await create_member(session)).id)
 
-    assert await list_titles(client) == []
+    assert await list_item_values(client, "/notifications", "title") == []
 
 
 async def test_list_follows_a_change_of_language(session, member, client):
@@ -36,7 +34,7 @@ async def test_list_follows_a_change_of_language(session, member, client):
     member.language = Language.ARABIC
     await session.flush()
 
-    assert await list_titles(client) == ["عميل جديد"]
+    assert await list_item_values(client, "/notifications", "title") == ["عميل جديد"]
 
 
 async def test_unread_filter_omits_a_notification_marked_read(session, member, client):
@@ -45,7 +43,7 @@ async def test_unread_filter_omits_a_notification_marked_read(session, member, c
 
     await client.post(f"/notifications/{notification.id}/read")
 
-    assert await list_titles(client, isUnread=True) == ["Unread"]
+    assert await list_item_values(client, "/notifications", "title", isUnread=True) == ["Unread"]
 
 
 async def test_notification_of_another_member_cannot_be_marked_read(session, client):
@@ -62,8 +60,10 @@ async def test_mark_all_read_affects_only_the_caller(session, member, client, si
 
     await client.post("/notifications/read")
 
-    assert await list_titles(client, isUnread=True) == []
-    assert await list_titles(other_client, isUnread=True) == ["Launch"]
+    assert await list_item_values(client, "/notifications", "title", isUnread=True) == []
+    assert await list_item_values(other_client, "/notifications", "title", isUnread=True) == [
+        "Launch"
+    ]
 
 
 async def test_unread_summary_has_the_count_and_the_newest_unread(session, member, client):

@@ -8,6 +8,7 @@ from moftah.catalog.models import PaymentPlan
 from tests.factories.catalog import create_developer, create_payment_plan, create_project
 from tests.factories.inventory import create_unit
 from tests.factories.leads import create_lead
+from tests.support.api import get_error
 
 
 @pytest.fixture
@@ -137,7 +138,7 @@ async def test_unit_that_is_not_for_sale_takes_no_quote(
 
     response = await client.post("/quotes", json=body | {"unitId": str(unit.id)})
 
-    assert (response.status_code, response.json()["code"]) == (409, expected_code)
+    assert get_error(response) == (409, expected_code)
 
 
 async def test_plan_of_another_project_is_not_found(client, session, body):

@@ -8,11 +8,7 @@ from tests.factories.inventory import create_unit
 from tests.factories.leads import create_lead
 from tests.factories.members import create_member
 from tests.factories.quotes import create_quote
-
-
-async def list_quote_ids(client, **params):
-    response = await client.get("/quotes", params=params)
-    return [item["id"] for item in response.json()["items"]]
+from tests.support.api import list_item_ids
 
 
 async def create_pdf(session, settings, *, owner):
@@ -29,7 +25,7 @@ async def test_list_has_the_own_quotes_newest_first(client, session, member):
     newer_quote = await create_quote(session, member_id=member.id)
     await create_quote(session)
 
-    assert await list_quote_ids(client) == [str(newer_quote.id), str(older_quote.id)]
+    assert await list_item_ids(client, "/quotes") == [str(newer_quote.id), str(older_quote.id)]
 
 
 @pytest.mark.parametrize("search_query", ["احمد", "b 204"])
@@ -39,14 +35,16 @@ async def test_search_matches_the_client_or_the_unit(client, session, member, se
     quote = await create_quote(session, member_id=member.id, lead_id=lead.id, unit_id=unit.id)
     await create_quote(session, member_id=member.id)
 
-    assert await list_quote_ids(client, searchQuery=search_query) == [str(quote.id)]
+    assert await list_item_ids(client, "/quotes", searchQuery=search_query) == [str(quote.id)]
 
 
 async def test_search_matches_the_quote_number(client, session, member):
     quote = await create_quote(session, member_id=member.id)
     await create_quote(session, member_id=member.id)
 
-    assert await list_quote_ids(client, searchQuery=f"Q-{quote.number}") == [str(quote.id)]
+    assert await list_item_ids(client, "/quotes", searchQuery=f"Q-{quote.number}") == [
+        str(quote.id)
+    ]
 
 
 @pytest.mark.parametrize("method", ["GET", "DELETE"])
@@ -92,7 +90,7 @@ async def test_deleted_quote_leaves_the_list(client, session, member):
 
     await client.delete(f"/quotes/{quote.id}")
 
-    assert await list_quote_ids(client) == []
+    assert await list_item_ids(client, "/quotes") == []
 
 
 async def test_erasure_deletes_only_the_quotes_of_the_member(session, member):

@@ -1,7 +1,10 @@
+from tests.support.api import get_error
+
+
 async def test_request_without_an_upgrade_gets_426(anonymous_client):
     response = await anonymous_client.get("/ws")
 
-    assert (response.status_code, response.json()["code"]) == (426, "upgrade_required")
+    assert get_error(response) == (426, "upgrade_required")
 
 
 async def test_openapi_document_lists_the_event_types(app):

@@ -15,13 +15,13 @@ def parametrize_cases(key):
     return pytest.mark.parametrize("case", cases, ids=lambda case: case["file"])
 
 
-def run_command(file_name, *options):
+def run_check_sheet(file_name, *options):
     return CliRunner().invoke(cli, ["check-sheet", str(CASES_DIRECTORY / file_name), *options])
 
 
 def run_case(case):
     options = (f"--column={field}={header}" for field, header in case.get("columns", {}).items())
-    return run_command(case["file"], "--json", *options)
+    return run_check_sheet(case["file"], "--json", *options)
 
 
 @parametrize_cases("units")
@@ -51,16 +51,18 @@ def test_refused_case_names_the_cause(case):
 
 @pytest.mark.parametrize("file_name", ["clean.xls", "clean.ods"])
 def test_other_workbook_format_gives_the_same_units(file_name):
-    assert run_command(file_name, "--json").stdout == run_command("clean.csv", "--json").stdout
+    assert (
+        run_check_sheet(file_name, "--json").stdout == run_check_sheet("clean.csv", "--json").stdout
+    )
 
 
 def test_summary_counts_units_and_row_errors():
-    assert run_command("row-errors.csv").stdout.startswith("Units: 6. Row errors: 3.")
+    assert run_check_sheet("row-errors.csv").stdout.startswith("Units: 6. Row errors: 3.")
 
 
 def test_missing_file_is_reported():
-    assert "No such file" in run_command("missing.csv").stderr
+    assert "No such file" in run_check_sheet("missing.csv").stderr
 
 
 def test_unknown_field_in_column_option_is_reported():
-    assert "not FIELD=HEADER" in run_command("clean.csv", "--column=cost=Price").stderr
+    assert "not FIELD=HEADER" in run_check_sheet("clean.csv", "--column=cost=Price").stderr

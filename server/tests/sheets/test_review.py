@@ -3,6 +3,7 @@ import asyncio
 from moftah.sheets.limits import MAX_FILE_BYTES
 from tests.factories.catalog import create_project
 from tests.sheets.files import HEADER, build_csv, build_numbered_units, build_price_list
+from tests.support.api import get_error
 
 TWO_PRICES = build_csv(f"{HEADER},Final Price", "Lotus Park,A1,120,4000000,5200000")
 TWO_PROJECTS = build_csv(HEADER, "Lotus Park,A1,120,5000000", "LP East,E1,120,6000000")
@@ -34,7 +35,7 @@ async def test_discarded_run_cannot_be_confirmed(driver, upload_source, admin_cl
 
     response = await admin_client.post(f"/admin/sheet-runs/{run['id']}/confirm")
 
-    assert (response.status_code, response.json()["code"]) == (409, "sheet_run_not_waiting")
+    assert get_error(response) == (409, "sheet_run_not_waiting")
 
 
 async def test_one_of_two_concurrent_confirmations_succeeds(driver, upload_source, admin_client):
@@ -58,7 +59,7 @@ async def test_run_with_unresolved_columns_cannot_be_confirmed(driver, upload_so
 
     response = await admin_client.post(f"/admin/sheet-runs/{run['id']}/confirm")
 
-    assert (response.status_code, response.json()["code"]) == (409, "sheet_columns_unresolved")
+    assert get_error(response) == (409, "sheet_columns_unresolved")
 
 
 async def test_column_choice_follows_its_header_in_later_runs(driver, url_source):
@@ -162,7 +163,7 @@ async def test_reading_an_upload_again_does_not_make_it_fresh(driver, upload_sou
 async def test_url_source_takes_no_upload(driver, url_source):
     response = await driver.post_file(url_source, build_numbered_units(1))
 
-    assert (response.status_code, response.json()["code"]) == (409, "sheet_source_has_url")
+    assert get_error(response) == (409, "sheet_source_has_url")
 
 
 async def test_upload_over_the_size_limit_is_refused(driver, upload_source):

@@ -6,16 +6,12 @@ from sqlalchemy import select
 from moftah.audit.models import AuditRecord
 from moftah.core.clock import get_now
 from tests.sheets.files import HEADER, build_csv, build_numbered_units
+from tests.support.api import get_error, list_item_ids
 
 
 async def post_source(admin_client, project, **overrides):
     body = {"developerId": str(project.developer_id), "name": "Weekly"} | overrides
     return await admin_client.post("/admin/sheet-sources", json=body)
-
-
-async def list_source_ids(admin_client, **params):
-    response = await admin_client.get("/admin/sheet-sources", params=params)
-    return [source["id"] for source in response.json()["items"]]
 
 
 async def test_new_url_source_has_a_queued_run(admin_client, project):
@@ -67,14 +63,18 @@ async def test_list_filters_by_health(admin_client, create_url_source):
     await create_url_source(last_synced_at=get_now() - timedelta(hours=23))
     stale_source = await create_url_source(last_synced_at=get_now() - timedelta(hours=25))
 
-    assert await list_source_ids(admin_client, health="stale") == [str(stale_source.id)]
+    assert await list_item_ids(admin_client, "/admin/sheet-sources", health="stale") == [
+        str(stale_source.id)
+    ]
 
 
 async def test_list_searches_by_name(admin_client, create_url_source):
     await create_url_source(name="Cairo")
     coast_source = await create_url_source(name="North Coast")
 
-    assert await list_source_ids(admin_client, searchQuery="coast") == [str(coast_source.id)]
+    assert await list_item_ids(admin_client, "/admin/sheet-sources", searchQuery="coast") == [
+        str(coast_source.id)
+    ]
 
 
 async def test_retiring_a_source_unlists_its_units(driver, admin_client, url_source):
@@ -90,7 +90,7 @@ async def test_retired_source_cannot_be_synced(admin_client, create_url_source):
 
     response = await admin_client.post(f"/admin/sheet-sources/{source.id}/sync")
 
-    assert (response.status_code, response.json()["code"]) == (409, "sheet_source_retired")
+    assert get_error(response) == (409, "sheet_source_retired")
 
 
 async def test_repeated_sync_request_returns_the_queued_run(admin_client, url_source):

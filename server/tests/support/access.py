@@ -29,7 +29,3 @@ async def receive_code(job_context, smtp_server):
 
 def read_code(mail_text):
     return re.search(r"\d{8}", mail_text).group()
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]

@@ -9,6 +9,7 @@ from tests.factories.catalog import create_project
 from tests.factories.leads import create_lead
 from tests.factories.members import create_member
 from tests.factories.visits import create_visit, create_visit_slot
+from tests.support.api import get_error, list_item_ids
 
 
 @pytest.fixture(autouse=True)
@@ -38,11 +39,6 @@ async def list_notifications(session):
     return (await session.execute(statement)).all()
 
 
-async def list_slot_ids(admin_client, **params):
-    response = await admin_client.get("/admin/visit-slots", params=params)
-    return [item["id"] for item in response.json()["items"]]
-
-
 async def test_weekly_slots_keep_their_cairo_time_across_the_clock_change(post_slots):
     response = await post_slots(weekCount=2)
 
@@ -63,7 +59,7 @@ async def test_repeated_slot_is_a_conflict(post_slots):
 
     response = await post_slots()
 
-    assert (response.status_code, response.json()["code"]) == (409, "slot_exists")
+    assert get_error(response) == (409, "slot_exists")
 
 
 @pytest.mark.parametrize(
@@ -79,21 +75,25 @@ async def test_repeated_slot_is_a_conflict(post_slots):
 async def test_invalid_slot_is_refused(post_slots, overrides, expected_code):
     response = await post_slots(**overrides)
 
-    assert (response.status_code, response.json()["code"]) == (422, expected_code)
+    assert get_error(response) == (422, expected_code)
 
 
 async def test_slot_list_filters_by_period(admin_client, session):
     past_slot = await create_visit_slot(session, hours_until_start=-1)
     await create_visit_slot(session)
 
-    assert await list_slot_ids(admin_client, period="past") == [str(past_slot.id)]
+    assert await list_item_ids(admin_client, "/admin/visit-slots", period="past") == [
+        str(past_slot.id)
+    ]
 
 
 async def test_slot_list_filters_by_project(admin_client, session):
     slot = await create_visit_slot(session)
     await create_visit_slot(session)
 
-    assert await list_slot_ids(admin_client, projectId=str(slot.project_id)) == [str(slot.id)]
+    assert await list_item_ids(
+        admin_client, "/admin/visit-slots", projectId=str(slot.project_id)
+    ) == [str(slot.id)]
 
 
 async def test_slot_list_searches_the_project_name(admin_client, session):
@@ -101,7 +101,9 @@ async def test_slot_list_searches_the_project_name(admin_client, session):
     slot = await create_visit_slot(session, project_id=project.id)
     await create_visit_slot(session)
 
-    assert await list_slot_ids(admin_client, searchQuery="lotus") == [str(slot.id)]
+    assert await list_item_ids(admin_client, "/admin/visit-slots", searchQuery="lotus") == [
+        str(slot.id)
+    ]
 
 
 async def test_capacity_cannot_drop_below_the_booked_seats(admin_client, session):
@@ -109,7 +111,7 @@ async def test_capacity_cannot_drop_below_the_booked_seats(admin_client, session
 
     response = await put_slot(admin_client, slot, capacity=2)
 
-    assert (response.status_code, response.json()["code"]) == (422, "capacity_below_booked")
+    assert get_error(response) == (422, "capacity_below_booked")
 
 
 async def test_higher_capacity_frees_seats(admin_client, session):
@@ -153,7 +155,7 @@ async def test_second_slot_cancellation_is_a_conflict(admin_client, session):
 
     response = await admin_client.post(f"/admin/visit-slots/{slot.id}/cancel")
 
-    assert (response.status_code, response.json()["code"]) == (409, "slot_cancelled")
+    assert get_error(response) == (409, "slot_cancelled")
 
 
 async def test_attendee_names_the_client_and_the_member(admin_client, session):
@@ -194,7 +196,7 @@ async def test_only_a_started_booked_visit_can_be_marked_done(
 
     response = await admin_client.post(f"/admin/visits/{visit.id}/done")
 
-    assert (response.status_code, response.json()["code"]) == (409, expected_code)
+    assert get_error(response) == (409, expected_code)
 
 
 async def test_slot_changes_are_audited(admin_client, session, post_slots):

@@ -7,10 +7,10 @@ from sqlalchemy import func, select
 from moftah.core.clock import get_now
 from moftah.visits.erasure import erase_member_data
 from moftah.visits.models import Visit
-from moftah.visits.service import has_upcoming_visit
 from tests.factories.leads import create_lead
 from tests.factories.members import create_member
 from tests.factories.visits import create_visit, create_visit_slot
+from tests.support.api import get_error, list_item_ids
 
 CLOSED_SLOTS = {
     "slot_full": {"capacity": 2, "booked": 2},
@@ -21,10 +21,6 @@ CLOSED_SLOTS = {
 
 async def post_visit(client, *, slot_id, lead_id):
     return await client.post("/visits", json={"slotId": str(slot_id), "leadId": str(lead_id)})
-
-
-async def list_ids(client, url):
-    return [item["id"] for item in (await client.get(url)).json()["items"]]
 
 
 async def create_own_visit(session, member, *, hours_until_start, **overrides):
@@ -38,7 +34,7 @@ async def test_open_slots_of_the_project_are_listed_soonest_first(client, sessio
     earlier_slot = await create_visit_slot(session, project_id=project_id, hours_until_start=5)
     await create_visit_slot(session)
 
-    slot_ids = await list_ids(client, f"/projects/{project_id}/visit-slots")
+    slot_ids = await list_item_ids(client, f"/projects/{project_id}/visit-slots")
 
     assert slot_ids == [str(earlier_slot.id), str(later_slot.id)]
 
@@ -47,7 +43,7 @@ async def test_open_slots_of_the_project_are_listed_soonest_first(client, sessio
 async def test_closed_slot_is_hidden(client, session, slot_fields):
     slot = await create_visit_slot(session, **slot_fields)
 
-    assert await list_ids(client, f"/projects/{slot.project_id}/visit-slots") == []
+    assert await list_item_ids(client, f"/projects/{slot.project_id}/visit-slots") == []
 
 
 @pytest.mark.parametrize("expected_code", CLOSED_SLOTS)
@@ -57,7 +53,7 @@ async def test_booking_a_closed_slot_is_a_conflict(client, session, member, expe
 
     response = await post_visit(client, slot_id=slot.id, lead_id=lead.id)
 
-    assert (response.status_code, response.json()["code"]) == (409, expected_code)
+    assert get_error(response) == (409, expected_code)
 
 
 async def test_booking_takes_one_seat(client, session, member):
@@ -75,7 +71,7 @@ async def test_lead_books_a_slot_once(client, session, member):
 
     response = await post_visit(client, slot_id=visit.slot_id, lead_id=visit.lead_id)
 
-    assert (response.status_code, response.json()["code"]) == (409, "visit_already_booked")
+    assert get_error(response) == (409, "visit_already_booked")
 
 
 async def test_lead_can_book_the_slot_again_after_a_cancellation(client, session, member):
@@ -133,7 +129,7 @@ async def test_upcoming_list_has_the_own_booked_visits_soonest_first(client, ses
     await create_own_visit(session, member, hours_until_start=-1)
     await create_visit(session)
 
-    assert await list_ids(client, "/visits") == [str(earlier_visit.id), str(later_visit.id)]
+    assert await list_item_ids(client, "/visits") == [str(earlier_visit.id), str(later_visit.id)]
 
 
 async def test_past_list_has_cancelled_and_started_visits_latest_first(client, session, member):
@@ -141,7 +137,10 @@ async def test_past_list_has_cancelled_and_started_visits_latest_first(client, s
     cancelled = await create_own_visit(session, member, hours_until_start=5, status="cancelled")
     await create_own_visit(session, member, hours_until_start=48)
 
-    assert await list_ids(client, "/visits?period=past") == [str(cancelled.id), str(started.id)]
+    assert await list_item_ids(client, "/visits", period="past") == [
+        str(cancelled.id),
+        str(started.id),
+    ]
 
 
 async def test_visit_hides_the_phone_of_a_reassigned_lead(client, session, member):
@@ -158,13 +157,13 @@ async def test_visit_hides_the_phone_of_a_reassigned_lead(client, session, membe
     [(5, "booked", True), (5, "cancelled", False), (-5, "booked", False)],
 )
 async def test_only_a_booked_future_visit_is_upcoming(
-    session, member, hours_until_start, status, expected
+    client, session, member, hours_until_start, status, expected
 ):
     visit = await create_own_visit(
         session, member, hours_until_start=hours_until_start, status=status
     )
 
-    assert await has_upcoming_visit(session, lead_id=visit.lead_id) is expected
+    assert (str(visit.id) in await list_item_ids(client, "/visits")) is expected
 
 
 async def test_erasure_frees_only_the_seats_of_the_member(session, member):

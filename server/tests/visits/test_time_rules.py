@@ -11,6 +11,7 @@ from moftah.visits import service
 from moftah.visits.jobs import send_visit_reminders
 from tests.factories.leads import create_lead
 from tests.factories.visits import create_visit_slot
+from tests.support.api import get_error
 
 # The start of a visit, and the instant 2 elapsed hours earlier.
 CANCELLATION_DEADLINES = [
@@ -75,7 +76,7 @@ async def test_cancellation_is_refused_one_second_after_the_deadline(
 
     response = await client.post(f"/visits/{visit.id}/cancel")
 
-    assert (response.status_code, response.json()["code"]) == (409, "cancellation_deadline_passed")
+    assert get_error(response) == (409, "cancellation_deadline_passed")
 
 
 @pytest.mark.parametrize(("starts_at", "due_at"), REMINDER_TIMES)
