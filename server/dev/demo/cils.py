@@ -4,7 +4,7 @@ from sqlalchemy import select
 
 from dev.demo.context import DemoContext
 from moftah.catalog.models import Project
-from moftah.cils.messages import build_approval_message
+from moftah.cils.messages import build_approval_notification
 from moftah.cils.models import PROTECTION_DURATION, Cil, CilStatus
 from moftah.core.clock import get_now
 from moftah.leads.models import Lead
@@ -56,5 +56,5 @@ async def load_records(context: DemoContext) -> None:
             await session.flush()
             if status == CilStatus.APPROVED and not cil.is_expiring:
                 await notify_member(
-                    session, member_id=member_id, content=build_approval_message(cil)
+                    session, member_id=member_id, content=build_approval_notification(cil)
                 )

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 from dev.demo.context import DemoContext
 from moftah.core.clock import get_now
-from moftah.leads.messages import build_assignment_message
+from moftah.leads.messages import build_assignment_notification
 from moftah.leads.models import Lead, LeadNote, LeadSource, LeadStatus
 from moftah.notifications.service import notify_member
 
@@ -72,7 +72,7 @@ async def load_records(context: DemoContext) -> None:
                 lead.follow_up_at = start_of_hour + timedelta(hours=hours)
             if lead.source == LeadSource.ASSIGNED:
                 await notify_member(
-                    session, member_id=lead.owner_id, content=build_assignment_message(lead)
+                    session, member_id=lead.owner_id, content=build_assignment_notification(lead)
                 )
             session.add_all(
                 LeadNote(

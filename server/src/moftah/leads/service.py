@@ -89,7 +89,7 @@ def update_lead(lead: Lead, *, body: LeadUpdate, locks: LeadLocks) -> None:
 
 
 def build_filter_conditions(query: LeadQuery) -> list[ColumnElement[bool]]:
-    conditions = []
+    conditions: list[ColumnElement[bool]] = []
     if search_key := build_search_key(query.search_query or ""):
         conditions.append(
             Lead.search_key.contains(search_key) | build_phone_condition(search_key, Lead.phone)

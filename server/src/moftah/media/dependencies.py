@@ -1,5 +1,4 @@
 from collections.abc import Callable, Sequence
-from functools import partial
 from typing import Annotated
 from uuid import UUID
 
@@ -13,7 +12,9 @@ FileRemover = Callable[[Sequence[UUID]], None]
 
 async def get_file_remover(background_tasks: BackgroundTasks, settings: AppSettings) -> FileRemover:
     """A background task runs after the commit, so a rollback loses no file."""
-    return partial(background_tasks.add_task, remove_files, settings.media_directory)
+    return lambda media_ids: background_tasks.add_task(
+        remove_files, settings.media_directory, media_ids
+    )
 
 
 DeferredFileRemover = Annotated[FileRemover, Depends(get_file_remover)]
