@@ -1,8 +1,8 @@
 import pytest
 
-from tests.deals.api import get_json
 from tests.factories.cobroke import create_offer, create_offer_request
 from tests.factories.deals import create_deal, create_deal_split
+from tests.support.api import get_json
 from tests.support.statements import record_statements
 
 

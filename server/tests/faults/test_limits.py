@@ -14,7 +14,7 @@ from moftah.core.body_limit import MEGABYTE
 from tests.factories.media import encode_image, upload_file
 from tests.factories.sheets import create_sheet_source
 from tests.sheets.files import build_numbered_units, build_price_list, build_xlsx
-from tests.support.access import get_error
+from tests.support.api import get_error
 from tests.support.processes import run_worker_process
 from tests.support.waiting import TIMEOUT_SECONDS
 

@@ -53,11 +53,11 @@ def upgrade() -> None:
     op.create_table(
         "developers",
         sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("name", sa.Text(), nullable=False),
         sa.Column("search_key", sa.Text(), nullable=False),
         sa.Column("cil_email", sa.Text(), nullable=True),
         sa.Column("last_synced_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_developers")),
         sa.UniqueConstraint("search_key", name=op.f("uq_developers_search_key")),
     )
@@ -160,8 +160,6 @@ def upgrade() -> None:
         "projects",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("developer_id", sa.Uuid(), nullable=False),
-        sa.Column("name", sa.Text(), nullable=False),
-        sa.Column("search_key", sa.Text(), nullable=False),
         sa.Column("city", sa.Text(), nullable=False),
         sa.Column("city_search_key", sa.Text(), nullable=False),
         sa.Column("district", sa.Text(), nullable=False),
@@ -173,6 +171,8 @@ def upgrade() -> None:
         sa.Column("launched_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("launch_price_egp", sa.BigInteger(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("search_key", sa.Text(), nullable=False),
         sa.ForeignKeyConstraint(
             ["developer_id"], ["developers.id"], name=op.f("fk_projects_developer_id")
         ),
@@ -319,6 +319,9 @@ def upgrade() -> None:
         sa.Column("url", sa.Text(), nullable=True),
         sa.Column("host", sa.Text(), nullable=True),
         sa.Column("mapping", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "is_mapping_unconfirmed", sa.Boolean(), server_default=sa.text("false"), nullable=False
+        ),
         sa.Column("file_name", sa.Text(), nullable=True),
         sa.Column("file_content", sa.LargeBinary(), nullable=True),
         sa.Column("next_sync_at", sa.DateTime(timezone=True), nullable=False),
@@ -437,8 +440,6 @@ def upgrade() -> None:
         "leads",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),
-        sa.Column("name", sa.Text(), nullable=False),
-        sa.Column("search_key", sa.Text(), nullable=False),
         sa.Column("phone", sa.Text(), nullable=False),
         sa.Column("interest", sa.Text(), nullable=True),
         sa.Column("budget_egp", sa.BigInteger(), nullable=True),
@@ -465,6 +466,8 @@ def upgrade() -> None:
         sa.Column("is_follow_up_notified", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("search_key", sa.Text(), nullable=False),
         sa.ForeignKeyConstraint(["owner_id"], ["members.id"], name=op.f("fk_leads_owner_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_leads")),
     )
