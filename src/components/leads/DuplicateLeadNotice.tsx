@@ -15,6 +15,8 @@ interface DuplicateLeadNoticeProps {
   /** The lead that form edits, which is not a duplicate of itself. */
   leadId: string;
   actionLabel: string;
+  /** Omits the action for a queued duplicate, whose id the server does not know yet. */
+  isSavedLeadRequired?: boolean;
   onSelect: (duplicateLeadId: string) => void;
 }
 
@@ -23,20 +25,22 @@ export function DuplicateLeadNotice({
   form,
   leadId,
   actionLabel,
+  isSavedLeadRequired = false,
   onSelect,
 }: DuplicateLeadNoticeProps): ReactNode {
   const { t } = useTranslation();
   const phone = normalizePhone(useWatch({ control: form.control, name: 'phone' }));
   const { queuedLeads, cachedLeads } = useLeadQueue();
   const savedLeads = useLeadsWithPhone(phone).data?.items ?? cachedLeads;
-  const duplicate = [...queuedLeads, ...savedLeads].find(
+  const duplicate = [...savedLeads, ...queuedLeads].find(
     (lead) => lead.phone === phone && lead.id !== leadId,
   );
   if (!duplicate) return null;
+  const isSelectable = !isSavedLeadRequired || savedLeads.includes(duplicate);
 
   return (
     <Notice tone="warning" message={t('leadForm.duplicate', { name: duplicate.name })}>
-      <TextButton label={actionLabel} onPress={() => onSelect(duplicate.id)} />
+      {isSelectable && <TextButton label={actionLabel} onPress={() => onSelect(duplicate.id)} />}
     </Notice>
   );
 }

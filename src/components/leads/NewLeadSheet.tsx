@@ -67,6 +67,7 @@ export function NewLeadSheet({ onCreate, onClose }: NewLeadSheetProps): ReactNod
         form={form}
         leadId={leadId}
         actionLabel={t('leadForm.useDuplicate')}
+        isSavedLeadRequired
         onSelect={setSelectedLeadId}
       />
       <FormErrorNotice form={form} error={createLead.error} />
