@@ -58,13 +58,10 @@ test('Arabic has no Latin letters apart from file formats', () => {
   expect(untranslatedEntries).toEqual([]);
 });
 
-test('no file overrides a section or an error of another file', () => {
+test('no file overrides a section of another file', () => {
   const keys = readdirSync(`${__dirname}/en`)
     .filter((fileName) => fileName.endsWith('.json'))
-    .flatMap((fileName) => {
-      const { errors = {}, ...sections } = jest.requireActual(`./en/${fileName}`);
-      return [...Object.keys(sections), ...listKeys({ errors })];
-    });
+    .flatMap((fileName) => Object.keys(jest.requireActual(`./en/${fileName}`)));
 
   expect(keys.filter((key, index) => keys.indexOf(key) !== index)).toEqual([]);
 });

@@ -13,7 +13,7 @@ const RESOURCES_BY_RECORD_TYPE: Record<ChangedRecordType, RootKey[]> = {
   quote: ['quotes', 'leads'],
   visit: ['visits', 'leads'],
   project: ['projects'],
-  unit: ['units', 'deals', 'projects', 'quotes'],
+  unit: ['units', 'deals', 'leads', 'projects', 'quotes'],
 };
 
 export function listAffectedResources(recordType: ChangedRecordType): RootKey[] {

@@ -2,6 +2,7 @@ import access from './access.json';
 import cils from './cils.json';
 import common from './common.json';
 import deals from './deals.json';
+import errors from './errors.json';
 import home from './home.json';
 import inventory from './inventory.json';
 import leads from './leads.json';
@@ -26,19 +27,5 @@ export const en = {
   ...profile,
   ...quotes,
   ...visits,
-  errors: {
-    ...access.errors,
-    ...cils.errors,
-    ...common.errors,
-    ...deals.errors,
-    ...home.errors,
-    ...inventory.errors,
-    ...leads.errors,
-    ...matching.errors,
-    ...network.errors,
-    ...notifications.errors,
-    ...profile.errors,
-    ...quotes.errors,
-    ...visits.errors,
-  },
+  errors,
 };

@@ -74,7 +74,7 @@ test('shares the unit as WhatsApp text without the commission', async () => {
     '*10% down · 8 years*',
     'EGP 140,625 per quarter · EGP 500,000 down',
     '',
-    'Prices are subject to availability.',
+    'Prices subject to availability.',
   ];
   expect(services.links.openUrl).toHaveBeenCalledWith(
     `https://wa.me/?text=${encodeURIComponent(expectedLines.join('\n'))}`,

@@ -48,7 +48,7 @@ export function buildShareText(unit: UnitDetail): string {
       joinParts([`${amount} ${caption}`, ...listPricedConditions(plan)]),
     ];
   });
-  return [factLines, ...planSections, [i18n.t('unitDetail.shareDisclaimer')]]
+  return [factLines, ...planSections, [i18n.t('quoteDocument.disclaimer')]]
     .map((lines) => lines.filter(Boolean).join('\n'))
     .join('\n\n');
 }

@@ -1,4 +1,3 @@
-import { getErrorCode } from '@moftah/api-client';
 import { useNavigation } from '@react-navigation/native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
@@ -10,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { OverflowMenu } from '@/components/OverflowMenu';
 import { Screen, ScreenScrollView } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { getAccessibleData } from '@/lib/queryData';
 import { useCils } from '@/queries/cils';
 import { useLeadMatchSummary } from '@/queries/leadMatches';
 import { useLead } from '@/queries/leads';
@@ -34,8 +34,7 @@ export function SavedLeadDetail({ leadId }: { leadId: string }): ReactNode {
   const matchesQuery = useLeadMatchSummary(leadId);
   const timelineQuery = useLeadTimeline(leadId);
 
-  // A reassigned lead is still in the cache.
-  const lead = getErrorCode(leadQuery.error) === 'not_found' ? undefined : leadQuery.data;
+  const lead = getAccessibleData(leadQuery);
   if (!lead) return <LeadFallbackScreen title={t('lead.title')} query={leadQuery} />;
 
   function refetchLead(): Promise<unknown> {
