@@ -19,7 +19,7 @@ from moftah.sheets.service import lock_active_source, queue_sync
 
 FILTERS_BY_OWNER_AND_LEAD = {
     ("Nour Salem", "Mona Adel"): UnitFilters(
-        down_payment_max=700_000, monthly_instalment_max=60_000, city=["New Cairo"]
+        down_payment_max=700_000, monthly_instalment_max=60_000, city=["New Cairo"], bedroom_count=3
     ),
     ("Nour Salem", "Karim Fathy"): UnitFilters(price_max=12_000_000, type=[UnitType.CHALET]),
     ("Rana Ezzat", "Mariam Sobhy"): UnitFilters(price_max=7_000_000, city=["New Cairo"]),

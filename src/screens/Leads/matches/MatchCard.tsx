@@ -14,8 +14,8 @@ import { MatchingPlanSummary } from '@/components/units/MatchingPlanSummary';
 import { StaleBadge } from '@/components/units/StaleBadge';
 import { UnitChangeBadges } from '@/components/units/UnitChangeBadges';
 import { formatEgp } from '@/lib/numbers';
-import { joinParts } from '@/lib/text';
-import { formatUnitLayout, formatUnitTitle, isStale } from '@/lib/units';
+import { isolateLeftToRight, joinParts } from '@/lib/text';
+import { formatUnitLayout, isStale } from '@/lib/units';
 import { colors, globalStyles, radius, sizes, spacing } from '@/theme';
 
 interface MatchCardProps {
@@ -36,10 +36,13 @@ export function MatchCard({ leadId, unit, developers }: MatchCardProps): ReactNo
         <Touchable onPress={() => navigation.navigate('UnitDetail', selection)} style={styles.unit}>
           <Thumbnail url={unit.thumbnailUrl} />
           <View style={globalStyles.fill}>
-            <AppText variant="title">{formatUnitTitle(unit)}</AppText>
-            <AppText variant="caption" color="secondary">
-              {joinParts([formatUnitLayout(unit), unit.city])}
+            <AppText variant="title" numberOfLines={2}>
+              {unit.projectName}
             </AppText>
+            <AppText variant="caption" color="secondary">
+              {joinParts([isolateLeftToRight(unit.code), unit.city])}
+            </AppText>
+            <AppText variant="caption">{formatUnitLayout(unit)}</AppText>
             <View style={globalStyles.rowWrap}>
               <AppText variant="title" weight="bold" color="brand">
                 {formatEgp(unit.priceEgp)}

@@ -30,7 +30,7 @@ test('a lead without a saved search shows the units within its budget', async ()
 
   await openLead();
 
-  expect(await screen.findByText('Lotus Park · A-112')).toBeOnTheScreen();
+  expect(await screen.findByText('A-112 · New Cairo')).toBeOnTheScreen();
 });
 
 test('filters saved from Inventory appear on the lead', async () => {
