@@ -158,3 +158,17 @@ test('lets the partner release a waiting share', async () => {
 
   expect(await screen.findByText(/^This split was released/)).toBeOnTheScreen();
 });
+
+test('closes the client picker with the lead that was created in it', async () => {
+  await openOwnOffer((await createRequestedOffer()).poster);
+  await pressControl('Accept');
+  await pressControl('Choose your client');
+  await pressControl('New lead');
+  await fillField('Name', 'Omar Nabil');
+  await fillField('Phone', '01000000099');
+
+  await pressControl('Save');
+
+  expect(await screen.findByRole('button', { name: /Omar Nabil/ })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'New lead' })).toBeNull();
+});
