@@ -14,7 +14,8 @@ import { UnitList } from './UnitList';
 export function UnitPicker({ onSelect }: { onSelect: (unit: UnitSummary) => void }): ReactNode {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const unitsQuery = useUnits({ searchQuery: useDebouncedValue(searchText) });
+  const searchQuery = useDebouncedValue(searchText);
+  const unitsQuery = useUnits({ searchQuery });
 
   return (
     <>
@@ -26,6 +27,7 @@ export function UnitPicker({ onSelect }: { onSelect: (unit: UnitSummary) => void
         />
       </ListToolbar>
       <UnitList
+        key={searchQuery}
         query={unitsQuery}
         emptyState={<NoSearchResults onClear={() => setSearchText('')} />}
         onPressUnit={onSelect}
