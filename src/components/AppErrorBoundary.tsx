@@ -1,3 +1,4 @@
+import * as SplashScreen from 'expo-splash-screen';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
@@ -9,7 +10,12 @@ import { colors, spacing } from '@/theme';
 import { EmptyState } from './EmptyState';
 
 export function AppErrorBoundary({ children }: PropsWithChildren): ReactNode {
-  return <ErrorBoundary FallbackComponent={CrashFallback}>{children}</ErrorBoundary>;
+  // After an error at startup, the splash screen would cover the fallback.
+  return (
+    <ErrorBoundary FallbackComponent={CrashFallback} onError={SplashScreen.hide}>
+      {children}
+    </ErrorBoundary>
+  );
 }
 
 function CrashFallback({ resetErrorBoundary }: FallbackProps): ReactNode {

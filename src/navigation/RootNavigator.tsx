@@ -1,4 +1,5 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import * as SplashScreen from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 
 import { ClientModeProvider } from '@/contexts/ClientModeContext';
@@ -22,7 +23,11 @@ const navigationTheme: Theme = {
 export function RootNavigator(): ReactNode {
   const { session } = useSession();
   return (
-    <NavigationContainer theme={navigationTheme} direction={isRightToLeft() ? 'rtl' : 'ltr'}>
+    <NavigationContainer
+      theme={navigationTheme}
+      direction={isRightToLeft() ? 'rtl' : 'ltr'}
+      onReady={SplashScreen.hide}
+    >
       {session ? (
         <ClientModeProvider>
           <MemberNavigator />
