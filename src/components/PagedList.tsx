@@ -15,6 +15,7 @@ interface PagedListProps<Item> {
   query: PagedQuery<Item>;
   /** Replaces the query's items, for a list that adds rows of its own. */
   items?: Item[];
+  /** Must keep its identity (useCallback): a new function renders every row again. */
   renderItem: (item: Item, previousItem: Item | undefined) => ReactElement;
   emptyState: ReactElement;
   skeleton?: ReactNode;
@@ -43,16 +44,15 @@ export function PagedList<Item extends { id: string }>({
   const isLoaded = data !== undefined && !query.isPlaceholderData;
   const rows = useMemo(() => items ?? flattenPages(data), [items, data]);
 
-  const renderRow: ListRenderItem<Item> = ({ item, index }) => {
-    const content = renderItem(item, rows[index - 1]);
-    return layout === 'grouped' ? (
-      <GroupedRow isFirst={index === 0} isLast={index === rows.length - 1}>
-        {content}
-      </GroupedRow>
-    ) : (
-      <View style={index > 0 && styles.spacedCard}>{content}</View>
-    );
-  };
+  const renderRow: ListRenderItem<Item> = ({ item, index }) => (
+    <PagedListRow
+      item={item}
+      previousItem={rows[index - 1]}
+      isLast={index === rows.length - 1}
+      layout={layout}
+      renderItem={renderItem}
+    />
+  );
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
@@ -77,6 +77,31 @@ export function PagedList<Item extends { id: string }>({
       contentContainerStyle={{ ...styles.content, paddingBottom: bottomInset }}
       {...refreshProps}
     />
+  );
+}
+
+interface PagedListRowProps<Item> extends Pick<PagedListProps<Item>, 'layout' | 'renderItem'> {
+  item: Item;
+  previousItem: Item | undefined;
+  isLast: boolean;
+}
+
+function PagedListRow<Item>({
+  item,
+  previousItem,
+  isLast,
+  layout,
+  renderItem,
+}: PagedListRowProps<Item>): ReactNode {
+  const content = useMemo(() => renderItem(item, previousItem), [renderItem, item, previousItem]);
+  const isFirst = previousItem === undefined;
+
+  return layout === 'grouped' ? (
+    <GroupedRow isFirst={isFirst} isLast={isLast}>
+      {content}
+    </GroupedRow>
+  ) : (
+    <View style={!isFirst && styles.spacedCard}>{content}</View>
   );
 }
 

@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { StackActions, useNavigation } from '@react-navigation/native';
 
 import { getRecordType, type NotificationPreview, type RecordType } from '@/lib/notifications';
@@ -23,12 +24,15 @@ export function useOpenNotification(): (notification: NotificationPreview) => vo
   const navigation = useNavigation();
   const { mutate: markRead } = useMarkNotificationRead();
 
-  return ({ id, kind, refId }) => {
-    markRead(id);
-    const recordType = getRecordType(kind);
-    if (!recordType || !refId) return navigation.navigate('Notifications');
-    const { name, params } = ROUTE_BUILDERS[recordType](refId);
-    // Unlike navigate, push keeps an open screen of the same name and what is typed in it.
-    navigation.dispatch(StackActions.push(name, params));
-  };
+  return useCallback(
+    ({ id, kind, refId }) => {
+      markRead(id);
+      const recordType = getRecordType(kind);
+      if (!recordType || !refId) return navigation.navigate('Notifications');
+      const { name, params } = ROUTE_BUILDERS[recordType](refId);
+      // Unlike navigate, push keeps an open screen of the same name and what is typed in it.
+      navigation.dispatch(StackActions.push(name, params));
+    },
+    [navigation, markRead],
+  );
 }

@@ -1,6 +1,7 @@
+import type { LeadListItem } from '@moftah/api-client';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/components/Avatar';
@@ -38,6 +39,19 @@ export function LeadPicker({ selectedLeadId, onSelect }: LeadPickerProps): React
     />
   );
 
+  const renderLead = useCallback(
+    (lead: LeadListItem) => (
+      <RadioCard
+        title={lead.name}
+        subtitle={formatPhone(lead.phone)}
+        leading={<Avatar name={lead.name} />}
+        isSelected={lead.id === selectedLeadId}
+        onPress={() => onSelect(lead.id)}
+      />
+    ),
+    [selectedLeadId, onSelect],
+  );
+
   return (
     <>
       <ListToolbar>
@@ -54,19 +68,7 @@ export function LeadPicker({ selectedLeadId, onSelect }: LeadPickerProps): React
           onPress={() => setIsCreating(true)}
         />
       </ListToolbar>
-      <PagedList
-        query={leadsQuery}
-        emptyState={emptyState}
-        renderItem={(lead) => (
-          <RadioCard
-            title={lead.name}
-            subtitle={formatPhone(lead.phone)}
-            leading={<Avatar name={lead.name} />}
-            isSelected={lead.id === selectedLeadId}
-            onPress={() => onSelect(lead.id)}
-          />
-        )}
-      />
+      <PagedList query={leadsQuery} emptyState={emptyState} renderItem={renderLead} />
       {isCreating && <NewLeadSheet onCreate={onSelect} onClose={() => setIsCreating(false)} />}
     </>
   );

@@ -1,5 +1,5 @@
 import type { ProjectSummary } from '@moftah/api-client';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NoSearchResults } from '@/components/EmptyState';
@@ -23,6 +23,19 @@ export function ProjectPicker({ selectedProjectId, onSelect }: ProjectPickerProp
   const [searchText, setSearchText] = useState('');
   const projectsQuery = useProjects({ searchQuery: useDebouncedValue(searchText) });
 
+  const renderProject = useCallback(
+    (project: ProjectSummary) => (
+      <RadioCard
+        title={project.name}
+        subtitle={joinParts([project.developer.name, project.city])}
+        leading={<Thumbnail url={project.thumbnailUrl} size={44} />}
+        isSelected={project.id === selectedProjectId}
+        onPress={() => onSelect(project)}
+      />
+    ),
+    [selectedProjectId, onSelect],
+  );
+
   return (
     <>
       <ListToolbar>
@@ -35,15 +48,7 @@ export function ProjectPicker({ selectedProjectId, onSelect }: ProjectPickerProp
       <PagedList
         query={projectsQuery}
         emptyState={<NoSearchResults onClear={() => setSearchText('')} />}
-        renderItem={(project) => (
-          <RadioCard
-            title={project.name}
-            subtitle={joinParts([project.developer.name, project.city])}
-            leading={<Thumbnail url={project.thumbnailUrl} size={44} />}
-            isSelected={project.id === selectedProjectId}
-            onPress={() => onSelect(project)}
-          />
-        )}
+        renderItem={renderProject}
       />
     </>
   );

@@ -1,4 +1,5 @@
-import { type ReactNode, useState } from 'react';
+import type { MemberReference } from '@moftah/api-client';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/components/Avatar';
@@ -21,6 +22,18 @@ export function ChoosePartnerScreen({
   const [searchText, setSearchText] = useState('');
   const partnersQuery = usePartners({ searchQuery: useDebouncedValue(searchText) });
 
+  const renderPartner = useCallback(
+    (partner: MemberReference) => (
+      <ListRow
+        title={partner.fullName}
+        subtitle={formatAffiliation(partner)}
+        leading={<Avatar name={partner.fullName} />}
+        onPress={() => navigation.navigate('DealSplit', { ...route.params, partner })}
+      />
+    ),
+    [navigation, route.params],
+  );
+
   return (
     <Screen header={<ScreenHeader title={t('dealSplit.choosePartner')} />}>
       <ListToolbar>
@@ -30,14 +43,7 @@ export function ChoosePartnerScreen({
         query={partnersQuery}
         layout="grouped"
         emptyState={<NoSearchResults onClear={() => setSearchText('')} />}
-        renderItem={(partner) => (
-          <ListRow
-            title={partner.fullName}
-            subtitle={formatAffiliation(partner)}
-            leading={<Avatar name={partner.fullName} />}
-            onPress={() => navigation.navigate('DealSplit', { ...route.params, partner })}
-          />
-        )}
+        renderItem={renderPartner}
       />
     </Screen>
   );

@@ -1,7 +1,7 @@
-import type { DealCounts } from '@moftah/api-client';
+import type { DealCounts, DealSummary } from '@moftah/api-client';
 import { useNavigation } from '@react-navigation/native';
 import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -79,6 +79,18 @@ export function DealsScreen(): ReactNode {
       />
     );
 
+  const renderDeal = useCallback(
+    (deal: DealSummary, previousDeal: DealSummary | undefined) => (
+      <View style={globalStyles.stack}>
+        {deal.stage !== previousDeal?.stage && (
+          <Overline role="heading">{t(`deal.stage.${deal.stage}`)}</Overline>
+        )}
+        <DealCard deal={deal} />
+      </View>
+    ),
+    [t],
+  );
+
   return (
     <Screen header={<TabHeader title={t('tabs.Deals')} />}>
       <PagedList
@@ -87,14 +99,7 @@ export function DealsScreen(): ReactNode {
         header={header}
         emptyState={emptyState}
         bottomInset={FLOATING_BUTTON_INSET}
-        renderItem={(deal, previousDeal) => (
-          <View style={globalStyles.stack}>
-            {deal.stage !== previousDeal?.stage && (
-              <Overline role="heading">{t(`deal.stage.${deal.stage}`)}</Overline>
-            )}
-            <DealCard deal={deal} />
-          </View>
-        )}
+        renderItem={renderDeal}
       />
       <FloatingButton label={t('dealList.newDeal')} onPress={startDeal} />
     </Screen>

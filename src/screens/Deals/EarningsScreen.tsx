@@ -1,6 +1,6 @@
-import type { PayoutStatus } from '@moftah/api-client';
+import type { DealSummary, PayoutStatus } from '@moftah/api-client';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
@@ -54,6 +54,16 @@ export function EarningsScreen({ navigation }: ScreenProps<'Earnings'>): ReactNo
     ? { label: t('common.clearFilters'), variant: 'outline', onPress: () => setStatus(undefined) }
     : { label: t('dealList.startDeal'), onPress: () => navigation.navigate('StartDeal', {}) };
 
+  const renderDeal = useCallback(
+    (deal: DealSummary) => (
+      <PayoutListCard
+        deal={deal}
+        onPress={() => navigation.navigate('DealDetail', { dealId: deal.id })}
+      />
+    ),
+    [navigation],
+  );
+
   return (
     <Screen header={<ScreenHeader title={t('earnings.title')} />}>
       <PagedList
@@ -69,12 +79,7 @@ export function EarningsScreen({ navigation }: ScreenProps<'Earnings'>): ReactNo
             action={emptyAction}
           />
         }
-        renderItem={(deal) => (
-          <PayoutListCard
-            deal={deal}
-            onPress={() => navigation.navigate('DealDetail', { dealId: deal.id })}
-          />
-        )}
+        renderItem={renderDeal}
       />
     </Screen>
   );

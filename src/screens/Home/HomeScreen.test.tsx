@@ -1,3 +1,4 @@
+import { httpClient } from '@moftah/api-client';
 import { screen, within } from '@testing-library/react-native';
 
 import { createFakeServices } from '@test/fakes/services';
@@ -78,6 +79,18 @@ test('opens from the cache after a restart without a connection', async () => {
 
   services.connectivity.setOnline(false);
   await restartApp(services);
+
+  expect(screen.getByText('EGP 125,000')).toBeOnTheScreen();
+});
+
+test('draws from the cache after a restart, before any response arrives', async () => {
+  const { services } = await renderApp({ session: await createSessionWithDeal() });
+  await screen.findByText('EGP 125,000');
+
+  const adapter = jest.replaceProperty(httpClient.defaults, 'adapter', [
+    () => new Promise<never>(() => {}),
+  ]);
+  await restartApp(services).finally(adapter.restore);
 
   expect(screen.getByText('EGP 125,000')).toBeOnTheScreen();
 });

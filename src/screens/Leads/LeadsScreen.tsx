@@ -1,6 +1,7 @@
+import type { ListedLead } from '@/lib/leads';
 import type { LeadStatus } from '@moftah/api-client';
 import Users from 'lucide-react-native/icons/users';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, NoSearchResults } from '@/components/EmptyState';
@@ -52,6 +53,13 @@ export function LeadsScreen({ navigation }: TabScreenProps<'Leads'>): ReactNode 
     />
   );
 
+  const renderLead = useCallback(
+    (lead: ListedLead) => (
+      <LeadRow lead={lead} onPress={() => navigation.navigate('LeadDetail', { leadId: lead.id })} />
+    ),
+    [navigation],
+  );
+
   return (
     <Screen
       header={<TabHeader title={t('tabs.Leads')} />}
@@ -76,12 +84,7 @@ export function LeadsScreen({ navigation }: TabScreenProps<'Leads'>): ReactNode 
         bottomInset={FLOATING_BUTTON_INSET}
         onRefresh={refetchList}
         emptyState={searchText ? <NoSearchResults onClear={clearFilters} /> : emptyList}
-        renderItem={(lead) => (
-          <LeadRow
-            lead={lead}
-            onPress={() => navigation.navigate('LeadDetail', { leadId: lead.id })}
-          />
-        )}
+        renderItem={renderLead}
       />
       <FloatingButton label={t('leadPicker.newLead')} onPress={openNewLead} />
     </Screen>

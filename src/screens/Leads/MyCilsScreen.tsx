@@ -1,5 +1,6 @@
+import type { CilSummary } from '@moftah/api-client';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/EmptyState';
@@ -31,6 +32,13 @@ export function MyCilsScreen({ navigation }: ScreenProps<'MyCils'>): ReactNode {
     />
   );
 
+  const renderCil = useCallback(
+    (cil: CilSummary) => (
+      <CilCard cil={cil} onPress={() => navigation.navigate('CilDetail', { cilId: cil.id })} />
+    ),
+    [navigation],
+  );
+
   return (
     <Screen header={<ScreenHeader title={t('myCils.title')} />}>
       <ListToolbar>
@@ -40,14 +48,7 @@ export function MyCilsScreen({ navigation }: ScreenProps<'MyCils'>): ReactNode {
           onChange={setSegment}
         />
       </ListToolbar>
-      <PagedList
-        key={segment}
-        query={cilsQuery}
-        emptyState={emptyState}
-        renderItem={(cil) => (
-          <CilCard cil={cil} onPress={() => navigation.navigate('CilDetail', { cilId: cil.id })} />
-        )}
-      />
+      <PagedList key={segment} query={cilsQuery} emptyState={emptyState} renderItem={renderCil} />
     </Screen>
   );
 }

@@ -1,8 +1,8 @@
-import type { OfferScope } from '@moftah/api-client';
+import type { OfferScope, OfferSummary } from '@moftah/api-client';
 import { useNavigation } from '@react-navigation/native';
 import Handshake from 'lucide-react-native/icons/handshake';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/EmptyState';
@@ -49,6 +49,8 @@ export function NetworkScreen(): ReactNode {
       />
     );
 
+  const renderOffer = useCallback((offer: OfferSummary) => <OfferCard offer={offer} />, []);
+
   return (
     <Screen header={<TabHeader title={t('tabs.Network')} />}>
       <ListToolbar>
@@ -65,7 +67,7 @@ export function NetworkScreen(): ReactNode {
         emptyState={emptyState}
         skeleton={<CardListSkeleton imageSize={0} />}
         bottomInset={FLOATING_BUTTON_INSET}
-        renderItem={(offer) => <OfferCard offer={offer} />}
+        renderItem={renderOffer}
       />
       <FloatingButton label={t('postOffer.title')} onPress={postOffer} />
     </Screen>

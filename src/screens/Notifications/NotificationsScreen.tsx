@@ -2,7 +2,7 @@ import type { NotificationSummary } from '@moftah/api-client';
 import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Settings from 'lucide-react-native/icons/settings';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -29,25 +29,29 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
   const notificationsQuery = useNotifications(isUnreadOnly);
   const openNotification = useOpenNotification();
 
-  function renderNotification(
-    notification: NotificationSummary,
-    previous: NotificationSummary | undefined,
-  ): ReactElement {
-    const { createdAt } = notification;
-    const isFirstOfDay = !previous || getCairoDate(previous.createdAt) !== getCairoDate(createdAt);
-    return (
-      <View style={globalStyles.stack}>
-        {isFirstOfDay && <Overline role="heading">{formatDay(createdAt)}</Overline>}
-        <RowGroup>
-          <NotificationRow
-            notification={notification}
-            time={formatTime(createdAt)}
-            onPress={openNotification}
-          />
-        </RowGroup>
-      </View>
-    );
-  }
+  const renderNotification = useCallback(
+    (
+      notification: NotificationSummary,
+      previous: NotificationSummary | undefined,
+    ): ReactElement => {
+      const { createdAt } = notification;
+      const isFirstOfDay =
+        !previous || getCairoDate(previous.createdAt) !== getCairoDate(createdAt);
+      return (
+        <View style={globalStyles.stack}>
+          {isFirstOfDay && <Overline role="heading">{formatDay(createdAt)}</Overline>}
+          <RowGroup>
+            <NotificationRow
+              notification={notification}
+              time={formatTime(createdAt)}
+              onPress={openNotification}
+            />
+          </RowGroup>
+        </View>
+      );
+    },
+    [openNotification],
+  );
 
   const settingsButton = (
     <IconButton

@@ -1,6 +1,7 @@
+import type { QuoteSummary } from '@moftah/api-client';
 import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, NoSearchResults } from '@/components/EmptyState';
@@ -37,6 +38,16 @@ export function MyQuotesScreen({ navigation }: ScreenProps<'MyQuotes'>): ReactNo
     />
   );
 
+  const renderQuote = useCallback(
+    (quote: QuoteSummary) => (
+      <QuoteCard
+        quote={quote}
+        onPress={() => navigation.navigate('QuoteDetail', { quoteId: quote.id })}
+      />
+    ),
+    [navigation],
+  );
+
   return (
     <Screen
       header={
@@ -57,12 +68,7 @@ export function MyQuotesScreen({ navigation }: ScreenProps<'MyQuotes'>): ReactNo
         query={quotesQuery}
         emptyState={emptyState}
         skeleton={<CardListSkeleton imageSize={QUOTE_THUMBNAIL_SIZE} />}
-        renderItem={(quote) => (
-          <QuoteCard
-            quote={quote}
-            onPress={() => navigation.navigate('QuoteDetail', { quoteId: quote.id })}
-          />
-        )}
+        renderItem={renderQuote}
       />
     </Screen>
   );

@@ -1,5 +1,5 @@
 import Search from 'lucide-react-native/icons/search';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipRow } from '@/components/Chip';
@@ -18,10 +18,10 @@ export function SearchScreen(): ReactNode {
   const [selectedScope, setSelectedScope] = useState<SearchScope>('all');
   const searchQuery = useDebouncedValue(searchText.trim());
 
-  function clearSearch(): void {
+  const clearSearch = useCallback(() => {
     setSearchText('');
     setSelectedScope('all');
-  }
+  }, []);
 
   return (
     <Screen header={<ScreenHeader title={t('search.title')} />}>

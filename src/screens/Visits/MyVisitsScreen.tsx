@@ -1,7 +1,7 @@
 import type { VisitPeriod, VisitSummary } from '@moftah/api-client';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/EmptyState';
@@ -27,6 +27,17 @@ export function MyVisitsScreen({ navigation }: ScreenProps<'MyVisits'>): ReactNo
     label: t('bookVisit.title'),
     onPress: () => navigation.navigate('BookVisit', {}),
   };
+
+  const renderVisit = useCallback(
+    (visit: VisitSummary) => (
+      <VisitCard
+        visit={visit}
+        onPress={() => navigation.navigate('VisitDetail', { visitId: visit.id })}
+        onCancel={() => setVisitToCancel(visit)}
+      />
+    ),
+    [navigation],
+  );
 
   return (
     <Screen
@@ -55,13 +66,7 @@ export function MyVisitsScreen({ navigation }: ScreenProps<'MyVisits'>): ReactNo
             action={bookAction}
           />
         }
-        renderItem={(visit) => (
-          <VisitCard
-            visit={visit}
-            onPress={() => navigation.navigate('VisitDetail', { visitId: visit.id })}
-            onCancel={() => setVisitToCancel(visit)}
-          />
-        )}
+        renderItem={renderVisit}
       />
       {visitToCancel && (
         <CancelVisitSheet visit={visitToCancel} onClose={() => setVisitToCancel(null)} />

@@ -1,6 +1,7 @@
+import type { ProjectSummary } from '@moftah/api-client';
 import { useNavigation } from '@react-navigation/native';
 import BuildingComplex from 'lucide-react-native/icons/building-complex';
-import type { ReactNode } from 'react';
+import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipRow } from '@/components/Chip';
@@ -34,6 +35,16 @@ export function CatalogSegment({ state, updateState }: InventoryStore): ReactNod
     />
   );
 
+  const renderProject = useCallback(
+    (project: ProjectSummary) => (
+      <ProjectCard
+        project={project}
+        onPress={() => navigation.navigate('ProjectDetail', { projectId: project.id })}
+      />
+    ),
+    [navigation],
+  );
+
   return (
     <>
       <ListToolbar>
@@ -50,12 +61,7 @@ export function CatalogSegment({ state, updateState }: InventoryStore): ReactNod
         query={projectsQuery}
         emptyState={emptyState}
         skeleton={<ProjectListSkeleton />}
-        renderItem={(project) => (
-          <ProjectCard
-            project={project}
-            onPress={() => navigation.navigate('ProjectDetail', { projectId: project.id })}
-          />
-        )}
+        renderItem={renderProject}
       />
     </>
   );

@@ -1,5 +1,6 @@
+import type { LeadListItem, ProjectSummary, UnitSummary } from '@moftah/api-client';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { Fragment, memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '@/components/Card';
@@ -35,7 +36,7 @@ interface SearchResultsProps {
 }
 
 /** The first results of every scope, or the full list of one. */
-export function SearchResults({
+export const SearchResults = memo(function SearchResults({
   searchQuery,
   scope: selectedScope,
   onSelectScope,
@@ -79,11 +80,9 @@ export function SearchResults({
   }
 
   const groups = [
-    buildGroup('leads', leadsQuery, (lead) => <LeadResult key={lead.id} lead={lead} />),
-    buildGroup('projects', projectsQuery, (project) => (
-      <ProjectResult key={project.id} project={project} />
-    )),
-    buildGroup('units', unitsQuery, (unit) => <UnitResult key={unit.id} unit={unit} />),
+    buildGroup('leads', leadsQuery, renderLead),
+    buildGroup('projects', projectsQuery, renderProject),
+    buildGroup('units', unitsQuery, renderUnit),
   ];
   const selectedGroup = groups.find((group) => group.scope === selectedScope);
   if (selectedGroup) return selectedGroup.list;
@@ -107,4 +106,16 @@ export function SearchResults({
       {!unloadedGroup && matchedGroups.length === 0 && emptyState}
     </ScreenScrollView>
   );
+});
+
+function renderLead(lead: LeadListItem): ReactElement {
+  return <LeadResult key={lead.id} lead={lead} />;
+}
+
+function renderProject(project: ProjectSummary): ReactElement {
+  return <ProjectResult key={project.id} project={project} />;
+}
+
+function renderUnit(unit: UnitSummary): ReactElement {
+  return <UnitResult key={unit.id} unit={unit} />;
 }
