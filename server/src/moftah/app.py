@@ -1,5 +1,6 @@
 """Assembly of the ASGI application."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -78,4 +79,7 @@ def create_app(settings: Settings) -> FastAPI:
 
 def create_app_from_environment() -> FastAPI:
     configure_logging()
-    return create_app(Settings())
+    app = create_app(Settings())
+    # A full garbage collection would otherwise stall requests to traverse every module.
+    gc.freeze()
+    return app

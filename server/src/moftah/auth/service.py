@@ -5,7 +5,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from pydantic import SecretStr
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from moftah.auth.errors import AccessNotActiveError, UnauthenticatedError
@@ -19,6 +19,19 @@ from moftah.members.service import get_member_profile
 from moftah.realtime.service import reauthenticate_sockets
 
 SESSION_LIFETIMES = {Audience.MEMBER: timedelta(days=90), Audience.ADMIN: timedelta(hours=12)}
+
+# The statements are built once, because every request runs one of them.
+IS_LIVE_SESSION = (AuthSession.id == bindparam("id")) & (AuthSession.expires_at > bindparam("now"))
+SELECT_SESSION_MEMBER = (
+    select(Member.id, Member.account_id, Member.status, Member.language)
+    .join(AuthSession, AuthSession.account_id == Member.account_id)
+    .where(IS_LIVE_SESSION)
+)
+SELECT_SESSION_ADMIN = (
+    select(Admin.id, Admin.account_id, Admin.is_active)
+    .join(AuthSession, AuthSession.account_id == Admin.account_id)
+    .where(IS_LIVE_SESSION)
+)
 
 
 @dataclass(frozen=True)
@@ -92,11 +105,7 @@ async def authenticate_member(
     session: AsyncSession, *, token: str, secret_key: SecretStr
 ) -> MemberIdentity:
     auth_session_id = decode_token(token, audience=Audience.MEMBER, secret_key=secret_key)
-    result = await session.execute(
-        select(Member.id, Member.account_id, Member.status, Member.language)
-        .join(AuthSession, AuthSession.account_id == Member.account_id)
-        .where(AuthSession.id == auth_session_id, AuthSession.expires_at > get_now())
-    )
+    result = await session.execute(SELECT_SESSION_MEMBER, {"id": auth_session_id, "now": get_now()})
     member = result.one_or_none()
     if member is None:
         raise UnauthenticatedError("session is expired or revoked")
@@ -109,11 +118,7 @@ async def authenticate_admin(
     session: AsyncSession, *, token: str, secret_key: SecretStr
 ) -> AdminIdentity:
     auth_session_id = decode_token(token, audience=Audience.ADMIN, secret_key=secret_key)
-    result = await session.execute(
-        select(Admin.id, Admin.account_id, Admin.is_active)
-        .join(AuthSession, AuthSession.account_id == Admin.account_id)
-        .where(AuthSession.id == auth_session_id, AuthSession.expires_at > get_now())
-    )
+    result = await session.execute(SELECT_SESSION_ADMIN, {"id": auth_session_id, "now": get_now()})
     admin = result.one_or_none()
     if admin is None:
         raise UnauthenticatedError("session is expired or revoked")

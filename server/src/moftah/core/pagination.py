@@ -2,14 +2,16 @@
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Callable, Sequence
+from functools import cache
 from typing import Any, Generic, TypeVar
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, Row, Select, literal, tuple_
+from sqlalchemy import ColumnElement, bindparam, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
+from moftah.core.database import AnyRow, AnySelect
 from moftah.core.errors import InvalidInputError
 from moftah.core.schemas import ApiModel
 
@@ -39,51 +41,126 @@ class InvalidCursorError(InvalidInputError):
 
 async def fetch_page(
     session: AsyncSession,
-    statement: Select[*tuple[Any, ...]],
+    statement: AnySelect,
     *,
     query: PageQuery,
     sort_columns: Sequence[SortColumn],
     is_descending: bool = False,
-    build_item: Callable[[Row[*tuple[Any, ...]]], ItemT],
+    build_item: Callable[[AnyRow], ItemT],
 ) -> Page[ItemT]:
     """Return the rows of statement after query.cursor, each converted by build_item.
 
     sort_columns must be non-null and unique in combination. They are appended to each row, so
     build_item reads columns by name (`row.Lead`) instead of unpacking.
     """
-    if query.cursor is not None:
+    statement = limit_to_page(
+        statement, sort_columns, is_descending=is_descending, has_cursor=query.cursor is not None
+    )
+    return await load_page(
+        session, statement, query=query, sort_columns=sort_columns, build_item=build_item
+    )
+
+
+async def load_page(
+    session: AsyncSession,
+    statement: AnySelect,
+    *,
+    query: PageQuery,
+    sort_columns: Sequence[SortColumn],
+    build_item: Callable[[AnyRow], ItemT],
+) -> Page[ItemT]:
+    """Run a statement that limit_to_page or join_to_page returned."""
+    rows = (await session.execute(statement, build_page_parameters(query, sort_columns))).all()
+    return Page(
+        items=[build_item(row) for row in rows[: query.limit]],
+        next_cursor=build_next_cursor(rows, query, sort_columns),
+    )
+
+
+def limit_to_page(
+    statement: AnySelect,
+    sort_columns: Sequence[SortColumn],
+    *,
+    is_descending: bool,
+    has_cursor: bool,
+) -> AnySelect:
+    """Return a statement for one page, which takes the parameters of build_page_parameters."""
+    if has_cursor:
         sort_key = tuple_(*sort_columns)
-        cursor_key = decode_cursor(query.cursor, sort_columns)
+        cursor_key = tuple_(
+            *(
+                bindparam(f"cursor_{index}", type_=column.type)
+                for index, column in enumerate(sort_columns)
+            )
+        )
         statement = statement.where(
             sort_key < cursor_key if is_descending else sort_key > cursor_key
         )
-    statement = (
-        statement.add_columns(*(column.label(None) for column in sort_columns))
-        .order_by(*(column.desc() if is_descending else column for column in sort_columns))
-        .limit(query.limit + 1)
+    statement = add_sort_key(statement, sort_columns, is_descending=is_descending)
+    return statement.limit(bindparam("row_limit"))
+
+
+def join_to_page(
+    statement: AnySelect,
+    matching_ids: AnySelect,
+    sort_columns: Sequence[SortColumn],
+    *,
+    is_descending: bool,
+    has_cursor: bool,
+) -> AnySelect:
+    """Limit matching_ids to a page first, so that the joins of statement run for that page only."""
+    page = limit_to_page(
+        matching_ids, sort_columns, is_descending=is_descending, has_cursor=has_cursor
+    ).subquery()
+    page_id, *page_sort_columns = page.c
+    statement = statement.join(page, page_id == matching_ids.selected_columns[0])
+    return add_sort_key(statement, page_sort_columns, is_descending=is_descending)
+
+
+def add_sort_key(
+    statement: AnySelect, sort_columns: Sequence[SortColumn], *, is_descending: bool
+) -> AnySelect:
+    """Order statement by sort_columns, and append them to its rows for build_next_cursor."""
+    statement = statement.add_columns(*(column.label(None) for column in sort_columns))
+    return statement.order_by(
+        *(column.desc() if is_descending else column for column in sort_columns)
     )
-    rows = (await session.execute(statement)).all()
-    page_rows = rows[: query.limit]
-    has_next_page = len(rows) > query.limit
-    return Page(
-        items=[build_item(row) for row in page_rows],
-        next_cursor=encode_cursor(page_rows[-1][-len(sort_columns) :]) if has_next_page else None,
-    )
+
+
+def build_page_parameters(
+    query: PageQuery, sort_columns: Sequence[SortColumn]
+) -> dict[str, object]:
+    """The limit has room for one more row, whose presence means that a next page exists."""
+    cursor_values = [] if query.cursor is None else decode_cursor(query.cursor, sort_columns)
+    cursor_parameters = {f"cursor_{index}": value for index, value in enumerate(cursor_values)}
+    return {"row_limit": query.limit + 1, **cursor_parameters}
+
+
+def build_next_cursor(
+    rows: Sequence[AnyRow], query: PageQuery, sort_columns: Sequence[SortColumn]
+) -> str | None:
+    if len(rows) <= query.limit:
+        return None
+    return encode_cursor(rows[query.limit - 1][-len(sort_columns) :])
 
 
 def encode_cursor(sort_values: Sequence[object]) -> str:
     return urlsafe_b64encode(to_json(sort_values)).decode()
 
 
-def decode_cursor(cursor: str, sort_columns: Sequence[SortColumn]) -> ColumnElement[Any]:
+def decode_cursor(cursor: str, sort_columns: Sequence[SortColumn]) -> list[object]:
     try:
         values = CURSOR_ADAPTER.validate_json(urlsafe_b64decode(cursor))
-        literals = [
-            literal(TypeAdapter(column.type.python_type).validate_python(value), column.type)
+        return [
+            get_type_adapter(column.type.python_type).validate_python(value)
             for value, column in zip(values, sort_columns, strict=True)
         ]
     except ValueError as error:
         raise InvalidCursorError(
             "cursor is not a nextCursor of this list", field="cursor"
         ) from error
-    return tuple_(*literals)
+
+
+@cache
+def get_type_adapter(value_type: type) -> TypeAdapter[object]:
+    return TypeAdapter(value_type)

@@ -1,9 +1,9 @@
-"""Lookup of a record by primary key."""
+"""Lookup of records."""
 
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, Exists, literal_column, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from moftah.core.errors import NotFoundError
@@ -32,3 +32,11 @@ async def get_record(
     if record is None:
         raise NotFoundError(f"{model.__name__} with id={record_id} does not exist")
     return record
+
+
+def build_per_row_exists(*conditions: ColumnElement[bool]) -> Exists:
+    """Return a correlated EXISTS for the select list of a page.
+
+    OFFSET 0 keeps PostgreSQL from hashing the whole table, which it chooses regardless of LIMIT.
+    """
+    return select(literal_column("1")).where(*conditions).offset(0).exists()

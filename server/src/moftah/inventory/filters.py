@@ -1,17 +1,37 @@
-"""Translation of unit filters to SQL conditions."""
+"""Translation of unit filters to a SQL condition and its parameters.
 
-from collections.abc import Sequence
+A condition holds no values, so that it and the statements that use it are built only once.
+"""
+
+from collections.abc import Callable
+from dataclasses import dataclass
 from datetime import date
-from uuid import UUID
+from functools import cache
+from operator import eq, ge, le
+from typing import Any
 
-from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, func, literal, or_, select
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Uuid,
+    and_,
+    any_,
+    bindparam,
+    cast,
+    func,
+    or_,
+    select,
+    true,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import InstrumentedAttribute
 
 from moftah.catalog.models import Project
 from moftah.catalog.search import build_project_term_condition, split_search_terms
 from moftah.core.clock import get_cairo_date
+from moftah.core.database import AnySelect, fetch_rows
 from moftah.core.text import build_search_key
-from moftah.inventory.instalments import build_payment_conditions
+from moftah.inventory.instalments import MATCHES_PAYMENT_LIMITS, select_payment_parameters
 from moftah.inventory.models import Unit, UnitType
 from moftah.inventory.schemas import UnitFilters
 
@@ -31,85 +51,139 @@ TYPES_BY_SEARCH_TERM = {
 }
 
 
-async def build_unit_conditions(
-    session: AsyncSession, filters: UnitFilters
-) -> list[ColumnElement[bool]]:
-    """Return conditions on the units table that select the listed units matching filters."""
-    conditions = [Unit.is_listed.expression, Unit.status.in_(filters.status)]
-    if filters.project is not None:
-        conditions.append(Unit.project_id == filters.project)
-    if filters.developer:
-        conditions.append(build_project_condition(Project.developer_id.in_(filters.developer)))
-    if filters.city:
-        city_keys = [build_search_key(city) for city in filters.city]
-        conditions.append(build_project_condition(Project.city_search_key.in_(city_keys)))
-    if filters.type:
-        conditions.append(Unit.type.in_(filters.type))
-    if filters.price_min is not None:
-        conditions.append(Unit.price_egp >= filters.price_min)
-    if filters.price_max is not None:
-        conditions.append(Unit.price_egp <= filters.price_max)
-    if filters.area_min is not None:
-        conditions.append(Unit.area_m2 >= filters.area_min)
-    if filters.area_max is not None:
-        conditions.append(Unit.area_m2 <= filters.area_max)
-    if filters.bedroom_count is not None:
-        conditions.append(Unit.bedroom_count == filters.bedroom_count)
-    if filters.bedroom_count_min is not None:
-        conditions.append(Unit.bedroom_count >= filters.bedroom_count_min)
-    return [
-        *conditions,
-        *build_delivery_conditions(filters),
-        *build_payment_conditions(filters),
-        *await build_search_conditions(session, filters.search_query),
-    ]
+@dataclass(frozen=True)
+class UnitCriteria:
+    condition: ColumnElement[bool]
+    parameters: dict[str, object]
 
 
-def build_delivery_conditions(filters: UnitFilters) -> list[ColumnElement[bool]]:
-    conditions: list[ColumnElement[bool]] = []
-    if year := filters.delivery_year:
-        conditions.append(Unit.delivery_date.between(date(year, 1, 1), date(year, 12, 31)))
-    if filters.delivery_year_min:
-        conditions.append(Unit.delivery_date >= date(filters.delivery_year_min, 1, 1))
-    if filters.is_ready_to_move:
-        conditions.append(Unit.delivery_sort_date <= get_cairo_date())
-    return conditions
+def compare_if_set(
+    column: InstrumentedAttribute[Any],
+    compare: Callable[[Any, Any], ColumnElement[bool]],
+    parameter_name: str,
+) -> ColumnElement[bool]:
+    """Return a comparison that PostgreSQL drops from its plan if the parameter is NULL."""
+    parameter = bindparam(parameter_name, type_=column.type)
+    return or_(cast(parameter, column.type).is_(None), compare(column, parameter))
 
 
-async def build_search_conditions(
-    session: AsyncSession, search_query: str | None
-) -> list[ColumnElement[bool]]:
-    """Return one condition per word of search_query.
+def match_any_if_set(
+    column: InstrumentedAttribute[Any], parameter_name: str
+) -> ColumnElement[bool]:
+    parameter = bindparam(parameter_name, type_=ARRAY(column.type))
+    return or_(parameter.is_(None), column == any_(parameter))
 
-    The matching projects are resolved first, so that PostgreSQL knows how selective each word is.
+
+MATCHES_UNIT_FILTERS = and_(
+    Unit.is_listed,
+    match_any_if_set(Unit.status, "statuses"),
+    match_any_if_set(Unit.type, "types"),
+    compare_if_set(Unit.project_id, eq, "project_id"),
+    compare_if_set(Unit.price_egp, ge, "price_min"),
+    compare_if_set(Unit.price_egp, le, "price_max"),
+    compare_if_set(Unit.area_m2, ge, "area_min"),
+    compare_if_set(Unit.area_m2, le, "area_max"),
+    compare_if_set(Unit.bedroom_count, eq, "bedroom_count"),
+    compare_if_set(Unit.bedroom_count, ge, "bedroom_count_min"),
+    compare_if_set(Unit.delivery_date, ge, "delivery_date_min"),
+    compare_if_set(Unit.delivery_date, le, "delivery_date_max"),
+    compare_if_set(Unit.delivery_sort_date, le, "ready_date"),
+)
+SELECT_FILTERED_PROJECT_IDS = (
+    select(Project.id)
+    .where(
+        compare_if_set(Project.id, eq, "project_id"),
+        match_any_if_set(Project.developer_id, "developer_ids"),
+        match_any_if_set(Project.city_search_key, "city_keys"),
+    )
+    .correlate(None)
+)
+
+
+async def resolve_unit_criteria(session: AsyncSession, filters: UnitFilters) -> UnitCriteria:
+    """Return criteria on the units table that select the listed units matching filters."""
+    terms = split_search_terms(filters.search_query)
+    parameters = build_filter_parameters(filters) | await resolve_term_parameters(session, terms)
+    if filters.has_payment_limit:
+        statement = select_payment_parameters(SELECT_FILTERED_PROJECT_IDS)
+        (row,) = await fetch_rows(session, statement, parameters)
+        parameters |= row._asdict()
+    condition = build_unit_condition(
+        term_count=len(terms),
+        has_project_filter=bool(filters.developer or filters.city),
+        has_payment_limit=filters.has_payment_limit,
+    )
+    return UnitCriteria(condition, parameters)
+
+
+@cache
+def build_unit_condition(
+    *, term_count: int, has_project_filter: bool, has_payment_limit: bool
+) -> ColumnElement[bool]:
+    return and_(
+        MATCHES_UNIT_FILTERS,
+        build_terms_condition(term_count),
+        Unit.project_id.in_(SELECT_FILTERED_PROJECT_IDS) if has_project_filter else true(),
+        MATCHES_PAYMENT_LIMITS if has_payment_limit else true(),
+    )
+
+
+def build_filter_parameters(filters: UnitFilters) -> dict[str, object]:
+    first_year = max(filters.delivery_year or 0, filters.delivery_year_min or 0)
+    return {
+        "statuses": filters.status,
+        "types": filters.type or None,
+        "project_id": filters.project,
+        "developer_ids": filters.developer or None,
+        "city_keys": [build_search_key(city) for city in filters.city] or None,
+        "price_min": filters.price_min,
+        "price_max": filters.price_max,
+        "area_min": filters.area_min,
+        "area_max": filters.area_max,
+        "bedroom_count": filters.bedroom_count,
+        "bedroom_count_min": filters.bedroom_count_min,
+        "delivery_date_min": date(first_year, 1, 1) if first_year else None,
+        "delivery_date_max": date(filters.delivery_year, 12, 31) if filters.delivery_year else None,
+        "ready_date": get_cairo_date() if filters.is_ready_to_move else None,
+        "down_payment_max": filters.down_payment_max,
+        "monthly_instalment_max": filters.monthly_instalment_max,
+    }
+
+
+def build_terms_condition(term_count: int) -> ColumnElement[bool]:
+    """Return a condition for the units whose code, project or type matches each search term."""
+    term_conditions = (
+        or_(
+            Unit.project_id == any_(bindparam(f"term_project_ids_{index}", type_=ARRAY(Uuid))),
+            Unit.type == bindparam(f"term_type_{index}"),
+            Unit.search_key.contains(bindparam(f"term_{index}")),
+        )
+        for index in range(term_count)
+    )
+    return and_(true(), *term_conditions)
+
+
+async def resolve_term_parameters(session: AsyncSession, terms: list[str]) -> dict[str, object]:
+    """Return the parameters of build_terms_condition.
+
+    The matching projects are resolved first, so that PostgreSQL knows how selective each term is.
     """
-    terms = split_search_terms(search_query)
-    if not terms:
-        return []
-    id_arrays = [
-        func.array_agg(Project.id).filter(build_project_term_condition(term)) for term in terms
-    ]
-    row = (await session.execute(select(*id_arrays).join_from(Project, Project.developer))).one()
-    return [
-        build_term_condition(term, project_ids)
-        for term, project_ids in zip(terms, row, strict=True)
-    ]
+    parameters: dict[str, object] = {}
+    for index, term in enumerate(terms):
+        parameters[f"term_{index}"] = term
+        parameters[f"term_type_{index}"] = TYPES_BY_SEARCH_TERM.get(term)
+    if terms:
+        (row,) = await fetch_rows(session, select_term_project_ids(len(terms)), parameters)
+        parameters |= row._asdict()
+    return parameters
 
 
-def build_term_condition(term: str, project_ids: Sequence[UUID] | None) -> ColumnElement[bool]:
-    """Return a condition for the units of project_ids and those whose code or type matches term."""
-    alternatives = [Unit.search_key.contains(term)]
-    if project_ids:
-        alternatives.append(Unit.project_id == any_(literal(project_ids, ARRAY(Uuid))))
-    if term in TYPES_BY_SEARCH_TERM:
-        alternatives.append(Unit.type == TYPES_BY_SEARCH_TERM[term])
-    return or_(*alternatives)
-
-
-def build_project_condition(condition: ColumnElement[bool]) -> ColumnElement[bool]:
-    """Return a condition for the units whose project or developer meets condition.
-
-    ARRAY(subquery) is evaluated once, which lets PostgreSQL use the indexes of the units table.
-    """
-    project_ids = select(Project.id).join(Project.developer).where(condition).correlate(None)
-    return Unit.project_id == any_(func.array(project_ids.scalar_subquery()))
+@cache
+def select_term_project_ids(term_count: int) -> AnySelect:
+    id_arrays = (
+        func.array_agg(Project.id)
+        .filter(build_project_term_condition(bindparam(f"term_{index}")))
+        .label(f"term_project_ids_{index}")
+        for index in range(term_count)
+    )
+    return select(*id_arrays).join_from(Project, Project.developer)

@@ -3,11 +3,28 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from datetime import date
+from functools import cache
 from math import ceil
 from uuid import UUID
 
 from dateutil.relativedelta import relativedelta
-from sqlalchemy import BigInteger, ColumnElement, Select, Text, case, cast, func, select
+from sqlalchemy import (
+    ARRAY,
+    BigInteger,
+    ColumnElement,
+    Date,
+    Select,
+    Text,
+    Uuid,
+    and_,
+    any_,
+    bindparam,
+    case,
+    cast,
+    func,
+    select,
+)
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from moftah.catalog.models import UPFRONT_MONTHS, PaymentPlan
@@ -15,8 +32,17 @@ from moftah.catalog.price_ceilings import Expression, build_price_ceiling
 from moftah.catalog.schedule import MONTHS_PER_PERIOD, split_price
 from moftah.catalog.schemas import ExtraPayment, PlanSummary
 from moftah.core.clock import get_cairo_date
+from moftah.core.database import AnySelect, fetch_rows
 from moftah.inventory.models import Unit
 from moftah.inventory.schemas import MatchingPlan, UnitFacts, UnitFilters, UnitSummary
+
+SELECT_PROJECT_PLANS = (
+    select(
+        PaymentPlan.project_id, *(getattr(PaymentPlan, name) for name in PlanSummary.model_fields)
+    )
+    .where(PaymentPlan.project_id == any_(bindparam("project_ids", type_=ARRAY(Uuid))))
+    .order_by(PaymentPlan.id)
+)
 
 
 def get_upfront_end_date() -> date:
@@ -46,36 +72,49 @@ def select_price_ceilings(
 def build_ceiling_condition(
     *, early_delivery_egp: Expression, late_delivery_egp: Expression
 ) -> ColumnElement[bool]:
-    is_delivered_early = Unit.delivery_sort_date <= get_upfront_end_date()
+    is_delivered_early = Unit.delivery_sort_date <= bindparam(
+        None, callable_=get_upfront_end_date, type_=Date
+    )
     return Unit.price_egp <= case((is_delivered_early, early_delivery_egp), else_=late_delivery_egp)
 
 
-def build_payment_conditions(filters: UnitFilters) -> list[ColumnElement[bool]]:
-    """Return conditions for the units that have a plan within the payment limits of filters."""
-    if not filters.has_payment_limit:
-        return []
+def look_up_ceiling(parameter_name: str) -> Expression:
+    """Return a unit's ceiling from a parameter that maps project ids to ceilings.
+
+    A map, unlike a join, leaves PostgreSQL free to scan the index of the sort order.
+    """
+    ceilings = bindparam(parameter_name, type_=JSONB)
+    return cast(ceilings.op("->")(cast(Unit.project_id, Text)), BigInteger)
+
+
+MATCHES_PAYMENT_LIMITS = and_(
+    Unit.price_egp <= bindparam("max_ceiling_egp"),
+    build_ceiling_condition(
+        early_delivery_egp=look_up_ceiling("early_delivery_ceilings"),
+        late_delivery_egp=look_up_ceiling("late_delivery_ceilings"),
+    ),
+)
+
+
+@cache
+def select_payment_parameters(project_ids: Select[UUID]) -> AnySelect:
+    """Select the parameters of MATCHES_PAYMENT_LIMITS for the units of project_ids."""
     ceilings = (
         select_price_ceilings(
-            down_payment_max=cast(filters.down_payment_max, BigInteger),
-            monthly_instalment_max=cast(filters.monthly_instalment_max, BigInteger),
+            down_payment_max=bindparam("down_payment_max", type_=BigInteger),
+            monthly_instalment_max=bindparam("monthly_instalment_max", type_=BigInteger),
         )
         .add_columns(PaymentPlan.project_id)
+        .where(PaymentPlan.project_id.in_(project_ids))
         .group_by(PaymentPlan.project_id)
-        .cte()
+        .subquery()
     )
-
-    # A map that is built once, unlike a join, leaves PostgreSQL free to scan the sort index.
-    def look_up_ceiling(column: Expression) -> Expression:
-        ceiling_map = select(func.jsonb_object_agg(ceilings.c.project_id, column)).scalar_subquery()
-        return cast(ceiling_map.op("->")(cast(Unit.project_id, Text)), BigInteger)
-
-    return [
-        Unit.price_egp <= select(func.max(ceilings.c.late_delivery_egp)).scalar_subquery(),
-        build_ceiling_condition(
-            early_delivery_egp=look_up_ceiling(ceilings.c.early_delivery_egp),
-            late_delivery_egp=look_up_ceiling(ceilings.c.late_delivery_egp),
-        ),
-    ]
+    early_delivery_egp, late_delivery_egp, project_id = ceilings.c
+    return select(
+        func.max(late_delivery_egp).label("max_ceiling_egp"),
+        func.json_object_agg(project_id, early_delivery_egp).label("early_delivery_ceilings"),
+        func.json_object_agg(project_id, late_delivery_egp).label("late_delivery_ceilings"),
+    )
 
 
 async def attach_matching_plans(
@@ -84,14 +123,11 @@ async def attach_matching_plans(
     """Set matching_plan on each of units, if filters has a payment limit."""
     if not (units and filters.has_payment_limit):
         return
-    rows = await session.execute(
-        select(PaymentPlan.__table__)
-        .where(PaymentPlan.project_id.in_({unit.project_id for unit in units}))
-        .order_by(PaymentPlan.id)
-    )
+    project_ids = list({unit.project_id for unit in units})
+    rows = await fetch_rows(session, SELECT_PROJECT_PLANS, {"project_ids": project_ids})
     plans_by_project_id: dict[UUID, list[PlanSummary]] = defaultdict(list)
     for row in rows:
-        plans_by_project_id[row.project_id].append(PlanSummary.model_validate(row))
+        plans_by_project_id[row.project_id].append(PlanSummary.model_validate(row._asdict()))
     for unit in units:
         unit.matching_plan = choose_plan(unit, plans_by_project_id[unit.project_id], filters)
 

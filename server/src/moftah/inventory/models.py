@@ -10,6 +10,27 @@ from moftah.catalog.models import Project
 from moftah.core.models import EgpColumn, Entity, InsertTimeColumn
 from moftah.core.text import build_search_key
 
+# Every column that a search filters or sorts by.
+SEARCH_COLUMN_NAMES = (
+    "project_id",
+    "price_egp",
+    "delivery_sort_date",
+    "bedroom_count",
+    "delivery_date",
+    "status",
+    "type",
+    "area_m2",
+    "search_key",
+    "price_per_m2_egp",
+    "id",
+)
+
+
+def build_search_index(name: str, *leading_names: str) -> Index:
+    """Return a covering index, from which a search finds and counts units without the table."""
+    other_names = [column for column in SEARCH_COLUMN_NAMES if column not in leading_names]
+    return Index(name, *leading_names, *other_names, postgresql_where=text("is_listed"))
+
 
 class UnitType(StrEnum):
     APARTMENT = "apartment"
@@ -32,19 +53,12 @@ class Unit(Entity):
     __table_args__ = (
         UniqueConstraint("project_id", "code"),
         CheckConstraint("price_egp > 0 AND area_m2 > 0", name="positive_price_and_area"),
-        Index("ix_units_price", "price_egp", "id", postgresql_where=text("is_listed")),
-        Index("ix_units_area", "area_m2", "id", postgresql_where=text("is_listed")),
-        Index(
-            "ix_units_price_per_m2", "price_per_m2_egp", "id", postgresql_where=text("is_listed")
-        ),
-        Index("ix_units_delivery", "delivery_sort_date", "id", postgresql_where=text("is_listed")),
-        Index(
-            "ix_units_project_availability",
-            "project_id",
-            "status",
-            "price_egp",
-            postgresql_where=text("is_listed"),
-        ),
+        build_search_index("ix_units_price", "price_egp", "id"),
+        build_search_index("ix_units_area", "area_m2", "id"),
+        build_search_index("ix_units_price_per_m2", "price_per_m2_egp", "id"),
+        build_search_index("ix_units_delivery", "delivery_sort_date", "id"),
+        build_search_index("ix_units_project", "project_id", "status", "price_egp"),
+        build_search_index("ix_units_type", "status", "type", "bedroom_count", "price_egp"),
         Index(
             "ix_units_search_key",
             "search_key",
