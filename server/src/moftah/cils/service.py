@@ -12,6 +12,7 @@ from moftah.cils.schemas import CilQuery, CilSummary
 from moftah.core.clock import get_now
 from moftah.core.errors import NotFoundError
 from moftah.core.pagination import Page, fetch_page
+from moftah.core.records import build_per_row_exists
 from moftah.leads.models import Lead
 
 
@@ -46,7 +47,7 @@ async def has_active_cil(session: AsyncSession, *, lead_id: UUID) -> bool:
 
 def build_lead_protection_condition() -> ColumnElement[bool]:
     """Return a condition, correlated to Lead, for the leads with an unexpired approved CIL."""
-    return exists().where(Cil.lead_id == Lead.id, build_status_condition(CilStatus.APPROVED))
+    return build_per_row_exists(Cil.lead_id == Lead.id, build_status_condition(CilStatus.APPROVED))
 
 
 def select_cils() -> Select[Cil]:

@@ -1,9 +1,10 @@
 """Offers as a member or an admin sees them."""
 
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, and_, func, or_, select
+from sqlalchemy import ColumnElement, Row, and_, bindparam, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased, joinedload
 
@@ -24,6 +25,7 @@ from moftah.cobroke.schemas import (
     OfferScope,
     OfferSummary,
 )
+from moftah.core.database import AnySelect
 from moftah.core.errors import NotFoundError
 from moftah.core.pagination import MAX_PAGE_SIZE, Page, fetch_page
 from moftah.core.text import build_search_key
@@ -103,8 +105,13 @@ async def get_offer_detail(
     )
 
 
-def select_offer_rows(viewer_id: UUID) -> Select[*tuple[Any, ...]]:
+def select_offer_rows(viewer_id: UUID) -> AnySelect:
     """Select each offer with viewer_id's request and the number of pending requests."""
+    return build_offer_rows_statement().params(viewer_id=viewer_id)
+
+
+@cache
+def build_offer_rows_statement() -> AnySelect:
     own_request = aliased(CoBrokeRequest, name="own_request")
     pending_request_count = select(func.count(CoBrokeRequest.id)).where(
         CoBrokeRequest.offer_id == CoBrokeOffer.id,
@@ -112,7 +119,7 @@ def select_offer_rows(viewer_id: UUID) -> Select[*tuple[Any, ...]]:
     )
     is_own_request = and_(
         own_request.offer_id == CoBrokeOffer.id,
-        own_request.requester_id == viewer_id,
+        own_request.requester_id == bindparam("viewer_id"),
         own_request.status != OfferRequestStatus.WITHDRAWN,
     )
     return (

@@ -9,8 +9,9 @@ from moftah.auth.service import MemberIdentity
 from moftah.catalog.models import Project
 from moftah.cils.models import Cil
 from moftah.core.clock import CAIRO, get_cairo_date
+from moftah.core.database import fetch_rows
 from moftah.dashboard.schemas import HomeFollowUp, HomeSummary, HomeVisit, MemberMilestones
-from moftah.deals.earnings import count_active_deals, get_earnings_totals
+from moftah.deals.earnings import SELECT_SHARE_TOTALS
 from moftah.deals.models import DealSplit
 from moftah.inventory.projects import list_hot_launches
 from moftah.leads.models import OPEN_LEAD_STATUSES, Lead, LeadStatus
@@ -35,6 +36,7 @@ IS_OPEN_LEAD = IS_OWN_LEAD & Lead.status.in_(OPEN_LEAD_STATUSES)
 IS_DEAL_SHARE = (DealSplit.member_id == MEMBER_ID) & DealSplit.deal_id.is_not(None)
 
 SELECT_AGGREGATES = select(
+    SELECT_SHARE_TOTALS.subquery(),
     select(func.count()).where(IS_OPEN_LEAD).label("open_lead_count"),
     select(func.count()).where(IS_FOLLOW_UP_DUE).label("due_follow_up_count"),
     exists().where(IS_OWN_LEAD).label("has_lead"),
@@ -69,6 +71,7 @@ SELECT_VISITS_OF_DAY = (
     .join(VisitSlot.project)
     .where(
         Visit.member_id == MEMBER_ID,
+        IS_OWN_LEAD,
         Visit.status == VisitStatus.BOOKED,
         Visit.starts_at >= DAY_START,
         Visit.starts_at < DAY_END,
@@ -84,19 +87,18 @@ async def get_home_summary(session: AsyncSession, *, member: MemberIdentity) -> 
     day_end = day_start + timedelta(days=1)
     parameters = {"member_id": member.id, "day_start": day_start, "day_end": day_end}
 
-    aggregates = (await session.execute(SELECT_AGGREGATES, parameters)).one()
-    visits = await session.execute(SELECT_VISITS_OF_DAY, parameters)
-    follow_ups = (await session.execute(SELECT_DUE_FOLLOW_UPS, parameters)).all()
-    earnings = await get_earnings_totals(session, member_id=member.id)
+    (aggregates,) = await fetch_rows(session, SELECT_AGGREGATES, parameters)
+    visits = await fetch_rows(session, SELECT_VISITS_OF_DAY, parameters)
+    follow_ups = await fetch_rows(session, SELECT_DUE_FOLLOW_UPS, parameters)
     notifications = await list_notifications(
         session, member=member, query=NotificationQuery(limit=MAX_RECENT_UPDATES)
     )
     return HomeSummary(
         hot_launches=await list_hot_launches(session, limit=MAX_LAUNCHES),
         open_lead_count=aggregates.open_lead_count,
-        active_deal_count=await count_active_deals(session, member_id=member.id),
-        pending_payout_egp=earnings.expected_egp + earnings.invoiced_egp,
-        invoiced_payout_egp=earnings.invoiced_egp,
+        active_deal_count=aggregates.active_deal_count,
+        pending_payout_egp=aggregates.expected_egp + aggregates.invoiced_egp,
+        invoiced_payout_egp=aggregates.invoiced_egp,
         visits=[HomeVisit.model_validate(row) for row in visits],
         follow_ups=[HomeFollowUp.model_validate(row) for row in reversed(follow_ups)],
         due_follow_up_count=aggregates.due_follow_up_count,

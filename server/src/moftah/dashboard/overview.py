@@ -1,6 +1,6 @@
 """The figures of the console's Overview."""
 
-from datetime import datetime
+from datetime import datetime, time
 
 from dateutil.relativedelta import relativedelta
 from sqlalchemy import ColumnElement, Date, SQLColumnExpression, func, literal, select, union_all
@@ -84,6 +84,9 @@ async def list_stage_totals(session: AsyncSession) -> list[StageTotals]:
 
 async def list_monthly_payouts(session: AsyncSession) -> list[MonthlyPayouts]:
     """Return the last PAYOUT_MONTH_COUNT months, oldest first."""
+    current_month = get_cairo_date().replace(day=1)
+    months = [current_month - relativedelta(months=age) for age in range(PAYOUT_MONTH_COUNT)]
+    start_time = datetime.combine(months[-1], time.min, CAIRO)
     status_time = func.coalesce(Deal.paid_at, Deal.invoiced_at, Deal.reserved_at)
     month_column = (
         func.date_trunc("month", func.timezone(CAIRO.key, status_time)).cast(Date).label("month")
@@ -95,10 +98,8 @@ async def list_monthly_payouts(session: AsyncSession) -> list[MonthlyPayouts]:
     ]
     rows = await session.execute(
         select(month_column, payout_sum.label("total_egp"), *status_sums)
-        .where(Deal.payout_status.is_not(None))
+        .where(Deal.payout_status.is_not(None), status_time >= start_time)
         .group_by(month_column)
     )
     payouts_by_month = {row.month: MonthlyPayouts.model_validate(row) for row in rows}
-    current_month = get_cairo_date().replace(day=1)
-    months = [current_month - relativedelta(months=age) for age in range(PAYOUT_MONTH_COUNT)]
     return [payouts_by_month.get(month, MonthlyPayouts(month=month)) for month in reversed(months)]

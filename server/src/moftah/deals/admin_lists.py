@@ -6,12 +6,12 @@ from sqlalchemy import ColumnElement, or_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from moftah.catalog.models import Project
-from moftah.core.pagination import Page, fetch_page
+from moftah.core.pagination import Page
 from moftah.core.text import build_search_key
 from moftah.deals.admin_schemas import AdminDeal, AdminDealQuery, AdminPayoutQuery
 from moftah.deals.lists import build_payout_condition, build_stage_conditions
 from moftah.deals.models import Deal
-from moftah.deals.records import build_participant_condition, select_deals
+from moftah.deals.records import build_participant_condition, fetch_deal_page
 from moftah.deals.views import build_admin_deal
 from moftah.inventory.models import Unit
 from moftah.leads.models import Lead
@@ -34,18 +34,13 @@ async def fetch_admin_page(
     query: AdminDealQuery | AdminPayoutQuery,
     *conditions: ColumnElement[bool],
 ) -> Page[AdminDeal]:
-    statement = select_deals(*conditions)
+    filters = list(conditions)
     if query.member_id is not None:
-        statement = statement.where(build_participant_condition(query.member_id))
+        filters.append(build_participant_condition(query.member_id))
     if search_key := build_search_key(query.search_query or ""):
-        statement = statement.where(build_search_condition(search_key))
-    return await fetch_page(
-        session,
-        statement,
-        query=query,
-        sort_columns=[Deal.number],
-        is_descending=True,
-        build_item=lambda row: build_admin_deal(row.Deal),
+        filters.append(build_search_condition(search_key))
+    return await fetch_deal_page(
+        session, *filters, query=query, sort_columns=[Deal.number], build_item=build_admin_deal
     )
 
 

@@ -3,15 +3,30 @@
 from uuid import UUID
 
 from dateutil.relativedelta import relativedelta
-from sqlalchemy import Date, cast, func, select
+from sqlalchemy import Date, bindparam, cast, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from moftah.core.clock import CAIRO, get_cairo_date
-from moftah.deals.lists import count_deals
-from moftah.deals.models import Deal, DealSplit, PayoutStatus
+from moftah.core.database import fetch_rows
+from moftah.deals.models import ACTIVE_DEAL_STAGES, Deal, DealSplit, PayoutStatus
 from moftah.deals.schemas import Earnings, EarningsTotals, MonthlyEarnings
 
 CHART_MONTH_COUNT = 12
+
+# The fields of EarningsTotals and active_deal_count, for the parameter member_id.
+SELECT_SHARE_TOTALS = (
+    select(
+        func.count().filter(Deal.stage.in_(ACTIVE_DEAL_STAGES)).label("active_deal_count"),
+        *(
+            func.coalesce(
+                func.sum(DealSplit.amount_egp).filter(Deal.payout_status == status), 0
+            ).label(f"{status}_egp")
+            for status in PayoutStatus
+        ),
+    )
+    .join_from(Deal, Deal.splits)
+    .where(DealSplit.member_id == bindparam("member_id"))
+)
 
 
 async def get_earnings(session: AsyncSession, *, member_id: UUID) -> Earnings:
@@ -22,18 +37,8 @@ async def get_earnings(session: AsyncSession, *, member_id: UUID) -> Earnings:
 
 
 async def get_earnings_totals(session: AsyncSession, *, member_id: UUID) -> EarningsTotals:
-    rows = await session.execute(
-        select(Deal.payout_status, func.sum(DealSplit.amount_egp))
-        .join(Deal.splits)
-        .where(DealSplit.member_id == member_id)
-        .group_by(Deal.payout_status)
-    )
-    totals = dict(rows.all())
-    return EarningsTotals(
-        expected_egp=totals.get(PayoutStatus.EXPECTED, 0),
-        invoiced_egp=totals.get(PayoutStatus.INVOICED, 0),
-        paid_egp=totals.get(PayoutStatus.PAID, 0),
-    )
+    (totals,) = await fetch_rows(session, SELECT_SHARE_TOTALS, {"member_id": member_id})
+    return EarningsTotals.model_validate(totals)
 
 
 async def list_monthly_earnings(session: AsyncSession, *, member_id: UUID) -> list[MonthlyEarnings]:
@@ -52,7 +57,3 @@ async def list_monthly_earnings(session: AsyncSession, *, member_id: UUID) -> li
     return [
         MonthlyEarnings(month=month, paid_egp=totals.get(month, 0)) for month in reversed(months)
     ]
-
-
-async def count_active_deals(session: AsyncSession, *, member_id: UUID) -> int:
-    return (await count_deals(session, member_id=member_id)).active

@@ -5,9 +5,9 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from moftah.core.pagination import Page, fetch_page
+from moftah.core.pagination import Page
 from moftah.deals.models import ACTIVE_DEAL_STAGES, Deal
-from moftah.deals.records import STAGE_RANK, build_participant_condition, select_deals
+from moftah.deals.records import STAGE_RANK, build_participant_condition, fetch_deal_page
 from moftah.deals.schemas import DealCounts, DealQuery, DealSummary, PayoutQuery
 from moftah.deals.views import build_deal_summary
 
@@ -30,26 +30,26 @@ def build_payout_condition(query: PayoutQuery) -> ColumnElement[bool]:
 async def list_deals(
     session: AsyncSession, *, member_id: UUID, query: DealQuery
 ) -> Page[DealSummary]:
-    return await fetch_page(
+    return await fetch_deal_page(
         session,
-        select_deals(build_participant_condition(member_id), *build_stage_conditions(query)),
+        build_participant_condition(member_id),
+        *build_stage_conditions(query),
         query=query,
         sort_columns=[STAGE_RANK, Deal.stage_changed_at, Deal.id],
-        is_descending=True,
-        build_item=lambda row: build_deal_summary(row.Deal, viewer_id=member_id),
+        build_item=lambda deal: build_deal_summary(deal, viewer_id=member_id),
     )
 
 
 async def list_payouts(
     session: AsyncSession, *, member_id: UUID, query: PayoutQuery
 ) -> Page[DealSummary]:
-    return await fetch_page(
+    return await fetch_deal_page(
         session,
-        select_deals(build_participant_condition(member_id), build_payout_condition(query)),
+        build_participant_condition(member_id),
+        build_payout_condition(query),
         query=query,
         sort_columns=[func.coalesce(Deal.paid_at, Deal.invoiced_at, Deal.reserved_at), Deal.id],
-        is_descending=True,
-        build_item=lambda row: build_deal_summary(row.Deal, viewer_id=member_id),
+        build_item=lambda deal: build_deal_summary(deal, viewer_id=member_id),
     )
 
 

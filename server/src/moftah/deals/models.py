@@ -35,7 +35,7 @@ class Deal(Entity):
         CheckConstraint("stage <> 'eoi' OR payout_status IS NULL", name="no_payout_at_eoi"),
         Index(None, "owner_id", "created_at", "id"),
         Index(None, "stage", "number"),
-        Index(None, "payout_status", "number"),
+        Index(None, "payout_status", "number", postgresql_include=["invoiced_at"]),
         Index(
             "uq_deals_active_lead_and_unit",
             "lead_id",

@@ -71,8 +71,8 @@ def build_deal_calculation(
 
 def build_deal_summary(deal: Deal, *, viewer_id: UUID) -> DealSummary:
     return DealSummary(
-        **dict(DealFacts.model_validate(deal)),
-        **dict(build_deal_calculation(deal)),
+        **vars(DealFacts.model_validate(deal)),
+        **vars(build_deal_calculation(deal)),
         own_share_egp=next(
             split.amount_egp for split in deal.splits if split.member_id == viewer_id
         ),
@@ -83,9 +83,9 @@ def build_deal_summary(deal: Deal, *, viewer_id: UUID) -> DealSummary:
 def build_deal_detail(deal: Deal, *, viewer_id: UUID) -> DealDetail:
     summary = build_deal_summary(deal, viewer_id=viewer_id)
     return DealDetail(
-        **dict(summary),
-        **dict(DealHistory.model_validate(deal)),
-        client_phone=deal.lead.phone if summary.is_owner else None,
+        **vars(summary),
+        **vars(DealHistory.model_validate(deal)),
+        client_phone=deal.lead.phone if deal.owner_id == deal.lead.owner_id == viewer_id else None,
         actions=build_owner_actions(deal) if summary.is_owner else DealActions(),
     )
 
@@ -110,9 +110,9 @@ def build_owner_actions(deal: Deal) -> DealActions:
 
 def build_admin_deal(deal: Deal) -> AdminDeal:
     return AdminDeal(
-        **dict(DealFacts.model_validate(deal)),
-        **dict(build_deal_calculation(deal)),
-        **dict(DealHistory.model_validate(deal)),
+        **vars(DealFacts.model_validate(deal)),
+        **vars(build_deal_calculation(deal)),
+        **vars(DealHistory.model_validate(deal)),
         list_price_egp=deal.unit.price_egp,
         actions=AdminDealActions(
             can_cancel=rules.is_open(deal),

@@ -51,7 +51,7 @@ class MemberDetails:
 
 class Member(MemberDetails, Entity):
     __tablename__ = "members"
-    __table_args__ = (Index(None, "search_key", "id"),)
+    __table_args__ = (Index(None, "search_key", "id"), Index(None, "deletion_requested_at"))
 
     account_id: Mapped[UUID] = mapped_column(ForeignKey("accounts.id"), unique=True)
     logo_id: Mapped[UUID | None] = mapped_column(ForeignKey("media_files.id"), index=True)

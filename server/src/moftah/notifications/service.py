@@ -11,8 +11,7 @@ from moftah.core.language import LocalizedText
 from moftah.members.models import Member, MemberStatus
 from moftah.notifications.devices import select_push_targets
 from moftah.notifications.models import Notification, NotificationKind
-from moftah.outbox.schemas import PushPayload
-from moftah.outbox.service import enqueue_push
+from moftah.outbox.service import build_push_insert
 from moftah.realtime.schemas import DeliveryCommand, RealtimeEvent, RealtimeEventType
 from moftah.realtime.service import publish_command
 
@@ -30,9 +29,11 @@ class NotificationContent:
 async def notify_member(
     session: AsyncSession, *, member_id: UUID, content: NotificationContent
 ) -> None:
-    (notification_id,) = await insert_notifications(session, content, Member.id == member_id)
-    event = build_event(content, notification_id=notification_id)
-    await publish_command(session, DeliveryCommand(event=event, member_ids=[member_id]))
+    """Notify the member, unless the member's account is deleted."""
+    is_recipient = (Member.id == member_id) & Member.deleted_at.is_(None)
+    for notification_id in await insert_notifications(session, content, is_recipient):
+        event = build_event(content, notification_id=notification_id)
+        await publish_command(session, DeliveryCommand(event=event, member_ids=[member_id]))
 
 
 async def notify_all_members(session: AsyncSession, *, content: NotificationContent) -> None:
@@ -73,8 +74,5 @@ async def insert_notifications(
         .cte()
     )
     has_push_target = select_push_targets().where(Member.id == inserted.c.member_id).exists()
-    rows = (await session.execute(select(inserted.c.id, has_push_target))).all()
-    for notification_id, can_receive_push in rows:
-        if can_receive_push:
-            enqueue_push(session, PushPayload(notification_id=notification_id))
-    return [row.id for row in rows]
+    enqueued = build_push_insert(inserted.c.id, has_push_target).cte()
+    return list(await session.scalars(select(inserted.c.id).add_cte(enqueued)))

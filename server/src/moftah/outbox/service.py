@@ -2,16 +2,17 @@
 
 from collections.abc import Awaitable, Callable
 from datetime import timedelta
+from uuid import UUID
 
 import structlog
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, Insert, func, insert, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from moftah.core.clock import get_now
 from moftah.core.database import SessionFactory
 from moftah.core.models import JsonObject
 from moftah.outbox.models import OutboxChannel, OutboxMessage
-from moftah.outbox.schemas import MailPayload, PushPayload
+from moftah.outbox.schemas import MailPayload
 
 FIRST_RETRY_DELAY_SECONDS = 10
 MAX_RETRY_DELAY_SECONDS = 15 * 60
@@ -26,8 +27,22 @@ def enqueue_mail(session: AsyncSession, mail: MailPayload) -> None:
     session.add(OutboxMessage(channel=OutboxChannel.MAIL, payload=mail.model_dump(mode="json")))
 
 
-def enqueue_push(session: AsyncSession, push: PushPayload) -> None:
-    session.add(OutboxMessage(channel=OutboxChannel.PUSH, payload=push.model_dump(mode="json")))
+def build_push_insert(
+    notification_id: ColumnElement[UUID], condition: ColumnElement[bool]
+) -> Insert:
+    """Return a statement that enqueues a PushPayload per notification_id that meets condition."""
+    now = literal(get_now(), OutboxMessage.created_at.type)
+    values = {
+        "id": func.gen_random_uuid(),
+        "channel": literal(OutboxChannel.PUSH, OutboxMessage.channel.type),
+        "payload": func.jsonb_build_object("notification_id", notification_id),
+        "attempt_count": literal(0),
+        "next_attempt_at": now,
+        "created_at": now,
+    }
+    return insert(OutboxMessage).from_select(
+        list(values), select(*values.values()).where(condition)
+    )
 
 
 async def deliver_due_messages(

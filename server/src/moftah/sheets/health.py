@@ -28,11 +28,11 @@ ATTENTION_HEALTH_VALUES = (
     SheetSourceHealth.NEEDS_MAPPING,
     SheetSourceHealth.FAILING,
 )
+LATEST_RUN = aliased(SheetRun, name="latest_run")
 
 
 def select_sources() -> Select[*tuple[Any, ...]]:
     """Return a query whose columns are the fields of SheetSourceSummary."""
-    latest_run = aliased(SheetRun, name="latest_run")
     latest_run_id = (
         select(SheetRun.id)
         .where(SheetRun.source_id == SheetSource.id)
@@ -43,12 +43,12 @@ def select_sources() -> Select[*tuple[Any, ...]]:
     listed_count = select(func.count()).where(Unit.source_id == SheetSource.id, Unit.is_listed)
     health = case(
         (SheetSource.retired_at.is_not(None), SheetSourceHealth.RETIRED.value),
-        (latest_run.status.in_(ACTIVE_STATUSES), SheetSourceHealth.SYNCING.value),
-        (latest_run.status == SheetRunStatus.NEEDS_REVIEW, SheetSourceHealth.NEEDS_REVIEW.value),
-        (latest_run.status == SheetRunStatus.FAILED, SheetSourceHealth.FAILING.value),
+        (LATEST_RUN.status.in_(ACTIVE_STATUSES), SheetSourceHealth.SYNCING.value),
+        (LATEST_RUN.status == SheetRunStatus.NEEDS_REVIEW, SheetSourceHealth.NEEDS_REVIEW.value),
+        (LATEST_RUN.status == SheetRunStatus.FAILED, SheetSourceHealth.FAILING.value),
         (SheetSource.last_synced_at.is_(None), SheetSourceHealth.NEVER_SYNCED.value),
         (
-            (latest_run.status == SheetRunStatus.APPLIED) & (latest_run.unknown_value_count > 0),
+            (LATEST_RUN.status == SheetRunStatus.APPLIED) & (LATEST_RUN.unknown_value_count > 0),
             SheetSourceHealth.NEEDS_MAPPING.value,
         ),
         (SheetSource.last_synced_at < get_now() - STALE_AGE, SheetSourceHealth.STALE.value),
@@ -69,11 +69,11 @@ def select_sources() -> Select[*tuple[Any, ...]]:
             SheetSource.last_synced_at,
             SheetSource.content_changed_at,
             case((IS_POLLED, SheetSource.next_sync_at)).label("next_sync_at"),
-            latest_run,
+            LATEST_RUN,
         )
         .join_from(SheetSource, Developer)
         .outerjoin(Project, Project.id == SheetSource.project_id)
-        .outerjoin(latest_run, latest_run.id == latest_run_id.scalar_subquery())
+        .outerjoin(LATEST_RUN, LATEST_RUN.id == latest_run_id.scalar_subquery())
     )
 
 
