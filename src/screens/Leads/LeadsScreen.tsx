@@ -1,8 +1,8 @@
-import type { ListedLead } from '@/lib/leads';
 import type { LeadStatus } from '@moftah/api-client';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ListedLead } from '@/lib/leads';
 
 import { EmptyState, NoSearchResults } from '@/components/EmptyState';
 import { FLOATING_BUTTON_INSET, FloatingButton } from '@/components/FloatingButton';

@@ -2,7 +2,6 @@
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Callable, Sequence
-from functools import cache
 from typing import Any, Generic, TypeVar
 
 from pydantic import Field, TypeAdapter
@@ -152,15 +151,10 @@ def decode_cursor(cursor: str, sort_columns: Sequence[SortColumn]) -> list[objec
     try:
         values = CURSOR_ADAPTER.validate_json(urlsafe_b64decode(cursor))
         return [
-            get_type_adapter(column.type.python_type).validate_python(value)
+            TypeAdapter(column.type.python_type).validate_python(value)
             for value, column in zip(values, sort_columns, strict=True)
         ]
     except ValueError as error:
         raise InvalidCursorError(
             "cursor is not a nextCursor of this list", field="cursor"
         ) from error
-
-
-@cache
-def get_type_adapter(value_type: type) -> TypeAdapter[object]:
-    return TypeAdapter(value_type)

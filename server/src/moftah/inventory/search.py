@@ -52,6 +52,7 @@ from moftah.inventory.schemas import (
 from moftah.media.urls import build_thumbnail_url
 
 MAX_EXACT_COUNT = 10_000
+COUNT_LIMIT = bindparam("count_limit", callable_=lambda: MAX_EXACT_COUNT + 1, type_=Integer)
 
 SORT_COLUMNS: dict[UnitSort, SortColumn] = {
     UnitSort.PRICE_ASC: Unit.price_egp,
@@ -142,7 +143,7 @@ def select_unit_page(
 
 
 def select_counted_matches(condition: ColumnElement[bool]) -> Select[UUID]:
-    return select(Unit.project_id).where(condition).limit(MAX_EXACT_COUNT + 1)
+    return select(Unit.project_id).where(condition).limit(COUNT_LIMIT)
 
 
 @lru_cache
@@ -175,7 +176,7 @@ def select_matching_developers(condition: ColumnElement[bool]) -> AnySelect:
     return SELECT_DEVELOPERS.add_columns(total_count.label("total_count")).where(
         or_(
             Developer.id.in_(counted_ids),
-            (total_count > MAX_EXACT_COUNT) & first_match.is_not(None),
+            (total_count == COUNT_LIMIT) & first_match.is_not(None),
         )
     )
 
