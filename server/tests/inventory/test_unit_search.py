@@ -1,4 +1,5 @@
 from datetime import date
+from uuid import uuid4
 
 import pytest
 
@@ -159,7 +160,11 @@ async def test_sort_order_continues_across_pages(client, session, sort, expected
     assert [first_page["items"][0]["code"], *later_codes] == list(expected_codes)
 
 
-async def test_first_page_names_the_developers_of_all_matching_units(client, session):
+@pytest.mark.parametrize("max_exact_count", [0, 10])
+async def test_first_page_names_the_developers_of_all_matching_units(
+    client, session, monkeypatch, max_exact_count
+):
+    monkeypatch.setattr(search, "MAX_EXACT_COUNT", max_exact_count)
     for name, sheet_status in [("Orbit", "available"), ("Delta", "available"), ("Ibis", "sold")]:
         developer = await create_developer(session, name=name)
         project = await create_project(session, developer_id=developer.id)
@@ -168,6 +173,17 @@ async def test_first_page_names_the_developers_of_all_matching_units(client, ses
     page = (await client.get("/units", params={"limit": 1})).json()
 
     assert [developer["name"] for developer in page["developers"]] == ["Delta", "Orbit"]
+
+
+async def test_page_of_30_units_is_under_8_kb_compressed(client, session):
+    for _ in range(30):
+        project = await create_project(session, photo_ids=[uuid4()])
+        await create_unit(session, project_id=project.id)
+
+    response = await client.get("/units", headers={"Accept-Encoding": "gzip"})
+
+    assert len(response.json()["items"]) == 30
+    assert response.num_bytes_downloaded < 8_000
 
 
 async def test_unit_count_applies_the_filters(client, session):

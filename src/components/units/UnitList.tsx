@@ -1,5 +1,5 @@
 import type { UnitSummary } from '@moftah/api-client';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useMemo } from 'react';
 
 import { PagedList } from '@/components/PagedList';
 import { CardListSkeleton } from '@/components/Skeleton';
@@ -19,19 +19,24 @@ export function UnitList({ query, header, emptyState, onPressUnit }: UnitListPro
     () => query.data?.pages.flatMap((page) => page.developers) ?? [],
     [query.data],
   );
+  const renderUnit = useCallback(
+    (unit: UnitSummary) => (
+      <UnitCard
+        unit={unit}
+        developer={developers.find((developer) => developer.id === unit.developerId)}
+        onPress={onPressUnit}
+      />
+    ),
+    [developers, onPressUnit],
+  );
+
   return (
     <PagedList
       query={query}
       header={header}
       emptyState={emptyState}
       skeleton={<CardListSkeleton imageSize={UNIT_THUMBNAIL_SIZE} />}
-      renderItem={(unit) => (
-        <UnitCard
-          unit={unit}
-          developer={developers.find((developer) => developer.id === unit.developerId)}
-          onPress={onPressUnit}
-        />
-      )}
+      renderItem={renderUnit}
     />
   );
 }

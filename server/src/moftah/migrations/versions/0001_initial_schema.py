@@ -239,6 +239,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_members")),
         sa.UniqueConstraint("account_id", name=op.f("uq_members_account_id")),
     )
+    op.create_index(
+        op.f("ix_members_deletion_requested_at"), "members", ["deletion_requested_at"], unique=False
+    )
     op.create_index(op.f("ix_members_logo_id"), "members", ["logo_id"], unique=False)
     op.create_index(op.f("ix_members_search_key_id"), "members", ["search_key", "id"], unique=False)
     op.create_table(
@@ -730,35 +733,95 @@ def upgrade() -> None:
     op.create_index(
         "ix_units_area",
         "units",
-        ["area_m2", "id"],
+        [
+            "area_m2",
+            "id",
+            "project_id",
+            "price_egp",
+            "delivery_sort_date",
+            "bedroom_count",
+            "delivery_date",
+            "status",
+            "type",
+            "search_key",
+            "price_per_m2_egp",
+        ],
         unique=False,
         postgresql_where=sa.text("is_listed"),
     )
     op.create_index(
         "ix_units_delivery",
         "units",
-        ["delivery_sort_date", "id"],
+        [
+            "delivery_sort_date",
+            "id",
+            "project_id",
+            "price_egp",
+            "bedroom_count",
+            "delivery_date",
+            "status",
+            "type",
+            "area_m2",
+            "search_key",
+            "price_per_m2_egp",
+        ],
         unique=False,
         postgresql_where=sa.text("is_listed"),
     )
     op.create_index(
         "ix_units_price",
         "units",
-        ["price_egp", "id"],
+        [
+            "price_egp",
+            "id",
+            "project_id",
+            "delivery_sort_date",
+            "bedroom_count",
+            "delivery_date",
+            "status",
+            "type",
+            "area_m2",
+            "search_key",
+            "price_per_m2_egp",
+        ],
         unique=False,
         postgresql_where=sa.text("is_listed"),
     )
     op.create_index(
         "ix_units_price_per_m2",
         "units",
-        ["price_per_m2_egp", "id"],
+        [
+            "price_per_m2_egp",
+            "id",
+            "project_id",
+            "price_egp",
+            "delivery_sort_date",
+            "bedroom_count",
+            "delivery_date",
+            "status",
+            "type",
+            "area_m2",
+            "search_key",
+        ],
         unique=False,
         postgresql_where=sa.text("is_listed"),
     )
     op.create_index(
-        "ix_units_project_availability",
+        "ix_units_project",
         "units",
-        ["project_id", "status", "price_egp"],
+        [
+            "project_id",
+            "status",
+            "price_egp",
+            "delivery_sort_date",
+            "bedroom_count",
+            "delivery_date",
+            "type",
+            "area_m2",
+            "search_key",
+            "price_per_m2_egp",
+            "id",
+        ],
         unique=False,
         postgresql_where=sa.text("is_listed"),
     )
@@ -771,6 +834,25 @@ def upgrade() -> None:
         postgresql_ops={"search_key": "gin_trgm_ops"},
     )
     op.create_index(op.f("ix_units_source_id"), "units", ["source_id"], unique=False)
+    op.create_index(
+        "ix_units_type",
+        "units",
+        [
+            "status",
+            "type",
+            "bedroom_count",
+            "price_egp",
+            "project_id",
+            "delivery_sort_date",
+            "delivery_date",
+            "area_m2",
+            "search_key",
+            "price_per_m2_egp",
+            "id",
+        ],
+        unique=False,
+        postgresql_where=sa.text("is_listed"),
+    )
     op.create_table(
         "cils",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -895,7 +977,11 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_deals_payout_status_number"), "deals", ["payout_status", "number"], unique=False
+        op.f("ix_deals_payout_status_number"),
+        "deals",
+        ["payout_status", "number"],
+        unique=False,
+        postgresql_include=["invoiced_at"],
     )
     op.create_index(op.f("ix_deals_stage_number"), "deals", ["stage", "number"], unique=False)
     op.create_index(op.f("ix_deals_unit_id"), "deals", ["unit_id"], unique=False)
