@@ -75,7 +75,7 @@ test("from an empty database, an uploaded sheet's units reach a member", async (
       'Full name': 'Nour Salem',
       Email: MEMBER_EMAIL,
       Mobile: '01000000100',
-      'License number': 'EG-1',
+      'Licence number': 'EG-1',
     });
     await expect.poll(installation.readMailedCode).not.toBe('');
   });

@@ -7,7 +7,7 @@ const MEMBER_FIELDS = {
   'Full name': 'هبة الشريف',
   Email: 'heba@example.com',
   Mobile: '٠١٠٠٠٠٠٠٠٠١',
-  'License number': 'EG-77',
+  'Licence number': 'EG-77',
 };
 
 test('creates a member from Arabic input', async ({ admin }) => {

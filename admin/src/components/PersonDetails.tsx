@@ -19,7 +19,7 @@ export function PersonDetails({ person, extraDetails }: PersonDetailsProps): Rea
         details={{
           Type: MEMBER_TYPE_LABELS[person.type].text,
           Firm: person.firmName,
-          'License number': person.licenseNo,
+          'Licence number': person.licenseNo,
           Mobile: <Anchor href={`tel:${person.phone}`}>{formatPhone(person.phone)}</Anchor>,
           Email: person.email,
           Language: LANGUAGE_LABELS[person.language].text,

@@ -50,7 +50,7 @@ export function ApplicationPage(): ReactElement {
             }
             end={
               <Panel
-                title="ID or license photo"
+                title="ID or licence photo"
                 actions={
                   <Anchor href={application.docUrl} target="_blank">
                     Open full size

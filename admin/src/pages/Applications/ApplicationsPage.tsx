@@ -82,7 +82,7 @@ export function ApplicationsPage(): ReactElement {
           label="Status"
           labels={APPLICATION_STATUS_LABELS}
         />
-        <SearchFilter list={list} placeholder="Name, email, mobile or license" />
+        <SearchFilter list={list} placeholder="Name, email, mobile or licence" />
       </ListPanel>
     </Page>
   );

@@ -51,7 +51,7 @@ function MemberForm({ member }: { member?: AdminMember }): ReactElement {
           data={listOptions(MEMBER_TYPE_LABELS)}
           {...form.getInputProps('type')}
         />
-        <TextInput label="License number" {...form.getInputProps('licenseNo')} />
+        <TextInput label="Licence number" {...form.getInputProps('licenseNo')} />
         <TextInput label="Firm (optional)" {...form.getInputProps('firmName')} />
         {!member && (
           <Select

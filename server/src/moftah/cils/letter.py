@@ -18,7 +18,7 @@ Client: {client_name}
 Client's phone: {client_phone}
 
 Broker: {broker}
-License number: {license_no}
+Licence number: {license_no}
 Broker's phone: {broker_phone}
 
 Reply to this message to reach the broker. Sent through the Moftah network.

@@ -44,7 +44,7 @@ MEMBER_COLUMNS: list[Column[AdminMember]] = [
     Column("Firm", attrgetter("firm_name"), NAME_WIDTH),
     Column("Mobile", attrgetter("phone")),
     Column("Email", attrgetter("email"), NAME_WIDTH),
-    Column("License number", attrgetter("license_no")),
+    Column("Licence number", attrgetter("license_no")),
     Column("Status", lambda member: format_enum_value(member.status)),
     Column("Joined", attrgetter("created_at")),
 ]

@@ -16,7 +16,7 @@ from moftah.members.schemas import AdminMember, AdminMemberQuery, MemberReferenc
 def build_details_condition(
     model: type[MemberDetails], *, email_column: InstrumentedAttribute[str], search_query: str
 ) -> ColumnElement[bool]:
-    """Match search_query against a name, email, firm, license number or phone number."""
+    """Match search_query against a name, email, firm, licence number or phone number."""
     condition = build_substring_condition(
         search_query, email_column, model.firm_name, model.license_no
     )
