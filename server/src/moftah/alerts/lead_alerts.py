@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from moftah.alerts.match_counts import select_match_counts
-from moftah.alerts.messages import MatchCount, build_matches_message
+from moftah.alerts.messages import MatchCount, build_matches_notification
 from moftah.alerts.models import MatchCandidate, SavedSearch
 from moftah.core.clock import CAIRO
 from moftah.leads.models import OPEN_LEAD_STATUSES, Lead
@@ -51,6 +51,6 @@ async def check_saved_searches(session: AsyncSession, *, now: datetime) -> list[
         execution_options={"synchronize_session": False},
     )
     return [
-        Delivery(row.member_id, build_matches_message(MatchCount.model_validate(row)))
+        Delivery(row.member_id, build_matches_notification(MatchCount.model_validate(row)))
         for row in rows
     ]

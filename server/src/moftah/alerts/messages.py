@@ -27,7 +27,7 @@ class UnitChange(BaseModel, from_attributes=True):
     has_deal: bool
 
 
-def build_matches_message(matches: MatchCount) -> NotificationContent:
+def build_matches_notification(matches: MatchCount) -> NotificationContent:
     count, price = f"{matches.unit_count:,}", f"{matches.lowest_price_egp:,}"
     if matches.unit_count == 1:
         body = LocalizedText(
@@ -49,7 +49,7 @@ def build_matches_message(matches: MatchCount) -> NotificationContent:
     )
 
 
-def build_unit_change_message(change: UnitChange) -> NotificationContent:
+def build_unit_change_notification(change: UnitChange) -> NotificationContent:
     unit = f"{change.project_name} · {change.code}"
     if change.has_deal:
         subject = LocalizedText(en="A unit in your deal", ar="وحدة في صفقتك")

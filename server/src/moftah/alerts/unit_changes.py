@@ -7,7 +7,7 @@ from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from moftah.alerts.candidates import build_candidate_upsert
-from moftah.alerts.messages import UnitChange, build_unit_change_message
+from moftah.alerts.messages import UnitChange, build_unit_change_notification
 from moftah.catalog.models import Project
 from moftah.deals.models import ACTIVE_DEAL_STAGES, Deal
 from moftah.inventory.models import Unit, UnitEvent, UnitEventKind
@@ -48,7 +48,7 @@ async def consume_unit_events(session: AsyncSession, *, now: datetime) -> list[D
         .add_cte(build_candidate_upsert(changes, found_at=now).cte())
     )
     return [
-        Delivery(row.member_id, build_unit_change_message(UnitChange.model_validate(row)))
+        Delivery(row.member_id, build_unit_change_notification(UnitChange.model_validate(row)))
         for row in rows
     ]
 
