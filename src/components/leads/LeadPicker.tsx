@@ -27,7 +27,8 @@ export function LeadPicker({ selectedLeadId, onSelect }: LeadPickerProps): React
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const [isCreating, setIsCreating] = useState(false);
-  const leadsQuery = useLeads({ searchQuery: useDebouncedValue(searchText) });
+  const searchQuery = useDebouncedValue(searchText);
+  const leadsQuery = useLeads({ searchQuery });
 
   const emptyState = searchText ? (
     <NoSearchResults onClear={() => setSearchText('')} />
@@ -68,7 +69,12 @@ export function LeadPicker({ selectedLeadId, onSelect }: LeadPickerProps): React
           onPress={() => setIsCreating(true)}
         />
       </ListToolbar>
-      <PagedList query={leadsQuery} emptyState={emptyState} renderItem={renderLead} />
+      <PagedList
+        key={searchQuery}
+        query={leadsQuery}
+        emptyState={emptyState}
+        renderItem={renderLead}
+      />
       {isCreating && <NewLeadSheet onCreate={onSelect} onClose={() => setIsCreating(false)} />}
     </>
   );

@@ -21,7 +21,8 @@ interface ProjectPickerProps {
 export function ProjectPicker({ selectedProjectId, onSelect }: ProjectPickerProps): ReactNode {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const projectsQuery = useProjects({ searchQuery: useDebouncedValue(searchText) });
+  const searchQuery = useDebouncedValue(searchText);
+  const projectsQuery = useProjects({ searchQuery });
 
   const renderProject = useCallback(
     (project: ProjectSummary) => (
@@ -46,6 +47,7 @@ export function ProjectPicker({ selectedProjectId, onSelect }: ProjectPickerProp
         />
       </ListToolbar>
       <PagedList
+        key={searchQuery}
         query={projectsQuery}
         emptyState={<NoSearchResults onClear={() => setSearchText('')} />}
         renderItem={renderProject}

@@ -20,7 +20,8 @@ export function ChoosePartnerScreen({
 }: ScreenProps<'ChoosePartner'>): ReactNode {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const partnersQuery = usePartners({ searchQuery: useDebouncedValue(searchText) });
+  const searchQuery = useDebouncedValue(searchText);
+  const partnersQuery = usePartners({ searchQuery });
 
   const renderPartner = useCallback(
     (partner: MemberReference) => (
@@ -40,6 +41,7 @@ export function ChoosePartnerScreen({
         <SearchField label={t('dealSplit.search')} value={searchText} onChange={setSearchText} />
       </ListToolbar>
       <PagedList
+        key={searchQuery}
         query={partnersQuery}
         layout="grouped"
         emptyState={<NoSearchResults onClear={() => setSearchText('')} />}

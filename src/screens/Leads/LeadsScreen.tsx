@@ -22,7 +22,10 @@ export function LeadsScreen({ navigation }: TabScreenProps<'Leads'>): ReactNode 
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const [status, setStatus] = useState<LeadStatus>();
-  const { query, leads, counts, pendingCount, refetchList } = useLeadList(searchText, status);
+  const { query, searchQuery, leads, counts, pendingCount, refetchList } = useLeadList(
+    searchText,
+    status,
+  );
   // Without the error, the queued leads would look like the member's whole list.
   const hasOnlyQueuedLeads = query.isLoadingError && leads.length > 0;
 
@@ -75,8 +78,8 @@ export function LeadsScreen({ navigation }: TabScreenProps<'Leads'>): ReactNode 
         <UnreadableLeadsNotice />
       </ListToolbar>
       <PagedList
-        // A new key scrolls the list of another status to its top.
-        key={status}
+        // A new key scrolls the list of another status or search to its top.
+        key={JSON.stringify([status, searchQuery])}
         query={query}
         items={leads}
         header={hasOnlyQueuedLeads ? <QueryFallback query={query} skeleton={null} /> : undefined}

@@ -62,7 +62,7 @@ export function NetworkScreen(): ReactNode {
         <OfferFilterChips filters={filters} onChange={setFilters} />
       </ListToolbar>
       <PagedList
-        key={scope}
+        key={JSON.stringify([scope, filters])}
         query={offersQuery}
         emptyState={emptyState}
         skeleton={<CardListSkeleton imageSize={0} />}

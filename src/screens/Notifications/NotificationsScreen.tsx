@@ -84,6 +84,7 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
     <Screen header={<ScreenHeader title={t('notifications.title')} trailing={settingsButton} />}>
       <NotificationToolbar isUnreadOnly={isUnreadOnly} onChange={setIsUnreadOnly} />
       <PagedList
+        key={String(isUnreadOnly)}
         query={notificationsQuery}
         renderItem={renderNotification}
         emptyState={emptyState}

@@ -65,6 +65,7 @@ export function MyQuotesScreen({ navigation }: ScreenProps<'MyQuotes'>): ReactNo
         />
       </ListToolbar>
       <PagedList
+        key={searchQuery}
         query={quotesQuery}
         emptyState={emptyState}
         skeleton={<CardListSkeleton imageSize={QUOTE_THUMBNAIL_SIZE} />}

@@ -9,6 +9,7 @@ import { useLeadCounts, useLeads } from '@/queries/leads';
 
 interface LeadList {
   query: ReturnType<typeof useLeads>;
+  searchQuery: string;
   leads: ListedLead[];
   counts: LeadCounts | undefined;
   pendingCount: number;
@@ -33,6 +34,7 @@ export function useLeadList(searchText: string, status: LeadStatus | undefined):
   );
   return {
     query,
+    searchQuery,
     leads: [...unsavedLeads, ...savedLeads],
     counts: savedCounts && {
       ...savedCounts,

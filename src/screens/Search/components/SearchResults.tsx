@@ -69,7 +69,7 @@ export const SearchResults = memo(function SearchResults({
       previewRows: data && flattenPages(data).slice(0, PREVIEW_ROW_COUNT).map(renderRow),
       list: (
         <PagedList
-          key={scope}
+          key={JSON.stringify([scope, searchQuery])}
           layout="grouped"
           query={query}
           renderItem={renderRow}
