@@ -1,4 +1,5 @@
 import type { LeadListItem } from '@moftah/api-client';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useCallback, useState } from 'react';
@@ -7,10 +8,12 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { EmptyState, NoSearchResults } from '@/components/EmptyState';
+import { Notice } from '@/components/Notice';
 import { PagedList } from '@/components/PagedList';
 import { RadioCard } from '@/components/RadioCard';
 import { ListToolbar } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
+import { useLeadQueue } from '@/contexts/LeadQueueContext';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { formatPhone } from '@/lib/phone';
 import { useLeads } from '@/queries/leads';
@@ -26,6 +29,7 @@ interface LeadPickerProps {
 export function LeadPicker({ selectedLeadId, onSelect }: LeadPickerProps): ReactNode {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
+  const hasPendingLeads = useLeadQueue().queuedLeads.length > 0;
   const [isCreating, setIsCreating] = useState(false);
   const searchQuery = useDebouncedValue(searchText);
   const leadsQuery = useLeads({ searchQuery });
@@ -68,6 +72,7 @@ export function LeadPicker({ selectedLeadId, onSelect }: LeadPickerProps): React
           size="compact"
           onPress={() => setIsCreating(true)}
         />
+        {hasPendingLeads && <Notice icon={CloudUpload} message={t('leadPicker.pendingNotice')} />}
       </ListToolbar>
       <PagedList
         key={searchQuery}
