@@ -1,3 +1,4 @@
+import type { DealCounts, LeadStatus } from '@moftah/api-client';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
@@ -15,8 +16,9 @@ import type { VisitParamList } from './routes/visits';
 export type TabParamList = {
   Home: undefined;
   Inventory: InventoryTabParams | undefined;
-  Leads: undefined;
-  Deals: undefined;
+  // The filters are params, so that opening the tab from another screen resets them.
+  Leads: { status?: LeadStatus } | undefined;
+  Deals: { filter: keyof DealCounts } | undefined;
   Network: undefined;
 };
 

@@ -1,7 +1,6 @@
 import type { DealCounts, DealSummary } from '@moftah/api-client';
-import { useNavigation } from '@react-navigation/native';
 import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
-import { type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -15,6 +14,7 @@ import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/TabHeader';
 import { STAGE_STEPS } from '@/lib/deals';
 import { formatNumber } from '@/lib/numbers';
+import type { TabScreenProps } from '@/navigation/types';
 import { useDealCounts, useDeals } from '@/queries/deals';
 import { useEarnings } from '@/queries/earnings';
 import { globalStyles } from '@/theme';
@@ -26,10 +26,10 @@ type DealFilter = keyof DealCounts;
 
 const FILTERS: DealFilter[] = ['active', ...STAGE_STEPS, 'cancelled'];
 
-export function DealsScreen(): ReactNode {
+export function DealsScreen({ navigation, route }: TabScreenProps<'Deals'>): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const [filter, setFilter] = useState<DealFilter>('active');
+  const filter = route.params?.filter ?? 'active';
+  const setFilter = (value: DealFilter): void => navigation.setParams({ filter: value });
   const dealsQuery = useDeals(filter === 'active' ? { isActive: true } : { stage: filter });
   const { data: counts } = useDealCounts();
   const { data: earnings } = useEarnings();

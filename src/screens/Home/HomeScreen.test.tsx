@@ -28,7 +28,7 @@ test.each([
   ['Open leads', 'Leads'],
   ['Active deals', 'Deals'],
   ['Profile', 'Profile'],
-  ['Register a client', 'New lead'],
+  ['Add a lead', 'New lead'],
 ])('%s opens %s', async (controlName, expectedHeading) => {
   await renderApp({ session: await server.createMemberSession() });
 

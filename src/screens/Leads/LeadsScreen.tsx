@@ -18,10 +18,12 @@ import { LeadStatusChips } from './components/LeadStatusChips';
 import { UnreadableLeadsNotice } from './components/UnreadableLeadsNotice';
 import { useLeadList } from './hooks/useLeadList';
 
-export function LeadsScreen({ navigation }: TabScreenProps<'Leads'>): ReactNode {
+export function LeadsScreen({ navigation, route }: TabScreenProps<'Leads'>): ReactNode {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const [status, setStatus] = useState<LeadStatus>();
+  const status = route.params?.status;
+  const setStatus = (value: LeadStatus | undefined): void =>
+    navigation.setParams({ status: value });
   const { query, searchQuery, leads, counts, pendingCount, refetchList } = useLeadList(
     searchText,
     status,
