@@ -12,6 +12,7 @@ from tests.factories.media import upload_file
 from tests.factories.members import create_member
 from tests.support.api import get_error
 from tests.support.database import read_all_rows
+from tests.support.notified_members import list_notified_member_ids
 
 PERSONAL_DATA = {
     "email": "rana@example.com",
@@ -73,6 +74,16 @@ async def test_deletion_removes_an_undelivered_cil_letter(client, session, membe
     await delete_member()
 
     assert await list_tables_matching(session, "ezzat|mona adel") == []
+
+
+async def test_deleted_member_gets_no_notification(admin_client, session, member, delete_member):
+    lead = await create_lead(session, owner_id=member.id, source="assigned")
+    body = {"ownerId": str((await create_member(session)).id), "currentOwnerId": str(member.id)}
+    await delete_member()
+
+    (await admin_client.post(f"/admin/leads/{lead.id}/reassign", json=body)).raise_for_status()
+
+    assert await list_notified_member_ids(session, "lead_unassigned") == []
 
 
 async def test_deleted_member_gets_no_new_deal(admin_client, session, member, delete_member):
