@@ -10,7 +10,7 @@ from moftah.cils.errors import CilConflictError, CilNotActiveError
 from moftah.cils.models import Cil, CilStatus
 from moftah.cils.schemas import CilQuery, CilSummary
 from moftah.core.clock import get_now
-from moftah.core.errors import NotFoundError
+from moftah.core.errors import RecordNotFoundError
 from moftah.core.pagination import Page, fetch_page
 from moftah.core.records import build_per_row_exists
 from moftah.leads.models import Lead
@@ -71,7 +71,7 @@ async def get_cil(
         statement = statement.with_for_update(of=Cil)
     cil = await session.scalar(statement)
     if cil is None:
-        raise NotFoundError(f"Cil with id={cil_id} does not exist")
+        raise RecordNotFoundError(Cil, cil_id)
     return cil
 
 

@@ -26,7 +26,7 @@ from moftah.cobroke.schemas import (
     OfferSummary,
 )
 from moftah.core.database import AnySelect
-from moftah.core.errors import NotFoundError
+from moftah.core.errors import RecordNotFoundError
 from moftah.core.pagination import MAX_PAGE_SIZE, Page, fetch_page
 from moftah.core.text import build_search_key
 from moftah.deals.models import Deal, DealSplit
@@ -95,7 +95,7 @@ async def get_offer_detail(
     statement = select_offer_rows(viewer_id).where(CoBrokeOffer.id == offer_id, *conditions)
     row = (await session.execute(statement)).one_or_none()
     if row is None:
-        raise NotFoundError(f"CoBrokeOffer with id={offer_id} does not exist")
+        raise RecordNotFoundError(CoBrokeOffer, offer_id)
     summary = build_offer_summary(row, viewer_id=viewer_id)
     requests = await list_pending_requests(session, offer_id) if summary.is_poster else []
     return OfferDetail(

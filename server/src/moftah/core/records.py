@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Exists, literal_column, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from moftah.core.errors import NotFoundError
+from moftah.core.errors import RecordNotFoundError
 from moftah.core.models import Entity
 
 EntityT = TypeVar("EntityT", bound=Entity)
@@ -30,7 +30,7 @@ async def get_record(
         )
     record = await session.scalar(statement)
     if record is None:
-        raise NotFoundError(f"{model.__name__} with id={record_id} does not exist")
+        raise RecordNotFoundError(model, record_id)
     return record
 
 

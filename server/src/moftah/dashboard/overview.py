@@ -2,21 +2,21 @@
 
 from datetime import datetime, time
 
-from dateutil.relativedelta import relativedelta
-from sqlalchemy import ColumnElement, Date, SQLColumnExpression, func, literal, select, union_all
+from sqlalchemy import ColumnElement, SQLColumnExpression, func, literal, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from moftah.applications.models import REVIEW_PERIOD, Application, ApplicationStatus
 from moftah.cils.models import Cil, CilStatus
-from moftah.core.clock import CAIRO, get_cairo_date, get_now
+from moftah.core.clock import CAIRO, get_now
 from moftah.dashboard.admin_schemas import AdminQueues, MonthlyPayouts, StageTotals
+from moftah.deals.lists import PAYOUT_STATUS_TIME
 from moftah.deals.models import Deal, DealStage, PayoutStatus
+from moftah.deals.months import build_month_column, list_chart_months
 from moftah.members.models import Member
 from moftah.sheets.health import ATTENTION_HEALTH_VALUES, select_sources
 from moftah.sheets.models import SheetRun, SheetRunStatus, SheetSource
 from moftah.sheets.schemas import SheetSourceHealth, SheetSourceSummary
 
-PAYOUT_MONTH_COUNT = 12
 MAX_SHEET_PROBLEM_COUNT = 10
 PROBLEM_HEALTH_VALUES = [
     health.value for health in (*ATTENTION_HEALTH_VALUES, SheetSourceHealth.STALE)
@@ -83,14 +83,9 @@ async def list_stage_totals(session: AsyncSession) -> list[StageTotals]:
 
 
 async def list_monthly_payouts(session: AsyncSession) -> list[MonthlyPayouts]:
-    """Return the last PAYOUT_MONTH_COUNT months, oldest first."""
-    current_month = get_cairo_date().replace(day=1)
-    months = [current_month - relativedelta(months=age) for age in range(PAYOUT_MONTH_COUNT)]
-    start_time = datetime.combine(months[-1], time.min, CAIRO)
-    status_time = func.coalesce(Deal.paid_at, Deal.invoiced_at, Deal.reserved_at)
-    month_column = (
-        func.date_trunc("month", func.timezone(CAIRO.key, status_time)).cast(Date).label("month")
-    )
+    months = list_chart_months()
+    start_time = datetime.combine(months[0], time.min, CAIRO)
+    month_column = build_month_column(PAYOUT_STATUS_TIME)
     payout_sum = func.sum(Deal.payout_egp)
     status_sums = [
         func.coalesce(payout_sum.filter(Deal.payout_status == status), 0).label(f"{status}_egp")
@@ -98,8 +93,8 @@ async def list_monthly_payouts(session: AsyncSession) -> list[MonthlyPayouts]:
     ]
     rows = await session.execute(
         select(month_column, payout_sum.label("total_egp"), *status_sums)
-        .where(Deal.payout_status.is_not(None), status_time >= start_time)
+        .where(Deal.payout_status.is_not(None), start_time <= PAYOUT_STATUS_TIME)
         .group_by(month_column)
     )
     payouts_by_month = {row.month: MonthlyPayouts.model_validate(row) for row in rows}
-    return [payouts_by_month.get(month, MonthlyPayouts(month=month)) for month in reversed(months)]
+    return [payouts_by_month.get(month, MonthlyPayouts(month=month)) for month in months]

@@ -1,12 +1,11 @@
 """The console's lists of all deals and payouts, newest deal first."""
 
-import re
-
 from sqlalchemy import ColumnElement, or_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from moftah.catalog.models import Project
 from moftah.core.pagination import Page
+from moftah.core.search import build_number_condition
 from moftah.core.text import build_search_key
 from moftah.deals.admin_schemas import AdminDeal, AdminDealQuery, AdminPayoutQuery
 from moftah.deals.lists import build_payout_condition, build_stage_conditions
@@ -16,9 +15,6 @@ from moftah.deals.views import build_admin_deal
 from moftah.inventory.models import Unit
 from moftah.leads.models import Lead
 from moftah.members.models import Member
-
-# The search key of a deal number such as "D-1001" or "1001".
-DEAL_NUMBER_PATTERN = re.compile(r"d?(\d{1,9})")
 
 
 async def list_all_deals(session: AsyncSession, query: AdminDealQuery) -> Page[AdminDeal]:
@@ -45,12 +41,10 @@ async def fetch_admin_page(
 
 
 def build_search_condition(search_key: str) -> ColumnElement[bool]:
-    conditions = [
+    return or_(
         Deal.owner.has(Member.search_key.contains(search_key)),
         Deal.lead.has(Lead.search_key.contains(search_key)),
         Deal.unit.has(Unit.search_key.contains(search_key)),
         Deal.unit.has(Unit.project.has(Project.search_key.contains(search_key))),
-    ]
-    if number_match := DEAL_NUMBER_PATTERN.fullmatch(search_key):
-        conditions.append(Deal.number == int(number_match[1]))
-    return or_(*conditions)
+        build_number_condition(search_key, Deal.number, prefix="D-"),
+    )

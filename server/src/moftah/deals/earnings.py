@@ -2,16 +2,13 @@
 
 from uuid import UUID
 
-from dateutil.relativedelta import relativedelta
-from sqlalchemy import Date, bindparam, cast, func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from moftah.core.clock import CAIRO, get_cairo_date
 from moftah.core.database import fetch_rows
 from moftah.deals.models import ACTIVE_DEAL_STAGES, Deal, DealSplit, PayoutStatus
+from moftah.deals.months import build_month_column, list_chart_months
 from moftah.deals.schemas import Earnings, EarningsTotals, MonthlyEarnings
-
-CHART_MONTH_COUNT = 12
 
 # The fields of EarningsTotals and active_deal_count, for the parameter member_id.
 SELECT_SHARE_TOTALS = (
@@ -42,18 +39,15 @@ async def get_earnings_totals(session: AsyncSession, *, member_id: UUID) -> Earn
 
 
 async def list_monthly_earnings(session: AsyncSession, *, member_id: UUID) -> list[MonthlyEarnings]:
-    """Return the paid shares of the last CHART_MONTH_COUNT months in Cairo, oldest first."""
-    paid_month = cast(func.date_trunc("month", func.timezone(CAIRO.key, Deal.paid_at)), Date)
+    paid_month = build_month_column(Deal.paid_at)
     rows = await session.execute(
-        select(paid_month.label("month"), func.sum(DealSplit.amount_egp))
+        select(paid_month, func.sum(DealSplit.amount_egp))
         .select_from(Deal)
         .join(Deal.splits)
         .where(DealSplit.member_id == member_id, Deal.payout_status == PayoutStatus.PAID)
-        .group_by("month")
+        .group_by(paid_month)
     )
     totals = dict(rows.all())
-    current_month = get_cairo_date().replace(day=1)
-    months = [current_month - relativedelta(months=offset) for offset in range(CHART_MONTH_COUNT)]
     return [
-        MonthlyEarnings(month=month, paid_egp=totals.get(month, 0)) for month in reversed(months)
+        MonthlyEarnings(month=month, paid_egp=totals.get(month, 0)) for month in list_chart_months()
     ]

@@ -11,6 +11,9 @@ from moftah.deals.records import STAGE_RANK, build_participant_condition, fetch_
 from moftah.deals.schemas import DealCounts, DealQuery, DealSummary, PayoutQuery
 from moftah.deals.views import build_deal_summary
 
+# When a payout reached its current status.
+PAYOUT_STATUS_TIME = func.coalesce(Deal.paid_at, Deal.invoiced_at, Deal.reserved_at)
+
 
 def build_stage_conditions(query: DealQuery) -> list[ColumnElement[bool]]:
     conditions: list[ColumnElement[bool]] = []
@@ -48,7 +51,7 @@ async def list_payouts(
         build_participant_condition(member_id),
         build_payout_condition(query),
         query=query,
-        sort_columns=[func.coalesce(Deal.paid_at, Deal.invoiced_at, Deal.reserved_at), Deal.id],
+        sort_columns=[PAYOUT_STATUS_TIME, Deal.id],
         build_item=lambda deal: build_deal_summary(deal, viewer_id=member_id),
     )
 

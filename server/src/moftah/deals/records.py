@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, selectinload
 
 from moftah.catalog.models import Project
-from moftah.core.errors import NotFoundError
+from moftah.core.errors import RecordNotFoundError
 from moftah.core.pagination import ItemT, Page, PageQuery, SortColumn, join_to_page, load_page
 from moftah.deals.models import ACTIVE_DEAL_STAGES, Deal, DealSplit
 from moftah.inventory.models import Unit
@@ -82,5 +82,5 @@ async def get_deal(session: AsyncSession, deal_id: UUID, *conditions: ColumnElem
         select_deals(Deal.id == deal_id, *conditions).execution_options(populate_existing=True)
     )
     if deal is None:
-        raise NotFoundError(f"Deal with id={deal_id} does not exist")
+        raise RecordNotFoundError(Deal, deal_id)
     return deal
