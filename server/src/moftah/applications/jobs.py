@@ -6,7 +6,7 @@ from moftah.applications.models import REJECTION_RETENTION, Application, Applica
 from moftah.core.clock import get_now
 from moftah.core.jobs import Job, JobContext
 from moftah.media.models import MediaFile
-from moftah.media.service import delete_unreferenced_media, remove_files
+from moftah.media.service import erase_unreferenced_media
 
 
 async def erase_rejected_applications(context: JobContext) -> None:
@@ -20,9 +20,10 @@ async def erase_rejected_applications(context: JobContext) -> None:
             )
             .returning(Application.document_id)
         )
-        media_ids = await delete_unreferenced_media(session, MediaFile.id.in_(document_ids.all()))
-        # Before the commit, so that the next run repeats an interrupted removal.
-        await remove_files(context.settings.media_directory, media_ids)
+        is_document = MediaFile.id.in_(document_ids.all())
+    await erase_unreferenced_media(
+        context.session_factory, context.settings.media_directory, is_document
+    )
 
 
 JOBS = [Job(erase_rejected_applications, interval=timedelta(hours=1))]

@@ -1,10 +1,9 @@
 """The gallery of a project. Callers lock the project's row."""
 
-from collections.abc import Sequence
 from pathlib import Path
 from uuid import UUID
 
-from sqlalchemy import any_, exists
+from sqlalchemy import ColumnElement, any_, exists
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from moftah.catalog.admin_schemas import MAX_PHOTO_COUNT
@@ -12,7 +11,7 @@ from moftah.catalog.errors import PhotosChangedError, TooManyPhotosError
 from moftah.catalog.models import Project
 from moftah.core.errors import NotFoundError
 from moftah.media.models import MediaFile, MediaPurpose
-from moftah.media.service import delete_unreferenced_media, store_image
+from moftah.media.service import store_image
 
 
 async def add_photo(
@@ -44,7 +43,7 @@ def remove_photo(project: Project, photo_id: UUID) -> None:
     project.photo_ids = [other_id for other_id in project.photo_ids if other_id != photo_id]
 
 
-async def delete_unused_photos(session: AsyncSession, photo_ids: list[UUID]) -> Sequence[UUID]:
-    """Delete those of photo_ids that no gallery lists. Pass the returned ids to remove_files."""
+def build_unused_photos_condition(photo_ids: list[UUID]) -> ColumnElement[bool]:
+    """Return a condition for those of photo_ids that no gallery lists."""
     is_in_gallery = exists().where(MediaFile.id == any_(Project.photo_ids))
-    return await delete_unreferenced_media(session, MediaFile.id.in_(photo_ids), ~is_in_gallery)
+    return MediaFile.id.in_(photo_ids) & ~is_in_gallery

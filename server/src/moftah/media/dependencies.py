@@ -1,20 +1,25 @@
-from collections.abc import Callable, Sequence
+from collections.abc import Callable
 from typing import Annotated
-from uuid import UUID
 
-from fastapi import BackgroundTasks, Depends
+from fastapi import BackgroundTasks, Depends, Request
+from sqlalchemy import ColumnElement
 
 from moftah.core.dependencies import AppSettings
-from moftah.media.service import remove_files
+from moftah.media.service import erase_unreferenced_media
 
-FileRemover = Callable[[Sequence[UUID]], None]
+MediaEraser = Callable[[ColumnElement[bool]], None]
 
 
-async def get_file_remover(background_tasks: BackgroundTasks, settings: AppSettings) -> FileRemover:
+async def get_media_eraser(
+    request: Request, background_tasks: BackgroundTasks, settings: AppSettings
+) -> MediaEraser:
     """A background task runs after the commit, so a rollback loses no file."""
-    return lambda media_ids: background_tasks.add_task(
-        remove_files, settings.media_directory, media_ids
+    return lambda condition: background_tasks.add_task(
+        erase_unreferenced_media,
+        request.app.state.session_factory,
+        settings.media_directory,
+        condition,
     )
 
 
-DeferredFileRemover = Annotated[FileRemover, Depends(get_file_remover)]
+DeferredMediaEraser = Annotated[MediaEraser, Depends(get_media_eraser)]

@@ -11,6 +11,7 @@ import aiofiles.os
 from sqlalchemy import ColumnElement, delete, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from moftah.core.database import SessionFactory
 from moftah.core.files import write_file_durably
 from moftah.core.models import Base
 from moftah.media.errors import UnknownUploadError, UnsupportedFileTypeError
@@ -100,26 +101,25 @@ async def require_upload(
         )
 
 
-async def delete_unreferenced_media(
-    session: AsyncSession, *conditions: ColumnElement[bool]
-) -> Sequence[UUID]:
-    """Delete the rows that meet conditions and that no foreign key references.
-
-    Pass the returned ids to remove_files.
-    """
+async def erase_unreferenced_media(
+    session_factory: SessionFactory, media_directory: Path, *conditions: ColumnElement[bool]
+) -> None:
+    """Delete the rows that meet conditions and that no foreign key references, and their files."""
     referencing_columns = [
         foreign_key.parent
         for table in Base.metadata.tables.values()
         for foreign_key in table.foreign_keys
         if foreign_key.column.table is MediaFile.__table__
     ]
-    media_ids = await session.scalars(
-        delete(MediaFile)
-        .where(*conditions)
-        .where(*(~exists().where(column == MediaFile.id) for column in referencing_columns))
-        .returning(MediaFile.id)
-    )
-    return media_ids.all()
+    async with session_factory.begin() as session:
+        media_ids = await session.scalars(
+            delete(MediaFile)
+            .where(*conditions)
+            .where(*(~exists().where(column == MediaFile.id) for column in referencing_columns))
+            .returning(MediaFile.id)
+        )
+        # Before the commit, so that delete_unused_uploads completes an interrupted removal.
+        await remove_files(media_directory, media_ids.all())
 
 
 async def remove_files(media_directory: Path, media_ids: Sequence[UUID]) -> None:

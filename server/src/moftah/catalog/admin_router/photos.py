@@ -9,7 +9,7 @@ from moftah.catalog.admin_schemas import ProjectPhotoOrder
 from moftah.core.dependencies import AppSettings, DatabaseSession
 from moftah.inventory.projects import get_admin_project_detail
 from moftah.inventory.schemas import AdminProjectDetail
-from moftah.media.dependencies import DeferredFileRemover
+from moftah.media.dependencies import DeferredMediaEraser
 
 router = APIRouter(prefix="/projects/{project_id}/photos")
 
@@ -44,9 +44,9 @@ async def remove_project_photo(
     photo_id: UUID,
     audit: Audit,
     session: DatabaseSession,
-    remove_files: DeferredFileRemover,
+    erase_media: DeferredMediaEraser,
 ) -> AdminProjectDetail:
     photos.remove_photo(project, photo_id)
-    remove_files(await photos.delete_unused_photos(session, [photo_id]))
+    erase_media(photos.build_unused_photos_condition([photo_id]))
     audit.write_record("project_photo.removed", project.id, {"name": project.name})
     return await get_admin_project_detail(session, project_id=project.id)

@@ -12,7 +12,7 @@ from moftah.core.dependencies import DatabaseSession
 from moftah.core.pagination import Page
 from moftah.inventory.projects import get_admin_project_detail, search_projects
 from moftah.inventory.schemas import AdminProjectDetail
-from moftah.media.dependencies import DeferredFileRemover
+from moftah.media.dependencies import DeferredMediaEraser
 
 router = APIRouter(prefix="/projects")
 
@@ -58,10 +58,10 @@ async def delete_project(
     project: LockedProject,
     audit: Audit,
     session: DatabaseSession,
-    remove_files: DeferredFileRemover,
+    erase_media: DeferredMediaEraser,
 ) -> None:
     await service.delete_project(session, project)
-    remove_files(await photos.delete_unused_photos(session, project.photo_ids))
+    erase_media(photos.build_unused_photos_condition(project.photo_ids))
     audit.write_record("project.deleted", project.id, {"name": project.name})
 
 

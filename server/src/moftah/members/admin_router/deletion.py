@@ -5,9 +5,8 @@ from fastapi import APIRouter
 from moftah.auth.auditing import Audit
 from moftah.core.dependencies import DatabaseSession
 from moftah.domains import import_domain_modules
-from moftah.media.dependencies import DeferredFileRemover
+from moftah.media.dependencies import DeferredMediaEraser
 from moftah.media.models import MediaFile
-from moftah.media.service import delete_unreferenced_media
 from moftah.members import service
 from moftah.members.schemas import AdminMember
 
@@ -30,7 +29,7 @@ async def complete_member_deletion(
     member_id: UUID,
     audit: Audit,
     session: DatabaseSession,
-    remove_files: DeferredFileRemover,
+    erase_media: DeferredMediaEraser,
 ) -> AdminMember:
     """Erase the personal data of a member who requested it. Deals and payouts remain."""
     service.require_deletion_request(await service.lock_member(session, member_id))
@@ -40,6 +39,6 @@ async def complete_member_deletion(
     service.anonymize_member(member)
 
     is_owned = MediaFile.owner_account_id == member.account_id
-    remove_files(await delete_unreferenced_media(session, is_owned))
+    erase_media(is_owned)
     audit.write_record("member.deleted", member_id)
     return AdminMember.model_validate(member)
