@@ -10,10 +10,15 @@ import { useUnits } from '@/queries/units';
 
 import { UnitList } from './UnitList';
 
+interface UnitPickerProps {
+  initialSearchText?: string;
+  onSelect: (unit: UnitSummary) => void;
+}
+
 /** The step of a wizard that chooses an available unit. */
-export function UnitPicker({ onSelect }: { onSelect: (unit: UnitSummary) => void }): ReactNode {
+export function UnitPicker({ initialSearchText = '', onSelect }: UnitPickerProps): ReactNode {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState('');
+  const [searchText, setSearchText] = useState(initialSearchText);
   const searchQuery = useDebouncedValue(searchText);
   const unitsQuery = useUnits({ searchQuery });
 

@@ -61,16 +61,26 @@ export function StartDealScreen({ navigation, route }: ScreenProps<'StartDeal'>)
       error={wizard.step === 'review' && createDeal.error}
       primaryAction={primaryActions[wizard.step]}
     >
-      <CurrentStep draft={draft} />
+      <CurrentStep draft={draft} projectName={route.params.projectName} />
     </WizardScreen>
   );
 }
 
-function CurrentStep({ draft }: { draft: DealDraft }): ReactNode {
+function CurrentStep({
+  draft,
+  projectName,
+}: {
+  draft: DealDraft;
+  projectName?: string;
+}): ReactNode {
   const { t } = useTranslation();
   const { step } = draft.wizard;
 
-  if (step === 'unit') return <UnitPicker onSelect={(unit) => draft.selectUnit(unit.id)} />;
+  if (step === 'unit') {
+    return (
+      <UnitPicker initialSearchText={projectName} onSelect={({ id }) => draft.selectUnit(id)} />
+    );
+  }
   if (step === 'client') {
     return <LeadPicker selectedLeadId={draft.leadId} onSelect={draft.selectLead} />;
   }

@@ -11,10 +11,10 @@ function createOffer(fields: Record<string, unknown> = {}) {
 }
 
 /** Creates a have_client offer with one pending request, and the poster's lead Mona Adel. */
-async function createRequestedOffer() {
+async function createRequestedOffer(offerFields: Record<string, unknown> = {}) {
   const poster = await server.createMemberSession();
   const requester = await server.createMemberSession({ fullName: 'Tarek Amin' });
-  const offer = await createOffer({ posterId: poster.member.id });
+  const offer = await createOffer({ posterId: poster.member.id, ...offerFields });
   const request = await server.callFactory('cobroke/create_offer_request', {
     offerId: offer.id,
     requesterId: requester.member.id,
@@ -136,6 +136,16 @@ test('shows a match without a deal as waiting, with a way to call', async () => 
 
   expect(await screen.findByText(/next deal that you start for Mona Adel/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Call' })).toBeOnTheScreen();
+});
+
+test("starts the deal of a waiting match with a search for the offer's project", async () => {
+  const project = await server.callFactory('catalog/create_project', { name: 'Lotus Park' });
+  await openOwnOffer((await createRequestedOffer({ projectId: project.id })).poster);
+  await acceptRequestForMona();
+
+  await pressControl('Start deal');
+
+  expect(await screen.findByRole('searchbox')).toHaveDisplayValue('Lotus Park');
 });
 
 test('shows the split on the active deal of a match', async () => {

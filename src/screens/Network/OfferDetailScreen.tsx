@@ -40,8 +40,8 @@ export function OfferDetailScreen({ navigation, route }: ScreenProps<'OfferDetai
       return <Button label={t('offerRequest.pickUp')} onPress={pickUpOffer} />;
     }
     if (offer.matchStatus === 'waiting') {
-      const leadId = offer.match?.lead?.id;
-      const startDeal = (): void => navigation.navigate('StartDeal', { leadId });
+      const params = { leadId: offer.match?.lead?.id, projectName: offer.project?.name };
+      const startDeal = (): void => navigation.navigate('StartDeal', params);
       return <Button label={t('startDeal.title')} onPress={startDeal} />;
     }
     return null;
