@@ -6,6 +6,7 @@ from uuid import UUID
 from fastapi import APIRouter, Depends, Query, UploadFile
 
 from moftah.auth.auditing import Audit
+from moftah.auth.upload_route import AdminUploadRoute
 from moftah.catalog.service import create_project
 from moftah.core.dependencies import DatabaseSession
 from moftah.core.models import JsonObject
@@ -25,7 +26,7 @@ from moftah.sheets.schemas import (
     SheetSourceUpdate,
 )
 
-router = APIRouter(tags=["admin-sheets"])
+router = APIRouter(tags=["admin-sheets"], route_class=AdminUploadRoute)
 
 
 async def lock_source(source_id: UUID, session: DatabaseSession) -> SheetSource:

@@ -3,6 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter, UploadFile
 
 from moftah.auth.auditing import Audit
+from moftah.auth.upload_route import AdminUploadRoute
 from moftah.catalog import photos
 from moftah.catalog.admin_router.dependencies import LockedProject
 from moftah.catalog.admin_schemas import ProjectPhotoOrder
@@ -11,7 +12,7 @@ from moftah.inventory.projects import get_admin_project_detail
 from moftah.inventory.schemas import AdminProjectDetail
 from moftah.media.dependencies import DeferredMediaEraser
 
-router = APIRouter(prefix="/projects/{project_id}/photos")
+router = APIRouter(prefix="/projects/{project_id}/photos", route_class=AdminUploadRoute)
 
 
 @router.post("", status_code=201)
