@@ -10,4 +10,9 @@ async def test_request_without_an_upgrade_gets_426(anonymous_client):
 async def test_openapi_document_lists_the_event_types(app):
     schema = app.openapi()["components"]["schemas"]["RealtimeEventType"]
 
-    assert schema["enum"] == ["launch.created", "notification.created", "deal.updated"]
+    assert schema["enum"] == [
+        "launch.created",
+        "launch.ended",
+        "notification.created",
+        "deal.updated",
+    ]
