@@ -54,8 +54,11 @@ export function PagedList<Item extends { id: string }>({
     />
   );
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+  async function loadNextPage(): Promise<void> {
+    if (!query.hasNextPage || query.isFetchingNextPage) return;
+    // The list reports its end only once, so the page waits for a refetch instead of being skipped.
+    if (query.isFetching) await query.refetch({ cancelRefetch: false });
+    await query.fetchNextPage({ cancelRefetch: false });
   }
 
   return (

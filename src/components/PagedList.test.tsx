@@ -1,0 +1,59 @@
+/** A host element keeps the identity of its props until its component renders again. */
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { fillField, openTab, pressControl, renderApp } from '@test/renderApp';
+import { server } from '@test/server';
+
+async function openInventory(unitCount: number) {
+  await server.callFactory('inventory/create_units', { unitCount });
+  await renderApp({ session: await server.createMemberSession() });
+  await openTab('Inventory');
+}
+
+async function renderAppWithLead() {
+  const session = await server.createMemberSession();
+  await server.callFactory('leads/create_lead', { ownerId: session.member.id, name: 'Mona Adel' });
+  await renderApp({ session });
+}
+
+test('typing in the unit search renders no existing row', async () => {
+  await openInventory(1);
+  const { props } = await screen.findByText('EGP 1,000,001');
+
+  fireEvent.changeText(screen.getByLabelText('Project, developer or unit code'), 'u');
+
+  expect(screen.getByText('EGP 1,000,001').props).toBe(props);
+});
+
+test('typing in the lead search renders no existing row', async () => {
+  await renderAppWithLead();
+  await openTab('Leads');
+  const { props } = await screen.findByText('Mona Adel');
+
+  fireEvent.changeText(screen.getByLabelText('Name or phone'), 'm');
+
+  expect(screen.getByText('Mona Adel').props).toBe(props);
+});
+
+test('typing in the global search renders no existing row', async () => {
+  await renderAppWithLead();
+  await pressControl('Search');
+  await fillField('Unit, project or lead', 'mon');
+  const { props } = await screen.findByText('Mona Adel');
+
+  fireEvent.changeText(screen.getByLabelText('Unit, project or lead'), 'mona');
+
+  expect(screen.getByText('Mona Adel').props).toBe(props);
+});
+
+test('loading the next page renders no existing row', async () => {
+  await openInventory(31);
+  fireEvent.scroll(await screen.findByText('EGP 1,000,001'), {
+    nativeEvent: { contentOffset: { x: 0, y: 2_700 } },
+  });
+  const { props } = screen.getByText('EGP 1,000,030');
+
+  await screen.findByText('EGP 1,000,031');
+
+  expect(screen.getByText('EGP 1,000,030').props).toBe(props);
+});
