@@ -93,8 +93,10 @@ export async function cacheCreatedLead(queryClient: QueryClient, lead: LeadSumma
     );
     return { ...data, pages };
   });
-  void queryClient.invalidateQueries({ queryKey: [rootKeys.leads] });
+  const leadsRefetch = queryClient.invalidateQueries({ queryKey: [rootKeys.leads] });
   void queryClient.invalidateQueries({ queryKey: [rootKeys.home] });
+  // Without a cached list, a lead that left the queue now would vanish until the list has loaded.
+  if (!queryClient.getQueryData(UNFILTERED_LIST_KEY)) await leadsRefetch;
 }
 
 export function useCreateLead(): UseMutationResult<LeadSummary, Error, LeadCreate> {
