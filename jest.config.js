@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const path = require('node:path');
 
 const UNTRANSPILED_PACKAGES = [
@@ -38,7 +39,7 @@ function createProject(platform, testMatch) {
 module.exports = {
   globalSetup: '<rootDir>/test/startServers.ts',
   globalTeardown: '<rootDir>/test/stopServers.ts',
-  maxWorkers: 2,
+  maxWorkers: Math.min(3, availableParallelism()),
   testTimeout: 120_000,
   projects: [
     createProject('ios', ['<rootDir>/{src,test}/**/*.test.ts?(x)']),
