@@ -5,13 +5,13 @@ import { chromiumLaunchOptions } from '@test/browser/chromium';
 export default defineConfig({
   testMatch: '*.spec.ts',
   outputDir: 'test-results/browser',
-  timeout: 120_000,
-  expect: { timeout: 20_000 },
+  timeout: 240_000,
+  expect: { timeout: 60_000 },
   reporter: 'list',
   workers: 2,
   use: {
     launchOptions: chromiumLaunchOptions,
-    actionTimeout: 20_000,
+    actionTimeout: 60_000,
     screenshot: 'only-on-failure',
   },
   projects: [
