@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { PixelRatio, StyleSheet, Text, type TextProps } from 'react-native';
 
 import { isRightToLeft } from '@/i18n';
+import { insertNoBreakSpaces } from '@/lib/lineBreaks';
 import { containsArabic } from '@/lib/text';
 import {
   ARABIC_LINE_HEIGHT_RATIO,
@@ -28,12 +29,12 @@ export function AppText({
   weight,
   align = 'start',
   style,
+  children,
   ...textProps
 }: AppTextProps): ReactNode {
   const { fontSize } = typography[variant];
-  const isArabic =
-    isRightToLeft() ||
-    (typeof textProps.children === 'string' && containsArabic(textProps.children));
+  const isString = typeof children === 'string';
+  const isArabic = isRightToLeft() || (isString && containsArabic(children));
   return (
     <Text
       maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, MAX_FONT_SIZE / fontSize)}
@@ -46,7 +47,9 @@ export function AppText({
         style,
       ]}
       {...textProps}
-    />
+    >
+      {isString ? insertNoBreakSpaces(children, PixelRatio.getFontScale()) : children}
+    </Text>
   );
 }
 

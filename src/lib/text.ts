@@ -5,6 +5,8 @@ const FIRST_STRONG_ISOLATE = '\u2068';
 const POP_ISOLATE = '\u2069';
 const RIGHT_TO_LEFT_MARK = '\u200f';
 
+export const PART_SEPARATOR = ' · ';
+
 /** Keeps a phone number or a unit code in left-to-right order inside Arabic text. */
 export function isolateLeftToRight(text: string): string {
   return isRightToLeft() ? `${LEFT_TO_RIGHT_ISOLATE}${text}${POP_ISOLATE}` : text;
@@ -26,9 +28,11 @@ function isBidirectional(text: string): boolean {
 /** Joins the non-empty parts with middle dots, in the reading order of the app's language. */
 export function joinParts(parts: (string | false | null | undefined)[]): string {
   const presentParts = parts.filter((part): part is string => Boolean(part));
-  if (!isBidirectional(presentParts.join())) return presentParts.join(' · ');
+  if (!isBidirectional(presentParts.join())) return presentParts.join(PART_SEPARATOR);
 
-  const text = presentParts.map((part) => FIRST_STRONG_ISOLATE + part + POP_ISOLATE).join(' · ');
+  const text = presentParts
+    .map((part) => FIRST_STRONG_ISOLATE + part + POP_ISOLATE)
+    .join(PART_SEPARATOR);
   return isRightToLeft() && text ? RIGHT_TO_LEFT_MARK + text : text;
 }
 
@@ -44,5 +48,6 @@ export function getInitials(name: string): string {
     .split(/\s+/)
     .map((word) => [...word][0] ?? '');
   const initialCount = containsArabic(name) ? 1 : 2;
-  return initials.slice(0, initialCount).join('').toUpperCase();
+  // The isolated form of heh looks like the digit five; a tatweel selects its initial form.
+  return initials.slice(0, initialCount).join('').toUpperCase().replace('ه', 'هـ');
 }

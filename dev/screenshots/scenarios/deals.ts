@@ -54,6 +54,7 @@ scenario('deals and earnings', async ({ app }) => {
   await app.fillField(t('dealSplit.field'), '70');
   await app.captureScreen('deals-split-full');
   await app.pressControl(t('common.back'));
+  await app.captureScreen('deals-discard');
   await app.pressControl(t('common.discard'));
   await app.pressControl(t('common.back'));
   await app.pressControl(t('common.back'));

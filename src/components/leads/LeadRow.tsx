@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
 import { ContactIconButtons } from '@/components/ContactButtons';
 import { Touchable } from '@/components/Touchable';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { translateErrorCode } from '@/lib/errors';
 import type { ListedLead } from '@/lib/leads';
 import { formatCompactNumber } from '@/lib/numbers';
@@ -13,9 +14,6 @@ import { joinParts } from '@/lib/text';
 import { globalStyles, spacing } from '@/theme';
 
 import { LeadBadges } from './LeadBadges';
-
-// Below this width, at the default font scale, the avatar would make a phone number wrap.
-const MIN_WIDTH_WITH_AVATAR = 350;
 
 interface LeadRowProps {
   lead: ListedLead;
@@ -31,12 +29,12 @@ function formatSubtitle({ interest, phone, budgetEgp }: ListedLead): string {
 
 /** A row of a RowGroup or a grouped PagedList, with Call and WhatsApp at its end. */
 export function LeadRow({ lead, onPress }: LeadRowProps): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrowWindow = useIsNarrowWindow();
   const rejectionCode = lead.queueEntry?.rejectionCode;
   return (
     <View style={[globalStyles.row, styles.row]}>
       <Touchable onPress={onPress} style={styles.summary}>
-        {width / fontScale >= MIN_WIDTH_WITH_AVATAR && <Avatar name={lead.name} />}
+        {!isNarrowWindow && <Avatar name={lead.name} />}
         <View style={globalStyles.fill}>
           <AppText variant="title" numberOfLines={2}>
             {lead.name}

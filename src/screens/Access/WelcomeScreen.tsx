@@ -13,6 +13,7 @@ import { Button } from '@/components/Button';
 import { Logo } from '@/components/Logo';
 import { Notice } from '@/components/Notice';
 import { useSession } from '@/contexts/SessionContext';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { translateErrorCode } from '@/lib/errors';
 import type { ScreenProps } from '@/navigation/types';
 import { colors, globalStyles, spacing } from '@/theme';
@@ -24,6 +25,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
   const { t } = useTranslation();
   const { terminationCode } = useSession();
   const isFocused = useIsFocused();
+  const isNarrowWindow = useIsNarrowWindow();
 
   return (
     <View style={styles.screen}>
@@ -31,7 +33,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
       <Image source={welcomeImage} style={styles.backdrop} />
       <LinearGradient
         colors={[colors.overlay.backdrop, colors.overlay.transparent, colors.background.inverse]}
-        locations={[0, 0.3, 0.98]}
+        locations={isNarrowWindow ? [0, 0.2, 0.85] : [0, 0.3, 0.98]}
         style={styles.backdrop}
       />
       <SafeAreaView style={globalStyles.fill}>
@@ -44,7 +46,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
             <LanguageToggle />
           </View>
           <View style={globalStyles.stack}>
-            <AppText role="heading" variant="display" color="inverse">
+            <AppText role="heading" variant={isNarrowWindow ? 'amount' : 'display'} color="inverse">
               {t('welcome.headline')}
             </AppText>
             <AppText color="inverseSecondary" style={styles.message}>

@@ -89,7 +89,7 @@ test('removing the Available chip lists sold units too', async () => {
 test('Clear filters restores the list after a search without results', async () => {
   await createUnit({ code: 'UNIT-1' });
   await openInventory();
-  await fillField('Project, developer or unit code', 'unknown');
+  await fillField('Project, developer or unit', 'unknown');
 
   await pressControl('Clear filters');
 

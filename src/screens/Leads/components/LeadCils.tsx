@@ -6,6 +6,7 @@ import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { TextButton } from '@/components/TextButton';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import type { useCils } from '@/queries/cils';
 
 import { formatCilProgress, getCilAppearance } from '../cilPresentation';
@@ -15,6 +16,7 @@ import { PagedRowGroup } from './PagedRowGroup';
 export function LeadCils({ query }: { query: ReturnType<typeof useCils> }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrowWindow = useIsNarrowWindow();
 
   if (query.isLoadingError) {
     return (
@@ -35,7 +37,7 @@ export function LeadCils({ query }: { query: ReturnType<typeof useCils> }): Reac
               : cil.project.name
           }
           subtitle={formatCilProgress(cil)}
-          leading={<IconTile {...getCilAppearance(cil)} />}
+          leading={!isNarrowWindow && <IconTile {...getCilAppearance(cil)} />}
           trailing={<CilBadge cil={cil} />}
           onPress={() => navigation.navigate('CilDetail', { cilId: cil.id })}
         />

@@ -13,10 +13,13 @@ import { Touchable } from '@/components/Touchable';
 import { MatchingPlanSummary } from '@/components/units/MatchingPlanSummary';
 import { StaleBadge } from '@/components/units/StaleBadge';
 import { UnitChangeBadges } from '@/components/units/UnitChangeBadges';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { formatEgp } from '@/lib/numbers';
 import { isolateLeftToRight, joinParts } from '@/lib/text';
 import { formatUnitLayout, isStale } from '@/lib/units';
 import { colors, globalStyles, radius, sizes, spacing } from '@/theme';
+
+const NARROW_THUMBNAIL_SIZE = 44;
 
 interface MatchCardProps {
   leadId: string;
@@ -27,6 +30,7 @@ interface MatchCardProps {
 export function MatchCard({ leadId, unit, developers }: MatchCardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrowWindow = useIsNarrowWindow();
   const developer = developers.find(({ id }) => id === unit.developerId);
   const selection = { leadId, unitId: unit.id, planId: unit.matchingPlan?.id };
 
@@ -34,7 +38,10 @@ export function MatchCard({ leadId, unit, developers }: MatchCardProps): ReactNo
     <Card style={styles.card}>
       <View style={globalStyles.row}>
         <Touchable onPress={() => navigation.navigate('UnitDetail', selection)} style={styles.unit}>
-          <Thumbnail url={unit.thumbnailUrl} />
+          <Thumbnail
+            url={unit.thumbnailUrl}
+            size={isNarrowWindow ? NARROW_THUMBNAIL_SIZE : undefined}
+          />
           <View style={globalStyles.fill}>
             <AppText variant="title" numberOfLines={2}>
               {unit.projectName}

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
 import { useMember } from '@/contexts/SessionContext';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { formatTimeAgo } from '@/lib/dates';
 import { formatAffiliation } from '@/lib/deals';
 import { joinParts } from '@/lib/text';
@@ -19,10 +20,11 @@ interface MemberLineProps {
 
 export function MemberLine({ member, timestamp, trailing }: MemberLineProps): ReactNode {
   const { t } = useTranslation();
+  const isNarrowWindow = useIsNarrowWindow();
   const isViewer = useMember().id === member.id;
   return (
     <View style={[globalStyles.rowWrap, styles.line]}>
-      <Avatar name={member.fullName} size="small" />
+      {!(isNarrowWindow && trailing) && <Avatar name={member.fullName} size="small" />}
       <View style={styles.names}>
         <AppText variant="caption" weight="semibold" numberOfLines={2}>
           {isViewer ? t('dealSplit.you') : member.fullName}

@@ -1,0 +1,18 @@
+import { PART_SEPARATOR } from './text';
+
+const NO_BREAK_SPACE = '\u00a0';
+/** The character count that fits the narrowest text column at a font scale of 1. */
+const MAX_UNBROKEN_LENGTH = 18;
+const QUANTITY_PATTERN = /EGP [\d,]+|\d[\d,]* [a-z\u0621-\u064a]+/gi;
+
+/** Prevents a line break inside a short quantity ("145 m²") or a short part of joinParts. */
+export function insertNoBreakSpaces(text: string, fontScale: number): string {
+  const replaceSpaces = (phrase: string): string =>
+    phrase.length * fontScale <= MAX_UNBROKEN_LENGTH
+      ? phrase.replace(/ /g, NO_BREAK_SPACE)
+      : phrase;
+
+  const spacedText = text.replace(QUANTITY_PATTERN, replaceSpaces);
+  if (!spacedText.includes(PART_SEPARATOR)) return spacedText;
+  return spacedText.split(PART_SEPARATOR).map(replaceSpaces).join(PART_SEPARATOR);
+}
