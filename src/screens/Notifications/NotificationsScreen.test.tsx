@@ -24,7 +24,10 @@ test('groups notifications by their day in Cairo', async () => {
 
   const headings = await screen.findAllByRole('heading', { name: /2020/ });
 
-  expect(headings.map((heading) => heading.props.children)).toEqual(['9 Feb 2020', '8 Feb 2020']);
+  expect(headings.map((heading) => heading.props.children)).toEqual([
+    '9\u00a0Feb 2020',
+    '8\u00a0Feb 2020',
+  ]);
 });
 
 test('Unread hides read notifications', async () => {
