@@ -9,6 +9,8 @@ import { API_PORT } from '../scripts/ports';
 
 const API_URL = `http://localhost:${API_PORT}`;
 const ANIMATION_TIMEOUT_MS = 400;
+// Expo overlays its Fast Refresh indicator on the app when a file in the project changes.
+const SCREENSHOT_CSS = '.__expo_fast_refresh { display: none !important }';
 
 type Role = Parameters<Page['getByRole']>[0];
 
@@ -93,7 +95,8 @@ export class PreviewDriver {
     await this.page.waitForTimeout(ANIMATION_TIMEOUT_MS);
     await expect.poll(() => this.pendingRequests.size, { timeout: 30_000 }).toBe(0);
     await this.page.waitForTimeout(ANIMATION_TIMEOUT_MS);
-    await this.page.screenshot({ path: `${this.outputDirectory}/${name}.png` });
+    const path = `${this.outputDirectory}/${name}.png`;
+    await this.page.screenshot({ path, style: SCREENSHOT_CSS });
   }
 
   private async routeRequests(
