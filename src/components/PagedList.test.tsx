@@ -20,7 +20,7 @@ test('typing in the unit search renders no existing row', async () => {
   await openInventory(1);
   const { props } = await screen.findByText('EGP 1,000,001');
 
-  fireEvent.changeText(screen.getByLabelText('Project, developer or unit code'), 'u');
+  fireEvent.changeText(screen.getByLabelText('Project, developer or unit'), 'u');
 
   expect(screen.getByText('EGP 1,000,001').props).toBe(props);
 });
