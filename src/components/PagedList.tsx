@@ -1,5 +1,5 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -23,6 +23,8 @@ interface PagedListProps<Item> {
   /** `cards` spaces the items apart; `grouped` draws them as the rows of one card. */
   layout?: 'cards' | 'grouped';
   bottomInset?: number;
+  /** A new value scrolls to the top. Unlike `key`, it does not cancel a press on a row. */
+  scrollResetKey?: string;
   /** Replaces the query's refetch, for a screen that refreshes more than the list. */
   onRefresh?: () => Promise<unknown>;
 }
@@ -37,12 +39,18 @@ export function PagedList<Item extends { id: string }>({
   header,
   layout = 'cards',
   bottomInset = spacing.lg,
+  scrollResetKey,
   onRefresh = query.refetch,
 }: PagedListProps<Item>): ReactNode {
   const refreshProps = usePullToRefresh(onRefresh);
   const data = getDisplayableData(query);
   const isLoaded = data !== undefined && !query.isPlaceholderData;
   const rows = useMemo(() => items ?? flattenPages(data), [items, data]);
+  const listRef = useRef<FlashListRef<Item>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
 
   const renderRow: ListRenderItem<Item> = ({ item, index }) => (
     <PagedListRow
@@ -63,6 +71,7 @@ export function PagedList<Item extends { id: string }>({
 
   return (
     <FlashList
+      ref={listRef}
       data={rows}
       keyExtractor={(item) => item.id}
       renderItem={renderRow}

@@ -75,7 +75,7 @@ export function LeadPicker({ selectedLeadId, onSelect }: LeadPickerProps): React
         {hasPendingLeads && <Notice icon={CloudUpload} message={t('leadPicker.pendingNotice')} />}
       </ListToolbar>
       <PagedList
-        key={searchQuery}
+        scrollResetKey={searchQuery}
         query={leadsQuery}
         emptyState={emptyState}
         renderItem={renderLead}

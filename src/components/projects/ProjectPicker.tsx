@@ -47,7 +47,7 @@ export function ProjectPicker({ selectedProjectId, onSelect }: ProjectPickerProp
         />
       </ListToolbar>
       <PagedList
-        key={searchQuery}
+        scrollResetKey={searchQuery}
         query={projectsQuery}
         emptyState={<NoSearchResults onClear={() => setSearchText('')} />}
         renderItem={renderProject}

@@ -41,7 +41,7 @@ export function ChoosePartnerScreen({
         <SearchField label={t('dealSplit.search')} value={searchText} onChange={setSearchText} />
       </ListToolbar>
       <PagedList
-        key={searchQuery}
+        scrollResetKey={searchQuery}
         query={partnersQuery}
         layout="grouped"
         emptyState={<NoSearchResults onClear={() => setSearchText('')} />}

@@ -80,8 +80,9 @@ export function LeadsScreen({ navigation, route }: TabScreenProps<'Leads'>): Rea
         <UnreadableLeadsNotice />
       </ListToolbar>
       <PagedList
-        // A new key scrolls the list of another status or search to its top.
-        key={JSON.stringify([status, searchQuery])}
+        // A new key scrolls the list of another status to its top.
+        key={status}
+        scrollResetKey={searchQuery}
         query={query}
         items={leads}
         header={hasOnlyQueuedLeads ? <QueryFallback query={query} skeleton={null} /> : undefined}

@@ -65,7 +65,7 @@ export function MyQuotesScreen({ navigation }: ScreenProps<'MyQuotes'>): ReactNo
         />
       </ListToolbar>
       <PagedList
-        key={searchQuery}
+        scrollResetKey={searchQuery}
         query={quotesQuery}
         emptyState={emptyState}
         skeleton={<CardListSkeleton imageSize={QUOTE_THUMBNAIL_SIZE} />}
