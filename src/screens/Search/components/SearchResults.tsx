@@ -69,7 +69,8 @@ export const SearchResults = memo(function SearchResults({
       previewRows: data && flattenPages(data).slice(0, PREVIEW_ROW_COUNT).map(renderRow),
       list: (
         <PagedList
-          key={JSON.stringify([scope, searchQuery])}
+          key={scope}
+          scrollResetKey={searchQuery}
           layout="grouped"
           query={query}
           renderItem={renderRow}
