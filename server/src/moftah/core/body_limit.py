@@ -6,6 +6,7 @@ from collections.abc import Mapping
 from starlette.datastructures import Headers
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
+from moftah.core.error_handlers import render_error
 from moftah.core.errors import PayloadTooLargeError
 
 MEGABYTE = 1024 * 1024
@@ -25,12 +26,17 @@ class BodyLimitMiddleware:
             await self.app(scope, receive, send)
             return
 
+        try:
+            self.check_size(scope["path"], int(Headers(scope=scope).get("content-length", 0)))
+        except PayloadTooLargeError as error:
+            await render_error(error.status_code, error.build_response())(scope, receive, send)
+            return
+
+        # A chunked body declares no length.
         received_bytes = 0
 
         async def receive_within_limit() -> Message:
             nonlocal received_bytes
-            declared_bytes = int(Headers(scope=scope).get("content-length", 0))
-            self.check_size(scope["path"], declared_bytes)
             message = await receive()
             received_bytes += len(message.get("body", b""))
             self.check_size(scope["path"], received_bytes)
