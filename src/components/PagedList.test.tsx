@@ -1,4 +1,5 @@
 /** A host element keeps the identity of its props until its component renders again. */
+import { httpClient } from '@moftah/api-client';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { fillField, openTab, pressControl, renderApp } from '@test/renderApp';
@@ -14,6 +15,24 @@ async function renderAppWithLead() {
   const session = await server.createMemberSession();
   await server.callFactory('leads/create_lead', { ownerId: session.member.id, name: 'Mona Adel' });
   await renderApp({ session });
+}
+
+async function scrollToLastUnit() {
+  fireEvent.scroll(await screen.findByText('EGP 1,000,001'), {
+    nativeEvent: { contentOffset: { x: 0, y: 2_700 } },
+  });
+}
+
+/** Resolves at the first request for a later page, which is never sent. */
+function blockNextPageRequest() {
+  return new Promise<void>((resolve) => {
+    const interceptorId = httpClient.interceptors.request.use((config) => {
+      if (!config.params?.cursor) return config;
+      httpClient.interceptors.request.eject(interceptorId);
+      resolve();
+      return new Promise(() => {});
+    });
+  });
 }
 
 test('typing in the unit search renders no existing row', async () => {
@@ -48,12 +67,21 @@ test('typing in the global search renders no existing row', async () => {
 
 test('loading the next page renders no existing row', async () => {
   await openInventory(31);
-  fireEvent.scroll(await screen.findByText('EGP 1,000,001'), {
-    nativeEvent: { contentOffset: { x: 0, y: 2_700 } },
-  });
+  await scrollToLastUnit();
   const { props } = screen.getByText('EGP 1,000,030');
 
   await screen.findByText('EGP 1,000,031');
 
   expect(screen.getByText('EGP 1,000,030').props).toBe(props);
+});
+
+test('loads the next page after a refetch cancels its request', async () => {
+  await openInventory(31);
+  const blockedRequest = blockNextPageRequest();
+  await scrollToLastUnit();
+  await blockedRequest;
+
+  fireEvent(screen.getByText('EGP 1,000,030'), 'refresh');
+
+  expect(await screen.findByText('EGP 1,000,031')).toBeOnTheScreen();
 });

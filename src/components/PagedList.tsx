@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'r
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { useEndReachedHandler } from '@/hooks/useEndReachedHandler';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { flattenPages, getDisplayableData, type PagedQuery } from '@/lib/paging';
 import { colors, spacing } from '@/theme';
@@ -43,6 +44,7 @@ export function PagedList<Item extends { id: string }>({
   onRefresh = query.refetch,
 }: PagedListProps<Item>): ReactNode {
   const refreshProps = usePullToRefresh(onRefresh);
+  const handleEndReached = useEndReachedHandler(query);
   const data = getDisplayableData(query);
   const isLoaded = data !== undefined && !query.isPlaceholderData;
   const rows = useMemo(() => items ?? flattenPages(data), [items, data]);
@@ -62,13 +64,6 @@ export function PagedList<Item extends { id: string }>({
     />
   );
 
-  async function loadNextPage(): Promise<void> {
-    if (!query.hasNextPage || query.isFetchingNextPage) return;
-    // The list reports its end only once, so the page waits for a refetch instead of being skipped.
-    if (query.isFetching) await query.refetch({ cancelRefetch: false });
-    await query.fetchNextPage({ cancelRefetch: false });
-  }
-
   return (
     <FlashList
       ref={listRef}
@@ -80,7 +75,7 @@ export function PagedList<Item extends { id: string }>({
         isLoaded ? emptyState : <QueryFallback query={query} skeleton={skeleton} />
       }
       ListFooterComponent={<NextPageStatus query={query} />}
-      onEndReached={loadNextPage}
+      onEndReached={handleEndReached}
       onEndReachedThreshold={1}
       // FlashList would otherwise keep a row that is inserted at the top out of view.
       maintainVisibleContentPosition={{ disabled: true }}

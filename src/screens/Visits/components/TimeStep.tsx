@@ -10,6 +10,7 @@ import { ScreenScrollView } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
 import { CardListSkeleton } from '@/components/Skeleton';
 import { FreeSeatCount } from '@/components/visits/FreeSeatCount';
+import { useEndReachedHandler } from '@/hooks/useEndReachedHandler';
 import { formatTime, formatWeekdayAndDate, getCairoDate } from '@/lib/dates';
 import { flattenPages } from '@/lib/paging';
 import type { OpenSlotsQuery } from '@/queries/visits';
@@ -46,10 +47,7 @@ export function TimeStep({
   const { t } = useTranslation();
   const days = useMemo(() => groupSlotsByDay(flattenPages(slotsQuery.data)), [slotsQuery.data]);
   const selectedDay = selectedSlot && days.find((day) => day.includes(selectedSlot));
-
-  function loadLaterDays(): void {
-    if (slotsQuery.hasNextPage) void slotsQuery.fetchNextPage({ cancelRefetch: false });
-  }
+  const handleEndReached = useEndReachedHandler(slotsQuery);
 
   return (
     <ScreenScrollView onRefresh={slotsQuery.refetch}>
@@ -83,7 +81,7 @@ export function TimeStep({
             days={days}
             selectedDay={selectedDay}
             onSelect={([firstSlot]) => onSelectSlot(firstSlot.id)}
-            onEndReached={loadLaterDays}
+            onEndReached={handleEndReached}
           />
           {selectedDay.map((slot) => (
             <RadioCard
