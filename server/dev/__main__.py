@@ -3,12 +3,14 @@
 import asyncio
 import logging
 from datetime import timedelta
+from functools import partial
 
 import psycopg
 import typer
 import uvicorn
 from fastapi.middleware.cors import CORSMiddleware
 from sqlalchemy import make_url
+from sqlalchemy.exc import NoResultFound
 
 from dev.database import create_database_if_missing
 from dev.demo.loader import load_demo_data
@@ -16,7 +18,8 @@ from dev.demo.sheets import make_developer_stale
 from dev.settings import API_PORT, build_settings
 from dev.stand_ins import run_stand_ins
 from moftah.app import create_app
-from moftah.core.commands import exit_with_error, open_command_transaction
+from moftah.core.command_transaction import run_transaction
+from moftah.core.commands import exit_with_error
 from moftah.core.logging import configure_logging
 from moftah.domains import import_domain_modules
 from moftah.migrations.runner import upgrade_database
@@ -68,14 +71,13 @@ def run_worker() -> None:
 @cli.command()
 def set_last_synced(developer_name: str, hours_ago: float) -> None:
     """Take a developer's sheet off the sheet host and set its lastSyncedAt."""
-
-    async def update_developer() -> None:
-        async with open_command_transaction(build_settings()) as session:
-            await make_developer_stale(
-                session, developer_name=developer_name, age=timedelta(hours=hours_ago)
-            )
-
-    asyncio.run(update_developer())
+    age = timedelta(hours=hours_ago)
+    try:
+        run_transaction(
+            build_settings(), partial(make_developer_stale, developer_name=developer_name, age=age)
+        )
+    except NoResultFound:
+        exit_with_error(f"No developer has name={developer_name}")
 
 
 if __name__ == "__main__":

@@ -1,3 +1,6 @@
+import subprocess
+import sys
+
 import pytest
 
 from tests.factories.members import create_account
@@ -48,3 +51,14 @@ async def test_create_admin_reports_a_database_that_is_not_migrated(run_command)
 
     assert result.exit_code == 1
     assert "run `moftah migrate`" in result.stderr
+
+
+@pytest.mark.parametrize(
+    "module_name", ["moftah.cli", "moftah.sheets.commands", "moftah.sheets.importing.isolation"]
+)
+def test_module_loads_no_server_library(module_name):
+    script = f"import sys, {module_name}; print(*sys.modules)"
+
+    module_names = subprocess.check_output([sys.executable, "-c", script], text=True).split()
+
+    assert {"fastapi", "sqlalchemy", "psycopg"}.intersection(module_names) == set()

@@ -10,7 +10,7 @@ from dev.demo.units import FEATURED_UNITS
 from dev.settings import LOOPBACK_HOST, SHEET_DIRECTORY, SHEET_HOST_PORT
 from moftah.alerts.jobs import send_unit_alerts
 from moftah.alerts.service import save_search
-from moftah.inventory.models import UnitType
+from moftah.inventory.enums import UnitType
 from moftah.inventory.schemas import UnitFilters
 from moftah.leads.models import Lead
 from moftah.sheets.jobs import sync_due_sources

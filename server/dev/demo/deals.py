@@ -18,7 +18,8 @@ from moftah.deals.schemas import DealCreate, StageUpdate
 from moftah.deals.service import create_deal
 from moftah.deals.splits import set_share
 from moftah.deals.stages import cancel_deal, change_stage
-from moftah.inventory.models import Unit, UnitStatus
+from moftah.inventory.enums import UnitStatus
+from moftah.inventory.models import Unit
 from moftah.leads.models import Lead
 from moftah.members.models import Admin
 from moftah.notifications.models import Notification

@@ -4,7 +4,8 @@ from sqlalchemy import select
 
 from dev.demo.context import DemoContext
 from moftah.catalog.models import PaymentPlan
-from moftah.inventory.models import Unit, UnitStatus
+from moftah.inventory.enums import UnitStatus
+from moftah.inventory.models import Unit
 from moftah.leads.models import Lead
 from moftah.quotes.schemas import QuoteCreate
 from moftah.quotes.service import create_quote

@@ -13,10 +13,11 @@ from moftah import health
 from moftah.auth import admin_router as admin_auth
 from moftah.auth.dependencies import require_admin
 from moftah.console import CONSOLE_PATH, create_console_app
-from moftah.core.body_limit import MEGABYTE, BodyLimitMiddleware
+from moftah.core.body_limit import BodyLimitMiddleware
 from moftah.core.database import create_database_engine, create_session_factory
 from moftah.core.error_handlers import register_error_handlers
 from moftah.core.errors import ErrorResponse
+from moftah.core.files import MEGABYTE
 from moftah.core.logging import AccessLogMiddleware, configure_logging
 from moftah.core.settings import Settings
 from moftah.domains import import_domain_modules

@@ -1,4 +1,7 @@
-"""The `moftah` command."""
+"""The `moftah` command.
+
+Each subcommand imports its implementation when it runs, so that it loads only what it needs.
+"""
 
 import asyncio
 import json
@@ -6,17 +9,15 @@ from pathlib import Path
 from typing import Annotated
 
 import typer
-import uvicorn
-from sqlalchemy.exc import OperationalError
-
-from moftah.app import create_api
-from moftah.core.commands import exit_with_error, load_settings
-from moftah.core.logging import configure_logging
-from moftah.domains import import_domain_modules
-from moftah.migrations.runner import upgrade_database
-from moftah.worker import run_jobs
 
 MAX_WEBSOCKET_MESSAGE_BYTES = 4096
+
+PrivateKeyOption = Annotated[
+    Path, typer.Option(envvar="MOFTAH_UPDATE_PRIVATE_KEY", exists=True, dir_okay=False)
+]
+CertificateOption = Annotated[
+    Path, typer.Option(envvar="MOFTAH_UPDATE_CERTIFICATE", exists=True, dir_okay=False)
+]
 
 cli = typer.Typer(
     help="Run and operate the Moftah server.",
@@ -24,9 +25,6 @@ cli = typer.Typer(
     add_completion=False,
     pretty_exceptions_enable=False,
 )
-import_domain_modules("models")
-for module in import_domain_modules("commands"):
-    cli.add_typer(module.commands)
 
 
 @cli.command("serve")
@@ -39,6 +37,10 @@ def serve_api(
     ] = "127.0.0.1",
 ) -> None:
     """Serve the HTTP API, the WebSocket, media, app updates and the admin console."""
+    import uvicorn
+
+    from moftah.core.commands import load_settings
+
     load_settings()  # Report invalid settings once, before the processes start.
     uvicorn.run(
         "moftah.app:create_app_from_environment",
@@ -58,6 +60,10 @@ def serve_api(
 @cli.command("worker")
 def run_worker() -> None:
     """Run the periodic jobs: sheet sync, reminders, expiry, mail and push."""
+    from moftah.core.commands import load_settings
+    from moftah.core.logging import configure_logging
+    from moftah.worker import run_jobs
+
     settings = load_settings()
     configure_logging()
     asyncio.run(run_jobs(settings))
@@ -66,6 +72,11 @@ def run_worker() -> None:
 @cli.command("migrate")
 def migrate_database() -> None:
     """Upgrade the database at DATABASE_URL to the current schema."""
+    from sqlalchemy.exc import OperationalError
+
+    from moftah.core.commands import exit_with_error, load_settings
+    from moftah.migrations.runner import upgrade_database
+
     try:
         upgrade_database(load_settings().database_url)
     except OperationalError as error:
@@ -74,7 +85,65 @@ def migrate_database() -> None:
 
 
 @cli.command()
+def create_admin(
+    email: Annotated[str, typer.Option(prompt=True)],
+    full_name: Annotated[str, typer.Option(prompt=True)],
+    password: Annotated[
+        str,
+        typer.Option(
+            prompt=True, hide_input=True, confirmation_prompt=True, envvar="MOFTAH_ADMIN_PASSWORD"
+        ),
+    ],
+) -> None:
+    """Create an account that can sign in to the admin console."""
+    from moftah.auth import commands
+
+    commands.create_admin(email=email, full_name=full_name, password=password)
+
+
+@cli.command()
+def check_sheet(
+    file: Annotated[Path, typer.Argument(help="An xlsx, xls, ods, CSV, TSV or JSON file.")],
+    column_options: Annotated[
+        list[str] | None,
+        typer.Option(
+            "--column",
+            metavar="FIELD=HEADER",
+            help="Read FIELD, such as code, price or area, from the column HEADER.",
+        ),
+    ] = None,
+    is_json: Annotated[bool, typer.Option("--json", help="Print every unit as JSON.")] = False,
+) -> None:
+    """Show how an availability sheet would be read. Needs no settings and no database."""
+    from moftah.sheets import commands
+
+    commands.check_sheet(file, column_options=column_options or [], is_json=is_json)
+
+
+@cli.command()
+def publish_update(
+    export_directory: Path, private_key: PrivateKeyOption, certificate: CertificateOption
+) -> None:
+    """Sign the app export in EXPORT_DIRECTORY and offer it to phones."""
+    from moftah.updates import commands, signing
+
+    commands.publish_update(export_directory, signing.KeyPaths(private_key, certificate))
+
+
+@cli.command()
+def roll_back_update(
+    runtime_version: str, private_key: PrivateKeyOption, certificate: CertificateOption
+) -> None:
+    """Return phones of RUNTIME_VERSION to the previous update, or to the store build's bundle."""
+    from moftah.updates import commands, signing
+
+    commands.roll_back_update(runtime_version, signing.KeyPaths(private_key, certificate))
+
+
+@cli.command()
 def export_openapi(output_path: Path) -> None:
     """Write the OpenAPI document to OUTPUT_PATH. Needs no settings and no database."""
+    from moftah.app import create_api
+
     document = json.dumps(create_api().openapi(), indent=2, ensure_ascii=False)
     output_path.write_text(f"{document}\n", encoding="utf-8")

@@ -31,7 +31,7 @@ DOMAIN_NAMES = (
 
 
 def import_domain_modules(
-    module_name: Literal["models", "router", "admin_router", "jobs", "commands", "erasure"],
+    module_name: Literal["models", "router", "admin_router", "jobs", "erasure"],
 ) -> list[ModuleType]:
     """Import module_name from every domain that has it."""
     qualified_names = (f"moftah.{domain_name}.{module_name}" for domain_name in DOMAIN_NAMES)

@@ -2,7 +2,8 @@ from datetime import date
 from decimal import Decimal
 from itertools import count
 
-from moftah.inventory.models import Unit, UnitPriceChange, UnitType
+from moftah.inventory.enums import UnitType
+from moftah.inventory.models import Unit, UnitPriceChange
 from tests.factories.base import insert_record
 from tests.factories.catalog import create_project
 

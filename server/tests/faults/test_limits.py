@@ -10,7 +10,7 @@ from zipfile import ZIP_DEFLATED, ZipFile
 
 import pytest
 
-from moftah.core.body_limit import MEGABYTE
+from moftah.core.files import MEGABYTE
 from tests.factories.media import encode_image, upload_file
 from tests.factories.sheets import create_sheet_source
 from tests.sheets.files import build_numbered_units, build_price_list, build_xlsx

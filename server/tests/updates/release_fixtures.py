@@ -32,12 +32,12 @@ def write_key_pair(directory):
     return private_key.public_key()
 
 
-def write_export(directory, *, bundle_text):
+def write_export(directory, *, bundle_text, platforms=("ios", "android")):
     """Write the layout of `expo export`; each bundle contains `<platform> <bundle_text>`."""
     (directory / "assets").mkdir(exist_ok=True)
     (directory / "assets" / "0a1b").write_bytes(b"font")
     file_metadata = {}
-    for platform in ("ios", "android"):
+    for platform in platforms:
         (directory / f"{platform}.hbc").write_text(f"{platform} {bundle_text}")
         assets = [{"path": "assets/0a1b", "ext": "ttf"}]
         file_metadata[platform] = {"bundle": f"{platform}.hbc", "assets": assets}

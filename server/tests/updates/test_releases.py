@@ -192,3 +192,12 @@ async def test_publishing_with_the_key_of_another_certificate_fails(
 
     assert result.exit_code == 1
     assert "is not the RSA key of" in result.stderr
+
+
+async def test_publishing_an_export_of_one_platform_fails(run_command, tmp_path, key_variables):
+    write_export(tmp_path, bundle_text="v1", platforms=["ios"])
+
+    result = await run_command(["publish-update", str(tmp_path)], **key_variables)
+
+    assert result.exit_code == 1
+    assert "lacks platform=android" in result.stderr

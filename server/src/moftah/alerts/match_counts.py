@@ -29,9 +29,10 @@ from moftah.alerts.models import MatchCandidate, SavedSearch
 from moftah.catalog.models import PaymentPlan, Project
 from moftah.catalog.search import build_project_term_condition
 from moftah.core.clock import get_cairo_date
+from moftah.inventory.enums import UnitStatus
 from moftah.inventory.filters import TYPES_BY_SEARCH_TERM
 from moftah.inventory.instalments import get_upfront_end_date, select_price_ceilings
-from moftah.inventory.models import Unit, UnitStatus
+from moftah.inventory.models import Unit
 
 Condition = ColumnElement[bool]
 

@@ -8,8 +8,8 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from moftah.core.error_handlers import render_error
 from moftah.core.errors import PayloadTooLargeError
+from moftah.core.files import MEGABYTE
 
-MEGABYTE = 1024 * 1024
 MAX_JSON_BODY_BYTES = MEGABYTE
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
 

@@ -1,7 +1,9 @@
-"""Writing of files that a database row is about to reference."""
+"""File sizes, and writing of files that a database row is about to reference."""
 
 import os
 from pathlib import Path
+
+MEGABYTE = 1024 * 1024
 
 
 def write_file_durably(path: Path, content: bytes) -> None:

@@ -6,7 +6,8 @@ from uuid import UUID
 
 from moftah.deals.models import ACTIVE_DEAL_STAGES, Deal, DealSplit, DealStage, PayoutStatus
 from moftah.deals.schemas import UnitConflict
-from moftah.inventory.models import Unit, UnitStatus
+from moftah.inventory.enums import UnitStatus
+from moftah.inventory.models import Unit
 
 NEXT_STAGES = dict(pairwise((*ACTIVE_DEAL_STAGES, DealStage.CLOSED)))
 

@@ -17,7 +17,8 @@ from moftah.deals.locks import lock_unit
 from moftah.deals.models import Deal, DealStage, PayoutStatus
 from moftah.deals.rules import Actor
 from moftah.deals.schemas import StageChange, StageUpdate, UnitConflict
-from moftah.inventory.models import Unit, UnitStatus
+from moftah.inventory.enums import UnitStatus
+from moftah.inventory.models import Unit
 from moftah.notifications.models import NotificationKind
 
 

@@ -31,8 +31,9 @@ from moftah.catalog.search import build_project_term_condition, split_search_ter
 from moftah.core.clock import get_cairo_date
 from moftah.core.database import AnySelect, fetch_rows
 from moftah.core.text import build_search_key
+from moftah.inventory.enums import UnitType
 from moftah.inventory.instalments import MATCHES_PAYMENT_LIMITS, select_payment_parameters
-from moftah.inventory.models import Unit, UnitType
+from moftah.inventory.models import Unit
 from moftah.inventory.schemas import UnitFilters
 
 ARABIC_TYPE_NAMES = {

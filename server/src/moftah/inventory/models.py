@@ -9,6 +9,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
 from moftah.catalog.models import Project
 from moftah.core.models import EgpColumn, Entity, InsertTimeColumn
 from moftah.core.text import build_search_key
+from moftah.inventory.enums import UnitStatus, UnitType
 
 # Every column that a search filters or sorts by.
 SEARCH_COLUMN_NAMES = (
@@ -30,22 +31,6 @@ def build_search_index(name: str, *leading_names: str) -> Index:
     """Return a covering index, from which a search finds and counts units without the table."""
     other_names = [column for column in SEARCH_COLUMN_NAMES if column not in leading_names]
     return Index(name, *leading_names, *other_names, postgresql_where=text("is_listed"))
-
-
-class UnitType(StrEnum):
-    APARTMENT = "apartment"
-    VILLA = "villa"
-    TOWNHOUSE = "townhouse"
-    DUPLEX = "duplex"
-    CHALET = "chalet"
-    OFFICE = "office"
-    RETAIL = "retail"
-
-
-class UnitStatus(StrEnum):
-    AVAILABLE = "available"
-    RESERVED = "reserved"
-    SOLD = "sold"
 
 
 class Unit(Entity):

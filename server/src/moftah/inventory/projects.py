@@ -14,7 +14,8 @@ from moftah.catalog.service import list_plans
 from moftah.core.errors import RecordNotFoundError
 from moftah.core.pagination import Page, fetch_page
 from moftah.core.text import build_search_key
-from moftah.inventory.models import Unit, UnitStatus
+from moftah.inventory.enums import UnitStatus
+from moftah.inventory.models import Unit
 from moftah.inventory.schemas import (
     AdminProjectDetail,
     ProjectDetail,

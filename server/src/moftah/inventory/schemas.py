@@ -8,7 +8,7 @@ from pydantic import Field
 from moftah.catalog.schemas import DeveloperSummary, PlanSummary, PricedPlan, ProjectSummary
 from moftah.core.pagination import Page, PageQuery
 from moftah.core.schemas import ApiModel, DecimalNumber, Egp, Name, Percent, SearchQuery
-from moftah.inventory.models import UnitStatus, UnitType
+from moftah.inventory.enums import UnitStatus, UnitType
 
 MAX_FILTER_VALUES = 100
 

@@ -12,8 +12,9 @@ from moftah.catalog.service import list_plans
 from moftah.core.clock import get_cairo_date
 from moftah.core.errors import RecordNotFoundError
 from moftah.inventory.badges import BADGE_COLUMNS
+from moftah.inventory.enums import UnitStatus
 from moftah.inventory.errors import UnitNotAvailableError, UnitNotListedError
-from moftah.inventory.models import Unit, UnitPriceChange, UnitStatus
+from moftah.inventory.models import Unit, UnitPriceChange
 from moftah.inventory.schemas import (
     UnitDetail,
     UnitFacts,

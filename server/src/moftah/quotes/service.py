@@ -13,7 +13,8 @@ from moftah.core.errors import RecordNotFoundError
 from moftah.core.pagination import Page, fetch_page
 from moftah.core.records import get_record
 from moftah.core.text import build_search_key
-from moftah.inventory.models import Unit, UnitStatus
+from moftah.inventory.enums import UnitStatus
+from moftah.inventory.models import Unit
 from moftah.inventory.schemas import UnitFacts
 from moftah.inventory.service import calculate_unit_schedule, get_unit, require_available_unit
 from moftah.leads.models import Lead

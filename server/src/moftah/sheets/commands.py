@@ -1,6 +1,5 @@
 import json
 from pathlib import Path
-from typing import Annotated
 
 import typer
 from pydantic.alias_generators import to_camel
@@ -14,24 +13,9 @@ from moftah.sheets.reading.schemas import ParsedUnit, SheetField, SheetMapping
 MAX_TABLE_ROW_COUNT = 50
 TABLE_HEADERS = ["Project", "Code", "Type", "Beds", "Floor", "Area", "Price", "Delivery", "Status"]
 
-commands = typer.Typer()
 
-
-@commands.command()
-def check_sheet(
-    file: Annotated[Path, typer.Argument(help="An xlsx, xls, ods, CSV, TSV or JSON file.")],
-    column_options: Annotated[
-        list[str] | None,
-        typer.Option(
-            "--column",
-            metavar="FIELD=HEADER",
-            help=f"Read FIELD from the column HEADER. Fields: {', '.join(SheetField)}.",
-        ),
-    ] = None,
-    is_json: Annotated[bool, typer.Option("--json", help="Print every unit as JSON.")] = False,
-) -> None:
-    """Show how an availability sheet would be read. Needs no settings and no database."""
-    mapping = SheetMapping(columns=parse_column_options(column_options or []))
+def check_sheet(file: Path, *, column_options: list[str], is_json: bool) -> None:
+    mapping = SheetMapping(columns=parse_column_options(column_options))
     try:
         check_file_size(file.stat().st_size)
         sheet = read_sheet(file.read_bytes(), ReadOptions(file_name=file.name, mapping=mapping))

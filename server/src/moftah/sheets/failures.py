@@ -2,7 +2,7 @@
 
 from enum import StrEnum
 
-from moftah.core.body_limit import MEGABYTE
+from moftah.core.files import MEGABYTE
 from moftah.sheets.limits import MAX_FILE_BYTES
 from moftah.sheets.reading.schemas import SheetLayout
 

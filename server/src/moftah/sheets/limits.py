@@ -1,4 +1,4 @@
-from moftah.core.body_limit import MEGABYTE
+from moftah.core.files import MEGABYTE
 
 MAX_FILE_BYTES = 50 * MEGABYTE
 MAX_UNPACKED_BYTES = 500 * MEGABYTE

@@ -7,7 +7,7 @@ from pydantic import Field, HttpUrl, StringConstraints, field_validator
 
 from moftah.core.pagination import PageQuery
 from moftah.core.schemas import MAX_TEXT_LENGTH, ApiModel, Name, Percent, SearchQuery
-from moftah.inventory.models import UnitStatus, UnitType
+from moftah.inventory.enums import UnitStatus, UnitType
 from moftah.sheets.failures import SheetErrorCode
 from moftah.sheets.importing.schemas import SheetReport, SheetReviewReason
 from moftah.sheets.models import SheetRunStatus, SheetRunTrigger

@@ -55,6 +55,9 @@ def store_export(
         config_json = (export_directory / "app-config.json").read_bytes()
         config = PublicAppConfig.model_validate_json(config_json)
         platforms = ExportMetadata.model_validate_json(metadata_json).file_metadata
+        # A rollback applies to both platforms, so their histories have to stay equal.
+        if missing_platforms := set(UpdatePlatform) - platforms.keys():
+            raise ReleaseError(f"{export_directory} lacks platform={', '.join(missing_platforms)}")
         return {
             platform: store_platform(export_directory, files, config=config, settings=settings)
             for platform, files in platforms.items()

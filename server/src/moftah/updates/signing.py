@@ -2,6 +2,7 @@
 
 from base64 import b64encode
 from pathlib import Path
+from typing import NamedTuple
 
 from cryptography.hazmat.primitives.asymmetric.padding import PKCS1v15
 from cryptography.hazmat.primitives.asymmetric.rsa import RSAPrivateKey
@@ -12,8 +13,14 @@ from cryptography.x509 import load_pem_x509_certificate
 from moftah.updates.errors import ReleaseError
 
 
-def load_signing_key(*, private_key_path: Path, certificate_path: Path) -> RSAPrivateKey:
+class KeyPaths(NamedTuple):
+    private_key_path: Path
+    certificate_path: Path
+
+
+def load_signing_key(key_paths: KeyPaths) -> RSAPrivateKey:
     """Return the private key, after checking that apps built with the certificate accept it."""
+    private_key_path, certificate_path = key_paths
     try:
         private_key = load_pem_private_key(private_key_path.read_bytes(), password=None)
         certificate = load_pem_x509_certificate(certificate_path.read_bytes())

@@ -4,7 +4,8 @@ from sqlalchemy import ColumnElement, func, insert, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from moftah.core.clock import get_now
-from moftah.inventory.models import Unit, UnitEvent, UnitEventKind, UnitStatus
+from moftah.inventory.enums import UnitStatus
+from moftah.inventory.models import Unit, UnitEvent, UnitEventKind
 from moftah.sheets.importing.staging import staged_changes
 
 

@@ -3,18 +3,21 @@
 import asyncio
 import gc
 import multiprocessing
+import os
 import resource
 import signal
 import sys
 from concurrent.futures.process import BrokenProcessPool, ProcessPoolExecutor
 
-from moftah.core.body_limit import MEGABYTE
+from moftah.core.files import MEGABYTE
 from moftah.sheets.failures import SheetTooLargeError
 from moftah.sheets.importing.batch import UnitBatch, build_batch
 from moftah.sheets.reading.reader import ReadOptions
 
 MAX_MEMORY_BYTES = 1_536 * MEGABYTE
 TIMEOUT_SECONDS = 300
+# Requests on the same machine go first, yet a busy machine still leaves the reader a share.
+NICENESS = 5
 
 PROCESS_CONTEXT = multiprocessing.get_context("forkserver")
 # A child imports the main script again. With its modules preloaded, it starts in milliseconds.
@@ -37,6 +40,7 @@ def run_subprocess(content: bytes, options: ReadOptions) -> UnitBatch:
 
 
 def configure_subprocess() -> None:
+    os.nice(NICENESS)
     # The process ends after one file, so collecting reference cycles would only cost time.
     gc.disable()
     # The default action of SIGALRM ends the process, also after its worker was killed.

@@ -24,7 +24,7 @@ from python_calamine import (
     SheetVisibleEnum,
 )
 
-from moftah.core.body_limit import MEGABYTE
+from moftah.core.files import MEGABYTE
 from moftah.sheets.failures import SheetTooLargeError, UnreadableFileError, check_file_size
 from moftah.sheets.limits import MAX_TAB_CELL_COUNT, MAX_UNPACKED_BYTES
 from moftah.sheets.reading.headers import HEADER_SEARCH_ROW_COUNT, HeaderScore, score_header

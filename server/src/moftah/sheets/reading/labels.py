@@ -4,7 +4,7 @@ import re
 from datetime import date, time, timedelta
 from itertools import pairwise
 
-from moftah.inventory.models import UnitType
+from moftah.inventory.enums import UnitType
 from moftah.sheets.reading import vocabulary
 from moftah.sheets.reading.numbers import parse_integer
 from moftah.sheets.reading.text import Cell, format_label, normalize_digits, split_words

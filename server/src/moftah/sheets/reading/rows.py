@@ -5,7 +5,7 @@ from datetime import date
 from functools import lru_cache
 from typing import NamedTuple
 
-from moftah.inventory.models import UnitStatus, UnitType
+from moftah.inventory.enums import UnitStatus, UnitType
 from moftah.sheets.reading import vocabulary
 from moftah.sheets.reading.delivery import Delivery, detect_date_order, parse_delivery
 from moftah.sheets.reading.labels import parse_bedroom_count, parse_code, parse_floor, parse_type

@@ -10,7 +10,7 @@ from pydantic import Field
 
 from moftah.core.schemas import ApiModel
 from moftah.core.text import build_search_key
-from moftah.inventory.models import UnitStatus, UnitType
+from moftah.inventory.enums import UnitStatus, UnitType
 
 
 class SheetField(StrEnum):

@@ -5,7 +5,7 @@ from collections.abc import Callable, Iterable
 from importlib.resources import files
 from typing import TypeVar
 
-from moftah.inventory.models import UnitStatus, UnitType
+from moftah.inventory.enums import UnitStatus, UnitType
 from moftah.sheets.reading.schemas import SheetField
 from moftah.sheets.reading.text import build_phrase_key
 
