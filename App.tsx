@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AppErrorBoundary } from '@/components/AppErrorBoundary';
+import { OverlayProvider } from '@/contexts/OverlayContext';
 import { QueryProvider } from '@/contexts/QueryProvider';
 import { ServicesContext } from '@/contexts/ServicesContext';
 import { SessionProvider } from '@/contexts/SessionContext';
@@ -20,13 +21,15 @@ export function App({ services }: { services: AppServices }): ReactNode {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar style="dark" />
         <AppErrorBoundary>
-          <ToastProvider>
-            <SessionProvider>
-              <QueryProvider>
-                <RootNavigator />
-              </QueryProvider>
-            </SessionProvider>
-          </ToastProvider>
+          <OverlayProvider>
+            <ToastProvider>
+              <SessionProvider>
+                <QueryProvider>
+                  <RootNavigator />
+                </QueryProvider>
+              </SessionProvider>
+            </ToastProvider>
+          </OverlayProvider>
         </AppErrorBoundary>
       </SafeAreaProvider>
     </ServicesContext>

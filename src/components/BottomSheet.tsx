@@ -36,8 +36,7 @@ function animateToOpenPosition(offset: Animated.Value): void {
 /**
  * A modal sheet that is open while it is mounted, so its state starts afresh each time.
  *
- * The backdrop, Android back and a downward drag of the header call onClose. It has no exit
- * animation, because iOS cannot present a modal while another is being dismissed.
+ * The backdrop, Android back and a downward drag of the header call onClose.
  */
 export function BottomSheet(sheetProps: BottomSheetProps): ReactNode {
   return (
@@ -77,7 +76,6 @@ function SheetLayout({
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={-insets.bottom}
-      onAccessibilityEscape={onClose}
       style={[styles.backdrop, { paddingTop: insets.top + spacing.xxl }]}
     >
       <Pressable

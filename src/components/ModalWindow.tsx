@@ -1,45 +1,64 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type PropsWithChildren, type ReactNode, useLayoutEffect, useState } from 'react';
-import { Keyboard, Modal } from 'react-native';
+import { type PropsWithChildren, type ReactNode, useLayoutEffect } from 'react';
+import { Keyboard, Modal, Platform, View } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 
-import { ToastOutlet } from '@/contexts/ToastContext';
-import { recordModalTransition, runAfterModalTransition } from '@/lib/modalTransitions';
+import { OverlayOutlet } from '@/contexts/OverlayContext';
+import { globalStyles } from '@/theme';
 
 import { FocusedFieldContext } from './FormScrollView';
 
 interface ModalWindowProps extends PropsWithChildren {
-  /** Called by Android back. */
+  /** Called by Android back and by the escape gesture of VoiceOver. */
   onClose: () => void;
 }
 
 /**
- * A transparent, edge-to-edge native modal that is open while it is mounted.
+ * A transparent, edge-to-edge layer above the app that is open while it is mounted.
  *
- * It hides while another screen, such as that of a tapped notification, covers its own. Unmount a
- * nested one first, and its parent with runAfterModalTransition.
+ * It hides while another screen, such as that of a tapped notification, covers its own.
  */
 export function ModalWindow({ onClose, children }: ModalWindowProps): ReactNode {
   const isScreenFocused = useIsFocused();
-  const [isPresented, setIsPresented] = useState(false);
 
-  useLayoutEffect(
-    () =>
-      runAfterModalTransition(() => {
-        recordModalTransition();
-        // KeyboardAvoidingView ignores a keyboard that was open before it mounted.
-        if (isScreenFocused) Keyboard.dismiss();
-        setIsPresented(isScreenFocused);
-      }),
-    [isScreenFocused],
-  );
-  useLayoutEffect(() => recordModalTransition, []);
+  // KeyboardAvoidingView ignores a keyboard that was open before it mounted.
+  useLayoutEffect(() => {
+    if (isScreenFocused) Keyboard.dismiss();
+  }, [isScreenFocused]);
 
-  if (!isPresented) return null;
+  if (!isScreenFocused) return null;
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <NativeWindow onClose={onClose}>
       {/* A field in the modal must not scroll the form below it. */}
       <FocusedFieldContext value={null}>{children}</FocusedFieldContext>
-      <ToastOutlet />
-    </Modal>
+      <OverlayOutlet />
+    </NativeWindow>
+  );
+}
+
+/**
+ * On iOS a Modal is a view controller. UIKit presents and dismisses those asynchronously and drops
+ * a transition that overlaps another, which can leave an empty one that blocks every touch.
+ * FullWindowOverlay is a plain view of the window, so any number can open and close at once.
+ */
+function NativeWindow({ onClose, children }: ModalWindowProps): ReactNode {
+  if (Platform.OS !== 'ios') {
+    return (
+      <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+        {children}
+      </Modal>
+    );
+  }
+  return (
+    <FullWindowOverlay>
+      <View
+        // As in a Modal, an unhandled touch must not bubble to a pressable of the screen.
+        onStartShouldSetResponder={() => true}
+        onAccessibilityEscape={onClose}
+        style={globalStyles.fill}
+      >
+        {children}
+      </View>
+    </FullWindowOverlay>
   );
 }

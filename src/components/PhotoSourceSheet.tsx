@@ -3,11 +3,9 @@ import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 
 import { useServices } from '@/contexts/ServicesContext';
 import type { PhotoKind, PhotoSource, PickedPhoto } from '@/services/photoPicker';
-import { colors } from '@/theme';
 
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
@@ -28,7 +26,6 @@ interface PhotoSourceSheetProps {
   onClose: () => void;
 }
 
-/** Stays open below the system picker, which iOS cannot present while a modal is closing. */
 export function PhotoSourceSheet({
   title,
   kind,
@@ -45,8 +42,9 @@ export function PhotoSourceSheet({
       onPick(result.photo);
     },
   });
-  const pendingSource = pickPhoto.isPending ? pickPhoto.variables : null;
 
+  // On iOS the sheet is a view of the window, and could cover the system's picker.
+  if (pickPhoto.isPending) return null;
   return (
     <BottomSheet title={title} onClose={onClose}>
       <RowGroup>
@@ -55,10 +53,7 @@ export function PhotoSourceSheet({
             key={source}
             title={t(`photoPicker.${source}.action`)}
             leading={<IconTile icon={icon} tone="info" />}
-            trailing={
-              pendingSource === source ? <ActivityIndicator color={colors.primary.default} /> : null
-            }
-            onPress={pendingSource ? undefined : () => pickPhoto.mutate(source)}
+            onPress={() => pickPhoto.mutate(source)}
           />
         ))}
       </RowGroup>

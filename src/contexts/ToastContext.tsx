@@ -1,12 +1,9 @@
 import * as Haptics from 'expo-haptics';
 import {
   createContext,
-  type Dispatch,
   type PropsWithChildren,
   type ReactNode,
-  type SetStateAction,
   useEffect,
-  useId,
   useMemo,
   useState,
 } from 'react';
@@ -14,6 +11,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { Toast, type ToastProps } from '@/components/Toast';
 
+import { Overlay } from './OverlayContext';
 import { useRequiredContext } from './useRequiredContext';
 
 const TOAST_DURATION_MS = 3_500;
@@ -26,18 +24,8 @@ interface ToastContextValue {
 
 const ToastContext = createContext<ToastContextValue | null>(null);
 
-interface ToastOutletContextValue {
-  toast: ToastProps | null;
-  /** The mounted outlets, lowest window first. */
-  outletIds: string[];
-  setOutletIds: Dispatch<SetStateAction<string[]>>;
-}
-
-const ToastOutletContext = createContext<ToastOutletContextValue | null>(null);
-
 export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   const [toast, setToast] = useState<ToastProps | null>(null);
-  const [outletIds, setOutletIds] = useState<string[]>([]);
 
   useEffect(() => {
     if (!toast) return;
@@ -60,26 +48,14 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
 
   return (
     <ToastContext value={value}>
-      <ToastOutletContext value={{ toast, outletIds, setOutletIds }}>{children}</ToastOutletContext>
-      {toast && outletIds.length === 0 && <Toast {...toast} />}
+      {children}
+      {toast && (
+        <Overlay>
+          <Toast {...toast} />
+        </Overlay>
+      )}
     </ToastContext>
   );
-}
-
-/** Shows the toast inside a native modal, whose window covers that of ToastProvider. */
-export function ToastOutlet(): ReactNode {
-  const outletId = useId();
-  const { toast, outletIds, setOutletIds } = useRequiredContext(
-    ToastOutletContext,
-    'ToastOutletContext',
-  );
-
-  useEffect(() => {
-    setOutletIds((ids) => [...ids, outletId]);
-    return () => setOutletIds((ids) => ids.filter((id) => id !== outletId));
-  }, [outletId, setOutletIds]);
-
-  return toast && outletIds.at(-1) === outletId && <Toast {...toast} />;
 }
 
 export function useToast(): ToastContextValue {

@@ -1,6 +1,5 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
-import { Platform } from 'react-native';
 
 import type { UploadFile } from './uploadFile';
 
@@ -24,14 +23,6 @@ const ENCODINGS = {
   // PNG keeps a logo's transparent background.
   logo: { format: SaveFormat.PNG, maxEdgePixels: 800 },
 };
-
-const IOS_DISMISSAL_DURATION_MS = 700;
-
-/** iOS returns the photo while the picker is still closing, and cannot close a sheet until then. */
-async function waitForPickerDismissal(): Promise<void> {
-  if (Platform.OS !== 'ios') return;
-  await new Promise((resolve) => setTimeout(resolve, IOS_DISMISSAL_DURATION_MS));
-}
 
 /** Scales asset down and re-encodes it, because iOS can return HEIC, which the server refuses. */
 async function encodePhoto(
@@ -57,7 +48,6 @@ export const expoPhotoPicker: PhotoPickerService = {
 
     const asset = (await launchPicker({ mediaTypes: 'images' })).assets?.[0];
     if (!asset) return { status: 'cancelled' };
-    const [photo] = await Promise.all([encodePhoto(asset, kind), waitForPickerDismissal()]);
-    return { status: 'picked', photo };
+    return { status: 'picked', photo: await encodePhoto(asset, kind) };
   },
 };

@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '@/components/BottomSheet';
@@ -7,7 +7,6 @@ import { Button } from '@/components/Button';
 import { DiscardChangesSheet } from '@/components/DiscardChangesSheet';
 import { FormErrorNotice } from '@/components/FormErrorNotice';
 import { showFieldErrors } from '@/lib/forms';
-import { runAfterModalTransition } from '@/lib/modalTransitions';
 import { useCreateLead } from '@/queries/leads';
 
 import { DuplicateLeadNotice } from './DuplicateLeadNotice';
@@ -24,31 +23,24 @@ export function NewLeadSheet({ onCreate, onClose }: NewLeadSheetProps): ReactNod
   const { t } = useTranslation();
   const [leadId] = useState(randomUUID);
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
-  const [selectedLeadId, setSelectedLeadId] = useState<string | null>(null);
   const createLead = useCreateLead();
   const form = useLeadForm();
 
-  const reportSelection = useEffectEvent((id: string) => {
+  function selectLead(id: string): void {
     onClose();
     onCreate(id);
-  });
-
-  // The sheet closes first, because onCreate can unmount a modal that contains it.
-  useEffect(() => {
-    if (selectedLeadId) return runAfterModalTransition(() => reportSelection(selectedLeadId));
-  }, [selectedLeadId]);
+  }
 
   const submitForm = form.handleSubmit((values) =>
     createLead.mutate(
       { id: leadId, ...values },
       {
-        onSuccess: () => setSelectedLeadId(leadId),
+        onSuccess: () => selectLead(leadId),
         onError: (error) => showFieldErrors(form, error),
       },
     ),
   );
 
-  if (selectedLeadId) return null;
   if (isConfirmingClose) {
     return (
       <DiscardChangesSheet onDiscard={onClose} onKeepEditing={() => setIsConfirmingClose(false)} />
@@ -68,7 +60,7 @@ export function NewLeadSheet({ onCreate, onClose }: NewLeadSheetProps): ReactNod
         leadId={leadId}
         actionLabel={t('leadForm.useDuplicate')}
         isSavedLeadRequired
-        onSelect={setSelectedLeadId}
+        onSelect={selectLead}
       />
       <FormErrorNotice form={form} error={createLead.error} />
     </BottomSheet>

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import { Touchable } from '@/components/Touchable';
+import { Overlay } from '@/contexts/OverlayContext';
 import { useOpenNotification } from '@/hooks/useOpenNotification';
 import type { NotificationPreview } from '@/lib/notifications';
 import { colors, globalStyles, radius, shadows, spacing } from '@/theme';
@@ -45,22 +46,29 @@ export function NotificationBanner({
   }
 
   return (
-    <Animated.View
-      style={[styles.banner, { top: insets.top + spacing.xs, transform: [{ translateY }] }]}
-    >
-      <Touchable aria-label={label} onPress={openRecord} style={styles.content}>
-        <NotificationIcon kind={kind} />
-        <View style={globalStyles.fill}>
-          <AppText variant="title" numberOfLines={1}>
-            {title}
-          </AppText>
-          <AppText variant="caption" color="secondary" numberOfLines={2}>
-            {body}
-          </AppText>
-        </View>
-      </Touchable>
-      <IconButton icon={X} label={t('notifications.dismiss')} variant="plain" onPress={onDismiss} />
-    </Animated.View>
+    <Overlay>
+      <Animated.View
+        style={[styles.banner, { top: insets.top + spacing.xs, transform: [{ translateY }] }]}
+      >
+        <Touchable aria-label={label} onPress={openRecord} style={styles.content}>
+          <NotificationIcon kind={kind} />
+          <View style={globalStyles.fill}>
+            <AppText variant="title" numberOfLines={1}>
+              {title}
+            </AppText>
+            <AppText variant="caption" color="secondary" numberOfLines={2}>
+              {body}
+            </AppText>
+          </View>
+        </Touchable>
+        <IconButton
+          icon={X}
+          label={t('notifications.dismiss')}
+          variant="plain"
+          onPress={onDismiss}
+        />
+      </Animated.View>
+    </Overlay>
   );
 }
 
