@@ -1,5 +1,6 @@
 import asyncio
 
+import pytest
 from sqlalchemy import select
 
 from moftah.audit.models import AuditRecord
@@ -81,6 +82,16 @@ async def test_publishing_a_launch_notifies_members(admin_client, session, membe
     [notification] = await session.scalars(select(Notification))
     assert (notification.member_id, notification.ref_id) == (member.id, project.id)
     assert notification.title["en"] == "New launch: Azure Bay"
+
+
+@pytest.mark.usefixtures("member")
+async def test_arabic_launch_notification_isolates_the_percentage(admin_client, session):
+    project = await create_project(session, commission_rate=4)
+
+    await admin_client.post(f"/admin/projects/{project.id}/launch")
+
+    [notification] = await session.scalars(select(Notification))
+    assert notification.body["ar"].endswith("\u20664%\u2069")
 
 
 async def test_only_one_of_two_concurrent_publications_succeeds(admin_client, session):

@@ -14,7 +14,7 @@ def build_launch_notification(project: Project, developer: Developer) -> Notific
         ref_id=project.id,
         title=LocalizedText(en=f"New launch: {project.name}", ar=f"إطلاق جديد: {project.name}"),
         body=LocalizedText(
-            en=f"By {developer.name} in {project.city}, with {rate} commission",
-            ar=f"من {developer.name} في {project.city}، بعمولة {rate}",
+            en=f"By {developer.name} in {project.city}, with {rate.en} commission",
+            ar=f"من {developer.name} في {project.city}، بعمولة {rate.ar}",
         ),
     )

@@ -2,6 +2,8 @@
 
 from decimal import ROUND_HALF_UP, Decimal
 
+from moftah.core.language import LocalizedText
+
 
 def round_to_pound(amount: Decimal) -> int:
     """Return amount rounded half up to whole EGP."""
@@ -13,6 +15,8 @@ def calculate_percentage(amount_egp: int, percent: Decimal) -> int:
     return round_to_pound(amount_egp * percent / 100)
 
 
-def format_percent(percent: Decimal) -> str:
+def format_percent(percent: Decimal) -> LocalizedText:
     """Return percent without trailing zeros, such as "2.5%"."""
-    return f"{percent.normalize():f}%"
+    text = f"{percent.normalize():f}%"
+    # Without a left-to-right isolate, digits after an Arabic letter are displayed as "%2.5".
+    return LocalizedText(en=text, ar=f"\N{LEFT-TO-RIGHT ISOLATE}{text}\N{POP DIRECTIONAL ISOLATE}")
