@@ -274,6 +274,103 @@ async def test_cancelling_returns_the_split_to_waiting(client, session, lead, wa
     assert list_amounts(await start_deal(client, session, lead)) == [75_000, 50_000]
 
 
+@pytest.fixture
+async def two_deal_ids(client, session, lead, waiting_offer):
+    """Two eoi deals of the client. The board split is on the first."""
+    return [(await start_deal(client, session, lead))["id"] for _ in range(2)]
+
+
+async def get_amounts(client, deal_id):
+    return list_amounts(await get_json(client, f"/deals/{deal_id}"))
+
+
+async def test_cancelling_moves_the_split_to_the_other_deal_of_the_client(client, two_deal_ids):
+    first_id, second_id = two_deal_ids
+
+    await post_stage(client, first_id, "cancelled")
+
+    assert await get_amounts(client, second_id) == [75_000, 50_000]
+
+
+async def test_reserving_takes_the_split_from_another_eoi_of_the_client(client, two_deal_ids):
+    first_id, second_id = two_deal_ids
+
+    response = await post_stage(client, second_id, "reservation")
+
+    assert list_amounts(response.json()) == [75_000, 50_000]
+    assert await get_amounts(client, first_id) == [125_000]
+
+
+async def test_reserved_deal_keeps_its_split_when_another_is_reserved(client, two_deal_ids):
+    for deal_id in two_deal_ids:
+        await post_stage(client, deal_id, "reservation")
+
+    assert await get_amounts(client, two_deal_ids[0]) == [75_000, 50_000]
+
+
+async def test_partner_is_told_that_the_split_moved(client, partner_client, two_deal_ids):
+    await post_stage(client, two_deal_ids[0], "cancelled")
+
+    notifications = (await get_json(partner_client, "/notifications"))["items"]
+    titles = [notification["title"] for notification in notifications]
+    assert "Your share moved to the client's other deal" in titles
+
+
+@pytest.mark.parametrize(
+    ("direct_pct", "expected"), [(1, [75_000, 50_000]), (60, [50_000, 75_000])]
+)
+async def test_moved_split_absorbs_a_direct_share_and_keeps_the_higher(
+    client, partner, two_deal_ids, direct_pct, expected
+):
+    first_id, second_id = two_deal_ids
+    await put_share(client, second_id, partner.id, direct_pct)
+
+    await post_stage(client, first_id, "cancelled")
+
+    assert await get_amounts(client, second_id) == expected
+
+
+async def test_split_waits_if_the_other_deal_is_full(client, session, waiting_offer, two_deal_ids):
+    first_id, second_id = two_deal_ids
+    await put_share(client, second_id, (await create_member(session)).id, 60)
+
+    await post_stage(client, first_id, "cancelled")
+
+    assert await get_match_status(client, waiting_offer) == "waiting"
+
+
+async def test_split_waits_if_the_other_deal_is_invoiced(client, session, lead, waiting_offer):
+    deal = await start_deal(client, session, lead)
+    await create_deal(session, lead_id=lead.id, stage="contract", payout_status="invoiced")
+
+    await post_stage(client, deal["id"], "cancelled")
+
+    assert await get_match_status(client, waiting_offer) == "waiting"
+
+
+async def test_split_does_not_move_out_of_the_project_of_the_offer(
+    client, session, offer, offer_request, lead
+):
+    offer.project_id = (await create_project(session)).id
+    await session.flush()
+    await accept_request(client, offer_request, lead)
+    project_deal = await start_deal(client, session, lead, project_id=offer.project_id)
+    other_deal = await start_deal(client, session, lead)
+
+    await post_stage(client, other_deal["id"], "reservation")
+    await post_stage(client, project_deal["id"], "cancelled")
+
+    assert await get_amounts(client, other_deal["id"]) == [125_000]
+
+
+async def test_concurrent_cancellations_leave_the_split_waiting(
+    client, waiting_offer, two_deal_ids
+):
+    await asyncio.gather(*(post_stage(client, deal_id, "cancelled") for deal_id in two_deal_ids))
+
+    assert await get_match_status(client, waiting_offer) == "waiting"
+
+
 async def test_released_split_no_longer_attaches(
     client, partner_client, session, lead, waiting_offer
 ):

@@ -7,16 +7,18 @@ be used to leave the partner out.
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import ColumnElement, Select, and_, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
+from moftah.core.language import LocalizedText
 from moftah.deals import messages
 from moftah.deals.errors import PartnerHasShareError
 from moftah.deals.events import publish_removal
-from moftah.deals.models import ACTIVE_DEAL_STAGES, Deal, DealSplit
+from moftah.deals.locks import lock_deal
+from moftah.deals.models import ACTIVE_DEAL_STAGES, Deal, DealSplit, DealStage
 from moftah.deals.records import STAGE_RANK, get_deal
-from moftah.deals.rules import Actor
+from moftah.deals.rules import Actor, can_edit_amounts
 from moftah.deals.shares import TOTAL_PCT, update_amounts
 from moftah.deals.splits import MAX_PARTNER_COUNT, build_valid_split, save_shares
 from moftah.inventory.models import Unit
@@ -55,22 +57,37 @@ async def create_board_split(
 async def lock_active_deal(
     session: AsyncSession, *, lead: Lead, project_id: UUID | None
 ) -> Deal | None:
-    """Lock the most advanced, then the newest, of the owner's active deals for lead's phone."""
+    statement = select_active_deal_ids(
+        Deal.owner_id == lead.owner_id,
+        Deal.lead.has(Lead.phone == lead.phone),
+        project_id=project_id,
+    )
+    deal_id = await session.scalar(statement.limit(1))
+    return await get_deal(session, deal_id) if deal_id else None
+
+
+def select_active_deal_ids(
+    *conditions: ColumnElement[bool], project_id: UUID | None
+) -> Select[UUID]:
+    """Select and lock active deals, the most advanced first and then the newest."""
     statement = (
         select(Deal.id)
-        .where(
-            Deal.owner_id == lead.owner_id,
-            Deal.stage.in_(ACTIVE_DEAL_STAGES),
-            Deal.lead.has(Lead.phone == lead.phone),
-        )
+        .where(Deal.stage.in_(ACTIVE_DEAL_STAGES), *conditions)
         .order_by(STAGE_RANK.desc(), Deal.number.desc())
-        .limit(1)
         .with_for_update(key_share=True)
     )
-    if project_id is not None:
-        statement = statement.where(Deal.unit.has(Unit.project_id == project_id))
-    deal_id = await session.scalar(statement)
-    return await get_deal(session, deal_id) if deal_id else None
+    if project_id is None:
+        return statement
+    return statement.where(Deal.unit.has(Unit.project_id == project_id))
+
+
+def build_client_condition(lead: Lead, project_id: UUID) -> ColumnElement[bool]:
+    """Return a condition for the board splits that apply to a deal for lead in project_id."""
+    return and_(
+        DealSplit.client_owner_id == lead.owner_id,
+        or_(DealSplit.client_phone == lead.phone, DealSplit.lead_id == lead.id),
+        or_(DealSplit.project_id == project_id, DealSplit.project_id.is_(None)),
+    )
 
 
 async def attach_agreed_share(
@@ -101,12 +118,7 @@ async def list_attachable_splits(
     waiting_splits = await session.scalars(
         select(DealSplit)
         .options(joinedload(DealSplit.member))
-        .where(
-            DealSplit.deal_id.is_(None),
-            DealSplit.client_owner_id == lead.owner_id,
-            or_(DealSplit.client_phone == lead.phone, DealSplit.lead_id == lead.id),
-            or_(DealSplit.project_id == project_id, DealSplit.project_id.is_(None)),
-        )
+        .where(DealSplit.deal_id.is_(None), build_client_condition(lead, project_id))
         .order_by(DealSplit.created_at, DealSplit.id)
         # The deletion of a partner's account removes a waiting split without the owner's lock.
         .with_for_update(of=DealSplit, read=True, key_share=True)
@@ -120,13 +132,76 @@ async def list_attachable_splits(
     return list(splits_by_member.values())[:MAX_PARTNER_COUNT]
 
 
-async def detach_board_splits(session: AsyncSession, deal: Deal) -> None:
-    """Return the board splits of deal to waiting."""
-    board_splits = [split for split in deal.splits if split.is_from_board]
-    for split in board_splits:
-        deal.splits.remove(split)
-        split.amount_egp = 0
-        await publish_removal(
-            session, deal, member_id=split.member_id, title=messages.SHARE_WAITING_TITLE
-        )
+async def take_board_splits(session: AsyncSession, deal: Deal) -> None:
+    """Move to deal, which is being reserved, the board splits of its client's other eoi deals."""
+    is_at_other_eoi = (Deal.id != deal.id) & (Deal.stage == DealStage.EOI)
+    rows = await session.execute(
+        select(DealSplit, Deal.id)
+        .join(Deal, Deal.id == DealSplit.deal_id)
+        .where(is_at_other_eoi, build_client_condition(deal.lead, deal.unit.project_id))
+        .order_by(DealSplit.created_at, DealSplit.id)
+    )
+    for split, previous_deal_id in rows.all():
+        if can_attach_split(deal, split):
+            previous_deal = await lock_deal(session, previous_deal_id)
+            await detach_split(session, previous_deal, split, title=messages.SHARE_MOVED_TITLE)
+            await attach_split(session, deal, split)
+
+
+async def transfer_board_splits(session: AsyncSession, deal: Deal, *, actor: Actor) -> None:
+    """Move each board split off deal, which is being cancelled, to another deal or to waiting."""
+    for split in [split for split in deal.splits if split.is_from_board]:
+        next_deal = await lock_next_deal(session, split)
+        if next_deal is None:
+            await detach_split(session, deal, split, title=messages.SHARE_WAITING_TITLE)
+        else:
+            await detach_split(session, deal, split, title=messages.SHARE_MOVED_TITLE)
+            await attach_split(session, next_deal, split)
+            await save_shares(session, next_deal, actor=actor, title=messages.SHARE_ADDED_TITLE)
+
+
+async def lock_next_deal(session: AsyncSession, split: DealSplit) -> Deal | None:
+    """Lock the first of the other active deals of split's client to which split can attach."""
+    statement = select_active_deal_ids(
+        Deal.owner_id == split.client_owner_id,
+        Deal.id != split.deal_id,
+        Deal.lead.has(or_(Lead.phone == split.client_phone, Lead.id == split.lead_id)),
+        project_id=split.project_id,
+    )
+    for deal_id in (await session.scalars(statement)).all():
+        deal = await get_deal(session, deal_id)
+        if can_attach_split(deal, split):
+            return deal
+    return None
+
+
+def can_attach_split(deal: Deal, split: DealSplit) -> bool:
+    current_split = deal.find_split(split.member_id)
+    other_pcts = [other.share_pct for other in deal.partner_splits if other is not current_split]
+    return (
+        can_edit_amounts(deal)
+        and not (current_split and current_split.is_from_board)
+        and len(other_pcts) < MAX_PARTNER_COUNT
+        and sum(other_pcts) + split.share_pct < TOTAL_PCT
+    )
+
+
+async def attach_split(session: AsyncSession, deal: Deal, split: DealSplit) -> None:
+    """Add split to deal. It absorbs its member's direct share, and keeps the higher percentage."""
+    if direct_split := deal.find_split(split.member_id):
+        split.share_pct = max(split.share_pct, direct_split.share_pct)
+        deal.splits.remove(direct_split)
+        await session.delete(direct_split)
+        await session.flush()
+    deal.splits.append(split)
     update_amounts(deal)
+
+
+async def detach_split(
+    session: AsyncSession, deal: Deal, split: DealSplit, *, title: LocalizedText
+) -> None:
+    deal.splits.remove(split)
+    split.amount_egp = 0
+    update_amounts(deal)
+    await session.flush()
+    await publish_removal(session, deal, member_id=split.member_id, title=title)

@@ -3,7 +3,7 @@
 A transaction takes those that it needs in this order, so that no two deadlock:
 
 1. The rows of the members who become parties (lock_active_member): guard their status.
-2. The deal owner (lock_owner): guards the owner's waiting splits and the start of a deal.
+2. The deal owner (lock_owner): guards the start of a deal, and board splits that wait or move.
 3. The offer row: guards the offer and its requests.
 4. The lead row: guards the lead's owner and phone.
 5. The deal row (lock_deal): guards the deal and its attached splits.
@@ -27,7 +27,9 @@ async def lock_owner(session: AsyncSession, owner_id: UUID) -> None:
 
 
 async def lock_deal(session: AsyncSession, deal_id: UUID, *conditions: ColumnElement[bool]) -> Deal:
-    await get_record(session, Deal, deal_id, *conditions, for_update=True)
+    """Lock the deal's owner and then the deal."""
+    await lock_owner(session, (await get_record(session, Deal, deal_id, *conditions)).owner_id)
+    await get_record(session, Deal, deal_id, for_update=True)
     # A separate statement sees what the previous holder of the lock committed to other tables.
     return await get_deal(session, deal_id)
 

@@ -21,6 +21,9 @@ PRICE_CHANGED_TITLE = LocalizedText(en="Sale price changed", ar="تغيّر سع
 SHARE_ADDED_TITLE = LocalizedText(en="New split on a deal", ar="تقسيم جديد لعمولة صفقة")
 SHARE_CHANGED_TITLE = LocalizedText(en="Deal split changed", ar="تغيّر تقسيم العمولة")
 SHARE_REMOVED_TITLE = LocalizedText(en="Your share was removed", ar="تم حذف نصيبك من صفقة")
+SHARE_MOVED_TITLE = LocalizedText(
+    en="Your share moved to the client's other deal", ar="انتقل نصيبك إلى صفقة أخرى لنفس العميل"
+)
 SHARE_WAITING_TITLE = LocalizedText(
     en="Deal cancelled, your share waits for the next one",
     ar="أُلغيت الصفقة ونصيبك في انتظار الصفقة القادمة",

@@ -4,7 +4,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from moftah.core.clock import get_now
 from moftah.deals import messages, rules
-from moftah.deals.board_splits import detach_board_splits
+from moftah.deals.board_splits import take_board_splits, transfer_board_splits
 from moftah.deals.errors import (
     DealNotOpenError,
     DealPaidError,
@@ -38,6 +38,7 @@ async def change_stage(
             f"target_stage={body.stage} is not the successor of stage={deal.stage}"
         )
     if body.stage is DealStage.RESERVATION:
+        await take_board_splits(session, deal)
         await reserve_unit(session, deal, is_sheet_change_confirmed=body.is_sheet_change_confirmed)
     elif body.stage is DealStage.CLOSED:
         deal.unit.hold_status = UnitStatus.SOLD
@@ -71,7 +72,7 @@ async def cancel_deal(
         deal.unit.hold_status = None
     if deal.payout_status is not PayoutStatus.PAID:
         deal.payout_status = None
-        await detach_board_splits(session, deal)
+        await transfer_board_splits(session, deal, actor=actor)
     deal.cancellation_reason = reason
     await record_stage(session, deal, stage=DealStage.CANCELLED, actor=actor)
 
