@@ -4,6 +4,7 @@ import pytest
 from sqlalchemy import select
 
 from moftah.audit.models import AuditRecord
+from moftah.catalog.jobs import announce_launches
 from moftah.notifications.models import Notification
 from tests.factories.catalog import create_developer, create_payment_plan, create_project
 from tests.factories.inventory import create_unit
@@ -74,10 +75,11 @@ async def test_project_with_a_unit_cannot_be_deleted(admin_client, session):
     assert get_error(response) == (409, "project_in_use")
 
 
-async def test_publishing_a_launch_notifies_members(admin_client, session, member):
+async def test_publishing_a_launch_notifies_members(admin_client, session, member, job_context):
     project = await create_project(session, name="Azure Bay")
 
     await admin_client.post(f"/admin/projects/{project.id}/launch")
+    await announce_launches(job_context)
 
     [notification] = await session.scalars(select(Notification))
     assert (notification.member_id, notification.ref_id) == (member.id, project.id)
@@ -85,13 +87,38 @@ async def test_publishing_a_launch_notifies_members(admin_client, session, membe
 
 
 @pytest.mark.usefixtures("member")
-async def test_arabic_launch_notification_isolates_the_percentage(admin_client, session):
+async def test_arabic_launch_notification_isolates_the_percentage(
+    admin_client, session, job_context
+):
     project = await create_project(session, commission_rate=4)
 
     await admin_client.post(f"/admin/projects/{project.id}/launch")
+    await announce_launches(job_context)
 
     [notification] = await session.scalars(select(Notification))
     assert notification.body["ar"].endswith("\u20664%\u2069")
+
+
+async def test_two_workers_announce_a_launch_once(admin_client, session, member, job_context):
+    await admin_client.post(f"/admin/projects/{(await create_project(session)).id}/launch")
+
+    await asyncio.gather(announce_launches(job_context), announce_launches(job_context))
+
+    assert list(await session.scalars(select(Notification.member_id))) == [member.id]
+
+
+@pytest.mark.usefixtures("member")
+@pytest.mark.parametrize("deleted_path", ["/admin/projects/{}/launch", "/admin/projects/{}"])
+async def test_launch_that_is_withdrawn_at_once_is_not_announced(
+    admin_client, session, job_context, deleted_path
+):
+    project = await create_project(session)
+    await admin_client.post(f"/admin/projects/{project.id}/launch")
+    await admin_client.delete(deleted_path.format(project.id))
+
+    await announce_launches(job_context)
+
+    assert list(await session.scalars(select(Notification))) == []
 
 
 async def test_only_one_of_two_concurrent_publications_succeeds(admin_client, session):

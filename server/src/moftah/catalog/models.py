@@ -7,6 +7,7 @@ from sqlalchemy import ARRAY, ForeignKey, Index, UniqueConstraint, Uuid
 from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
 
 from moftah.core.models import (
+    Base,
     EgpColumn,
     Entity,
     InsertTimeColumn,
@@ -74,6 +75,16 @@ class Project(NamedEntity):
     @property
     def thumbnail_url(self) -> str | None:
         return build_thumbnail_url(self.photo_ids[0]) if self.photo_ids else None
+
+
+class LaunchAnnouncement(Base):
+    """A queue: publishing a launch inserts a row, and the job that notifies members deletes it."""
+
+    __tablename__ = "launch_announcements"
+
+    project_id: Mapped[UUID] = mapped_column(
+        ForeignKey("projects.id", ondelete="CASCADE"), primary_key=True
+    )
 
 
 class PaymentPlan(Entity):
