@@ -4,7 +4,7 @@ import pytest
 import time_machine
 
 from moftah.core.clock import get_now
-from moftah.dashboard.overview import list_monthly_payouts
+from moftah.dashboard.totals import list_monthly_payouts
 from moftah.sheets.models import SheetRun
 from tests.factories.applications import create_application
 from tests.factories.base import insert_record

@@ -26,15 +26,15 @@ async def close_member_offer(offer_id: UUID, audit: Audit, session: DatabaseSess
     offer = await lock_offer(session, offer_id)
     await service.close_offer_as_admin(session, offer)
     audit.write_record("offer.closed", offer_id)
-    return AdminOffer.model_validate(offer)
+    return await views.get_admin_offer(session, offer_id)
 
 
 @router.delete("/{offer_id}/split")
 async def release_member_split(
     offer_id: UUID, audit: Audit, session: DatabaseSession
 ) -> AdminOffer:
-    offer = await matches.release_split(
+    await matches.release_split(
         session, offer_id=offer_id, actor=Actor(audit.admin_id, is_admin=True)
     )
     audit.write_record("offer.released", offer_id)
-    return AdminOffer.model_validate(offer)
+    return await views.get_admin_offer(session, offer_id)

@@ -97,7 +97,7 @@ def can_release_split(offer: CoBrokeOffer, actor: Actor) -> bool:
     return offer.match_status is MatchStatus.WAITING and (actor.is_admin or is_partner)
 
 
-async def release_split(session: AsyncSession, *, offer_id: UUID, actor: Actor) -> CoBrokeOffer:
+async def release_split(session: AsyncSession, *, offer_id: UUID, actor: Actor) -> None:
     is_party = or_(CoBrokeOffer.poster_id == actor.id, CoBrokeOffer.taker_id == actor.id)
     offer = await get_record(
         session, CoBrokeOffer, offer_id, true() if actor.is_admin else is_party
@@ -118,4 +118,3 @@ async def release_split(session: AsyncSession, *, offer_id: UUID, actor: Actor) 
         await notify_about_offer(
             session, offer, member_id=member_id, kind=NotificationKind.COBROKE_RELEASED
         )
-    return offer

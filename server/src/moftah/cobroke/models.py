@@ -63,7 +63,6 @@ class CoBrokeOffer(Entity):
     created_at: Mapped[InsertTimeColumn]
 
     poster: Mapped[Member] = relationship(lazy="raise", foreign_keys=[poster_id])
-    taker: Mapped[Member | None] = relationship(lazy="raise", foreign_keys=[taker_id])
     project: Mapped[Project | None] = relationship(lazy="raise")
     split: Mapped[DealSplit | None] = relationship(lazy="raise")
 
@@ -93,11 +92,11 @@ class CoBrokeOffer(Entity):
             return self.kind is OfferKind.HAVE_CLIENT
         return self.kind is OfferKind.HAVE_UNIT
 
-    def find_counterpart(self, member_id: UUID) -> Member | None:
+    def find_counterpart_id(self, member_id: UUID) -> UUID | None:
         """Return the other party of the match, or None if member_id is not a party to one."""
         if member_id == self.poster_id:
-            return self.taker
-        return self.poster if member_id == self.taker_id else None
+            return self.taker_id
+        return self.poster_id if member_id == self.taker_id else None
 
 
 class CoBrokeRequest(Entity):
@@ -121,5 +120,3 @@ class CoBrokeRequest(Entity):
     message: Mapped[str | None]
     status: Mapped[OfferRequestStatus] = mapped_column(default=OfferRequestStatus.PENDING)
     created_at: Mapped[InsertTimeColumn]
-
-    requester: Mapped[Member] = relationship(lazy="raise")

@@ -2,27 +2,13 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, or_, select
+from sqlalchemy import ColumnElement, and_, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from moftah.cobroke.models import CoBrokeOffer, CoBrokeRequest, OfferRequestStatus, OfferStatus
 from moftah.core.records import get_record
 from moftah.members.models import Member, MemberStatus
-
-
-def select_offers(*conditions: ColumnElement[bool]) -> Select[CoBrokeOffer]:
-    return (
-        select(CoBrokeOffer)
-        .options(
-            joinedload(CoBrokeOffer.poster),
-            joinedload(CoBrokeOffer.taker),
-            joinedload(CoBrokeOffer.project),
-            joinedload(CoBrokeOffer.split),
-        )
-        .where(*conditions)
-        .execution_options(populate_existing=True)
-    )
 
 
 def build_board_condition() -> ColumnElement[bool]:
@@ -51,4 +37,13 @@ async def lock_offer(
     session: AsyncSession, offer_id: UUID, *conditions: ColumnElement[bool]
 ) -> CoBrokeOffer:
     await get_record(session, CoBrokeOffer, offer_id, *conditions, for_update=True)
-    return (await session.scalars(select_offers(CoBrokeOffer.id == offer_id))).one()
+    return await session.get_one(
+        CoBrokeOffer,
+        offer_id,
+        options=[
+            joinedload(CoBrokeOffer.poster),
+            joinedload(CoBrokeOffer.project),
+            joinedload(CoBrokeOffer.split),
+        ],
+        populate_existing=True,
+    )

@@ -1,13 +1,12 @@
 """Offers as a member or an admin sees them."""
 
-from functools import cache
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, and_, bindparam, func, or_, select
+from sqlalchemy import ColumnElement, bindparam, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased, joinedload
+from sqlalchemy.orm import joinedload
 
+from moftah.catalog.columns import select_project_reference
 from moftah.catalog.models import Project
 from moftah.cobroke import records
 from moftah.cobroke.matches import can_release_split
@@ -17,7 +16,6 @@ from moftah.cobroke.schemas import (
     AdminOfferQuery,
     OfferActions,
     OfferDetail,
-    OfferFacts,
     OfferFilters,
     OfferMatch,
     OfferQuery,
@@ -25,18 +23,50 @@ from moftah.cobroke.schemas import (
     OfferScope,
     OfferSummary,
 )
-from moftah.core.database import AnySelect
+from moftah.core.columns import build_json_object, select_reference
+from moftah.core.database import AnyRow
 from moftah.core.errors import RecordNotFoundError
+from moftah.core.models import JsonObject
 from moftah.core.pagination import MAX_PAGE_SIZE, Page, fetch_page
 from moftah.core.text import build_search_key
-from moftah.deals.models import Deal, DealSplit
-from moftah.deals.records import build_participant_condition, select_deals
+from moftah.deals.models import DealSplit
 from moftah.deals.rules import Actor
 from moftah.deals.schemas import DealLead
-from moftah.deals.views import build_deal_summary
+from moftah.deals.views import find_deal_summary
 from moftah.leads.models import Lead
 from moftah.members.models import Member
 from moftah.members.schemas import MemberReference
+
+IS_PENDING_REQUEST = CoBrokeRequest.status == OfferRequestStatus.PENDING
+OFFER_REQUEST = build_json_object(
+    OfferRequest,
+    CoBrokeRequest,
+    requester=select_reference(MemberReference, Member, CoBrokeRequest.requester_id),
+)
+SELECT_OFFERS = (
+    select(
+        CoBrokeOffer,
+        select_reference(MemberReference, Member, CoBrokeOffer.poster_id).label("poster"),
+        select_project_reference(CoBrokeOffer.project_id).label("project"),
+    )
+    .options(joinedload(CoBrokeOffer.split))
+    .execution_options(populate_existing=True)
+)
+SELECT_ADMIN_OFFERS = SELECT_OFFERS.add_columns(
+    select_reference(MemberReference, Member, CoBrokeOffer.taker_id).label("taker")
+)
+SELECT_MEMBER_OFFERS = SELECT_OFFERS.add_columns(
+    select(OFFER_REQUEST)
+    .where(
+        CoBrokeRequest.offer_id == CoBrokeOffer.id,
+        CoBrokeRequest.requester_id == bindparam("viewer_id"),
+        CoBrokeRequest.status != OfferRequestStatus.WITHDRAWN,
+    )
+    .label("own_request"),
+    select(func.count())
+    .where(CoBrokeRequest.offer_id == CoBrokeOffer.id, IS_PENDING_REQUEST)
+    .label("pending_request_count"),
+)
 
 
 async def list_offers(
@@ -46,9 +76,10 @@ async def list_offers(
         scope_condition = records.build_involvement_condition(viewer_id)
     else:
         scope_condition = records.build_board_condition()
+    statement = SELECT_MEMBER_OFFERS.where(scope_condition, *build_filter_conditions(query))
     return await fetch_page(
         session,
-        select_offer_rows(viewer_id).where(scope_condition, *build_filter_conditions(query)),
+        statement.params(viewer_id=viewer_id),
         query=query,
         sort_columns=[CoBrokeOffer.created_at, CoBrokeOffer.id],
         is_descending=True,
@@ -57,7 +88,7 @@ async def list_offers(
 
 
 async def list_all_offers(session: AsyncSession, query: AdminOfferQuery) -> Page[AdminOffer]:
-    statement = records.select_offers(*build_filter_conditions(query))
+    statement = SELECT_ADMIN_OFFERS.where(*build_filter_conditions(query))
     if query.status is not None:
         statement = statement.where(CoBrokeOffer.status == query.status)
     if query.is_waiting:
@@ -68,7 +99,7 @@ async def list_all_offers(session: AsyncSession, query: AdminOfferQuery) -> Page
         query=query,
         sort_columns=[CoBrokeOffer.created_at, CoBrokeOffer.id],
         is_descending=True,
-        build_item=lambda row: AdminOffer.model_validate(row.CoBrokeOffer),
+        build_item=build_admin_offer,
     )
 
 
@@ -92,8 +123,8 @@ def build_filter_conditions(filters: OfferFilters) -> list[ColumnElement[bool]]:
 async def get_offer_detail(
     session: AsyncSession, offer_id: UUID, *conditions: ColumnElement[bool], viewer_id: UUID
 ) -> OfferDetail:
-    statement = select_offer_rows(viewer_id).where(CoBrokeOffer.id == offer_id, *conditions)
-    row = (await session.execute(statement)).one_or_none()
+    statement = SELECT_MEMBER_OFFERS.where(CoBrokeOffer.id == offer_id, *conditions)
+    row = (await session.execute(statement, {"viewer_id": viewer_id})).one_or_none()
     if row is None:
         raise RecordNotFoundError(CoBrokeOffer, offer_id)
     summary = build_offer_summary(row, viewer_id=viewer_id)
@@ -105,44 +136,51 @@ async def get_offer_detail(
     )
 
 
-def select_offer_rows(viewer_id: UUID) -> AnySelect:
-    """Select each offer with viewer_id's request and the number of pending requests."""
-    return build_offer_rows_statement().params(viewer_id=viewer_id)
+async def get_admin_offer(session: AsyncSession, offer_id: UUID) -> AdminOffer:
+    rows = await session.execute(SELECT_ADMIN_OFFERS.where(CoBrokeOffer.id == offer_id))
+    return build_admin_offer(rows.one())
 
 
-@cache
-def build_offer_rows_statement() -> AnySelect:
-    own_request = aliased(CoBrokeRequest, name="own_request")
-    pending_request_count = select(func.count(CoBrokeRequest.id)).where(
-        CoBrokeRequest.offer_id == CoBrokeOffer.id,
-        CoBrokeRequest.status == OfferRequestStatus.PENDING,
+def read_offer_facts(row: AnyRow) -> JsonObject:
+    """Return the fields of OfferFacts from a row of SELECT_OFFERS."""
+    offer: CoBrokeOffer = row.CoBrokeOffer
+    return {
+        "id": offer.id,
+        "kind": offer.kind,
+        "project": row.project,
+        "summary": offer.summary,
+        "split_pct": offer.split_pct,
+        "poster_pct": offer.poster_pct,
+        "poster": row.poster,
+        "status": offer.status,
+        "created_at": offer.created_at,
+    }
+
+
+def build_admin_offer(row: AnyRow) -> AdminOffer:
+    offer: CoBrokeOffer = row.CoBrokeOffer
+    return AdminOffer(
+        **read_offer_facts(row),
+        taker=row.taker,
+        matched_at=offer.matched_at,
+        match_status=offer.match_status,
+        deal_id=offer.deal_id,
     )
-    is_own_request = and_(
-        own_request.offer_id == CoBrokeOffer.id,
-        own_request.requester_id == bindparam("viewer_id"),
-        own_request.status != OfferRequestStatus.WITHDRAWN,
-    )
-    return (
-        records.select_offers()
-        .outerjoin(own_request, is_own_request)
-        .add_columns(own_request, pending_request_count.label("pending_request_count"))
-        .options(joinedload(own_request.requester))
-    )
 
 
-def build_offer_summary(row: Row[*tuple[Any, ...]], *, viewer_id: UUID) -> OfferSummary:
+def build_offer_summary(row: AnyRow, *, viewer_id: UUID) -> OfferSummary:
     offer: CoBrokeOffer = row.CoBrokeOffer
     own_request = OfferRequest.model_validate(row.own_request) if row.own_request else None
     is_poster = offer.poster_id == viewer_id
     is_open = offer.status is OfferStatus.OPEN
     return OfferSummary(
-        **dict(OfferFacts.model_validate(offer)),
+        **read_offer_facts(row),
         is_poster=is_poster,
         is_client_side=offer.is_client_side(viewer_id),
         own_pct=offer.get_share_pct(viewer_id),
         own_request=own_request,
         pending_request_count=row.pending_request_count if is_poster else 0,
-        match_status=offer.match_status if offer.find_counterpart(viewer_id) else None,
+        match_status=offer.match_status if offer.find_counterpart_id(viewer_id) else None,
         actions=OfferActions(
             can_pick_up=is_open and not is_poster and own_request is None,
             can_withdraw=bool(own_request and own_request.status is OfferRequestStatus.PENDING),
@@ -154,9 +192,8 @@ def build_offer_summary(row: Row[*tuple[Any, ...]], *, viewer_id: UUID) -> Offer
 
 async def list_pending_requests(session: AsyncSession, offer_id: UUID) -> list[OfferRequest]:
     requests = await session.scalars(
-        select(CoBrokeRequest)
-        .options(joinedload(CoBrokeRequest.requester))
-        .filter_by(offer_id=offer_id, status=OfferRequestStatus.PENDING)
+        select(OFFER_REQUEST)
+        .where(CoBrokeRequest.offer_id == offer_id, IS_PENDING_REQUEST)
         .order_by(CoBrokeRequest.created_at, CoBrokeRequest.id)
         .limit(MAX_PAGE_SIZE)
     )
@@ -166,21 +203,20 @@ async def list_pending_requests(session: AsyncSession, offer_id: UUID) -> list[O
 async def get_match(
     session: AsyncSession, offer: CoBrokeOffer, *, viewer_id: UUID
 ) -> OfferMatch | None:
-    counterpart = offer.find_counterpart(viewer_id)
-    if counterpart is None:
+    counterpart_id = offer.find_counterpart_id(viewer_id)
+    if counterpart_id is None:
         return None
+    counterpart = await session.get_one(Member, counterpart_id)
     lead = deal = None
     if offer.split is not None:
         lead = await session.scalar(
             select(Lead).filter_by(id=offer.split.lead_id, owner_id=viewer_id)
         )
     if offer.deal_id is not None:
-        deal = await session.scalar(
-            select_deals(Deal.id == offer.deal_id, build_participant_condition(viewer_id))
-        )
+        deal = await find_deal_summary(session, offer.deal_id, viewer_id=viewer_id)
     return OfferMatch(
         counterpart=MemberReference.model_validate(counterpart),
         counterpart_phone=counterpart.phone,
         lead=DealLead.model_validate(lead) if lead else None,
-        deal=build_deal_summary(deal, viewer_id=viewer_id) if deal else None,
+        deal=deal,
     )

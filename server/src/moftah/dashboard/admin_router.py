@@ -4,7 +4,7 @@ from fastapi import APIRouter, Query, Response
 
 from moftah.core.clock import get_cairo_date
 from moftah.core.dependencies import DatabaseSession
-from moftah.dashboard import exports, overview
+from moftah.dashboard import exports, overview, totals
 from moftah.dashboard.admin_schemas import AdminQueues, NetworkTotals
 from moftah.dashboard.workbook import MEDIA_TYPE
 from moftah.deals.admin_schemas import AdminDealQuery, AdminPayoutQuery
@@ -40,8 +40,8 @@ async def list_sheet_problems(session: DatabaseSession) -> list[SheetSourceSumma
 @router.get("/totals")
 async def get_network_totals(session: DatabaseSession) -> NetworkTotals:
     return NetworkTotals(
-        pipeline=await overview.list_stage_totals(session),
-        monthly_payouts=await overview.list_monthly_payouts(session),
+        pipeline=await totals.list_stage_totals(session),
+        monthly_payouts=await totals.list_monthly_payouts(session),
     )
 
 

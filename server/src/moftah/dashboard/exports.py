@@ -1,122 +1,153 @@
-"""The console's lists as spreadsheets."""
+"""The console's lists as spreadsheets, with every row that matches a list's filters."""
 
-from asyncio import to_thread
-from collections.abc import Awaitable, Callable
-from dataclasses import dataclass
-from operator import attrgetter
-from typing import TypeVar
+import asyncio
+import multiprocessing
+from concurrent.futures import ProcessPoolExecutor
+from typing import NamedTuple
 
+from sqlalchemy import ColumnElement, Text, case, cast, func, literal, select
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from moftah.core.pagination import Page, PageQuery
-from moftah.dashboard.workbook import Column, build_workbook
-from moftah.deals.admin_lists import list_all_deals, list_all_payouts
-from moftah.deals.admin_schemas import AdminDeal, AdminDealQuery, AdminPayoutQuery
-from moftah.deals.models import DealStage
-from moftah.deals.schemas import MemberShare
-from moftah.members.schemas import AdminMember, AdminMemberQuery
-from moftah.members.search import list_all_members
+from moftah.catalog.models import Project
+from moftah.core.columns import Expression
+from moftah.core.database import AnySelect
+from moftah.dashboard.workbook import SheetColumn, build_workbook
+from moftah.deals.admin_lists import build_admin_conditions
+from moftah.deals.admin_schemas import AdminDealQuery, AdminPayoutQuery
+from moftah.deals.models import Deal, DealSplit, DealStage
+from moftah.deals.views import IS_OWNER_SPLIT, SPLIT_ORDER
+from moftah.inventory.models import Unit
+from moftah.leads.models import Lead
+from moftah.members.models import Account, Member
+from moftah.members.schemas import AdminMemberQuery
+from moftah.members.search import select_all_members
 
-EXPORT_PAGE_SIZE = 500
 NAME_WIDTH = 28
 
-ItemT = TypeVar("ItemT")
-QueryT = TypeVar("QueryT", bound=PageQuery)
+
+class ExportColumn(NamedTuple):
+    header: str
+    expression: Expression
+    width: int = 18
 
 
-@dataclass(frozen=True)
-class PayoutShare:
-    deal: AdminDeal
-    share: MemberShare
+def format_enum_column(column: Expression) -> ColumnElement[str]:
+    text = cast(column, Text)
+    return case((text == DealStage.EOI.value, "EOI"), else_=func.initcap(text))
 
 
-def format_enum_value(value: str | None) -> str | None:
-    return "EOI" if value == DealStage.EOI else value and value.capitalize()
+DEAL_NUMBER = func.concat("D-", Deal.number)
+PARTNER_NAMES = (
+    select(
+        func.string_agg(
+            Member.full_name, aggregate_order_by(literal(", "), *SPLIT_ORDER), type_=Text
+        )
+    )
+    .join_from(DealSplit, DealSplit.member)
+    .where(DealSplit.deal_id == Deal.id, ~IS_OWNER_SPLIT)
+    .correlate(Deal)
+    .scalar_subquery()
+)
 
-
-def format_partners(deal: AdminDeal) -> str:
-    return ", ".join(share.member.full_name for share in deal.splits if not share.is_owner)
-
-
-MEMBER_COLUMNS: list[Column[AdminMember]] = [
-    Column("Name", attrgetter("full_name"), NAME_WIDTH),
-    Column("Type", lambda member: format_enum_value(member.type)),
-    Column("Firm", attrgetter("firm_name"), NAME_WIDTH),
-    Column("Mobile", attrgetter("phone")),
-    Column("Email", attrgetter("email"), NAME_WIDTH),
-    Column("Licence number", attrgetter("license_no")),
-    Column("Status", lambda member: format_enum_value(member.status)),
-    Column("Joined", attrgetter("created_at")),
+MEMBER_COLUMNS = [
+    ExportColumn("Name", Member.full_name, NAME_WIDTH),
+    ExportColumn("Type", format_enum_column(Member.type)),
+    ExportColumn("Firm", Member.firm_name, NAME_WIDTH),
+    ExportColumn("Mobile", Member.phone),
+    ExportColumn("Email", Account.email, NAME_WIDTH),
+    ExportColumn("Licence number", Member.license_no),
+    ExportColumn("Status", format_enum_column(Member.status)),
+    ExportColumn("Joined", Member.created_at),
 ]
-DEAL_COLUMNS: list[Column[AdminDeal]] = [
-    Column("Deal", lambda deal: f"D-{deal.number}"),
-    Column("Project", attrgetter("unit.project.name"), NAME_WIDTH),
-    Column("Unit", attrgetter("unit.code")),
-    Column("Client", attrgetter("lead.name"), NAME_WIDTH),
-    Column("Owner", attrgetter("owner.full_name"), NAME_WIDTH),
-    Column("Partners", format_partners, NAME_WIDTH),
-    Column("Stage", lambda deal: format_enum_value(deal.stage)),
-    Column("List price (EGP)", attrgetter("list_price_egp")),
-    Column("Sale price (EGP)", attrgetter("sale_price_egp")),
-    Column("Commission (%)", attrgetter("commission_rate")),
-    Column("Payout (EGP)", attrgetter("payout_egp")),
-    Column("Payout status", lambda deal: format_enum_value(deal.payout_status)),
-    Column("Started", attrgetter("created_at")),
-    Column("Stage changed", attrgetter("stage_changed_at")),
+SALE_COLUMNS = [
+    ExportColumn("Project", Project.name, NAME_WIDTH),
+    ExportColumn("Unit", Unit.code),
+    ExportColumn("Client", Lead.name, NAME_WIDTH),
 ]
-PAYOUT_COLUMNS: list[Column[PayoutShare]] = [
-    Column("Deal", lambda row: f"D-{row.deal.number}"),
-    Column("Member", attrgetter("share.member.full_name"), NAME_WIDTH),
-    Column("Firm", attrgetter("share.member.firm_name"), NAME_WIDTH),
-    Column("Share (%)", attrgetter("share.share_pct")),
-    Column("Share (EGP)", attrgetter("share.amount_egp")),
-    Column("Status", lambda row: format_enum_value(row.deal.payout_status)),
-    Column("Project", attrgetter("deal.unit.project.name"), NAME_WIDTH),
-    Column("Unit", attrgetter("deal.unit.code")),
-    Column("Client", attrgetter("deal.lead.name"), NAME_WIDTH),
-    Column("List price (EGP)", attrgetter("deal.list_price_egp")),
-    Column("Sale price (EGP)", attrgetter("deal.sale_price_egp")),
-    Column("Commission (%)", attrgetter("deal.commission_rate")),
-    Column("Reserved", attrgetter("deal.reserved_at")),
-    Column("Invoiced", attrgetter("deal.invoiced_at")),
-    Column("Paid", attrgetter("deal.paid_at")),
-    Column("Payment reference", attrgetter("deal.payment_reference"), NAME_WIDTH),
+PRICE_COLUMNS = [
+    ExportColumn("List price (EGP)", Unit.price_egp),
+    ExportColumn("Sale price (EGP)", Deal.sale_price_egp),
+    ExportColumn("Commission (%)", Deal.commission_rate),
 ]
-
-
-async def fetch_all_pages(
-    session: AsyncSession,
-    query: QueryT,
-    list_page: Callable[[AsyncSession, QueryT], Awaitable[Page[ItemT]]],
-) -> list[ItemT]:
-    """Return every item that matches the filters of query, ignoring its cursor and limit."""
-    items: list[ItemT] = []
-    cursor = None
-    while True:
-        page_query = query.model_copy(update={"cursor": cursor, "limit": EXPORT_PAGE_SIZE})
-        page = await list_page(session, page_query)
-        items.extend(page.items)
-        cursor = page.next_cursor
-        if cursor is None:
-            return items
+DEAL_COLUMNS = [
+    ExportColumn("Deal", DEAL_NUMBER),
+    *SALE_COLUMNS,
+    ExportColumn("Owner", Member.full_name, NAME_WIDTH),
+    ExportColumn("Partners", PARTNER_NAMES, NAME_WIDTH),
+    ExportColumn("Stage", format_enum_column(Deal.stage)),
+    *PRICE_COLUMNS,
+    ExportColumn("Payout (EGP)", Deal.payout_egp),
+    ExportColumn("Payout status", format_enum_column(Deal.payout_status)),
+    ExportColumn("Started", Deal.created_at),
+    ExportColumn("Stage changed", Deal.stage_changed_at),
+]
+PAYOUT_COLUMNS = [
+    ExportColumn("Deal", DEAL_NUMBER),
+    ExportColumn("Member", Member.full_name, NAME_WIDTH),
+    ExportColumn("Firm", Member.firm_name, NAME_WIDTH),
+    ExportColumn("Share (%)", DealSplit.share_pct),
+    ExportColumn("Share (EGP)", DealSplit.amount_egp),
+    ExportColumn("Status", format_enum_column(Deal.payout_status)),
+    *SALE_COLUMNS,
+    *PRICE_COLUMNS,
+    ExportColumn("Reserved", Deal.reserved_at),
+    ExportColumn("Invoiced", Deal.invoiced_at),
+    ExportColumn("Paid", Deal.paid_at),
+    ExportColumn("Payment reference", Deal.payment_reference, NAME_WIDTH),
+]
 
 
 async def export_members(session: AsyncSession, query: AdminMemberQuery) -> bytes:
-    members = await fetch_all_pages(session, query, list_all_members)
-    return await to_thread(
-        build_workbook, sheet_name="Members", columns=MEMBER_COLUMNS, records=members
-    )
+    statement = select_all_members(query).order_by(Member.search_key, Member.id)
+    return await export_rows(session, statement, sheet_name="Members", columns=MEMBER_COLUMNS)
 
 
 async def export_deals(session: AsyncSession, query: AdminDealQuery) -> bytes:
-    deals = await fetch_all_pages(session, query, list_all_deals)
-    return await to_thread(build_workbook, sheet_name="Deals", columns=DEAL_COLUMNS, records=deals)
+    statement = select_sales(query).join(Deal.owner)
+    return await export_rows(session, statement, sheet_name="Deals", columns=DEAL_COLUMNS)
 
 
 async def export_payouts(session: AsyncSession, query: AdminPayoutQuery) -> bytes:
     """Export one row per member's share, so that the sum of the share column is the total owed."""
-    deals = await fetch_all_pages(session, query, list_all_payouts)
-    shares = [PayoutShare(deal, share) for deal in deals for share in deal.splits]
-    return await to_thread(
-        build_workbook, sheet_name="Payouts", columns=PAYOUT_COLUMNS, records=shares
+    statement = select_sales(query).join(Deal.splits).join(DealSplit.member).order_by(*SPLIT_ORDER)
+    return await export_rows(session, statement, sheet_name="Payouts", columns=PAYOUT_COLUMNS)
+
+
+def select_sales(query: AdminDealQuery | AdminPayoutQuery) -> AnySelect:
+    return (
+        select(Deal)
+        .join(Deal.lead)
+        .join(Deal.unit)
+        .join(Unit.project)
+        .where(*build_admin_conditions(query))
+        .order_by(Deal.number.desc())
     )
+
+
+async def export_rows(
+    session: AsyncSession, statement: AnySelect, *, sheet_name: str, columns: list[ExportColumn]
+) -> bytes:
+    """Return a workbook of columns for the rows of statement.
+
+    Writing it takes seconds, and a thread would hold the GIL against other requests. A child
+    process does it, and receives each row as text that this process does not parse.
+    """
+    json_row = cast(func.json_build_array(*(column.expression for column in columns)), Text)
+    json_rows = await session.scalars(
+        statement.with_only_columns(json_row, maintain_column_froms=True)
+    )
+    sheet_columns = [
+        SheetColumn(header, expression.label(None).type.python_type, width)
+        for header, expression, width in columns
+    ]
+    return await asyncio.to_thread(
+        build_workbook_in_subprocess, sheet_name, sheet_columns, list(json_rows)
+    )
+
+
+def build_workbook_in_subprocess(
+    sheet_name: str, columns: list[SheetColumn], json_rows: list[str]
+) -> bytes:
+    with ProcessPoolExecutor(1, multiprocessing.get_context("spawn")) as executor:
+        return executor.submit(build_workbook, sheet_name, columns, json_rows).result()

@@ -1,17 +1,15 @@
-"""The figures of the console's Overview."""
+"""The work that waits for an admin, for the console's Overview."""
 
-from datetime import datetime, time
+from datetime import datetime
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, func, literal, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from moftah.applications.models import REVIEW_PERIOD, Application, ApplicationStatus
 from moftah.cils.models import Cil, CilStatus
-from moftah.core.clock import CAIRO, get_now
-from moftah.dashboard.admin_schemas import AdminQueues, MonthlyPayouts, StageTotals
-from moftah.deals.lists import PAYOUT_STATUS_TIME
-from moftah.deals.models import Deal, DealStage, PayoutStatus
-from moftah.deals.months import build_month_column, list_chart_months
+from moftah.core.clock import get_now
+from moftah.dashboard.admin_schemas import AdminQueues
+from moftah.deals.models import Deal, PayoutStatus
 from moftah.members.models import Member
 from moftah.sheets.health import ATTENTION_HEALTH_VALUES, select_sources
 from moftah.sheets.models import SheetRun, SheetRunStatus, SheetSource
@@ -63,38 +61,3 @@ async def list_sheet_problems(session: AsyncSession) -> list[SheetSourceSummary]
         .limit(MAX_SHEET_PROBLEM_COUNT)
     )
     return [SheetSourceSummary.model_validate(row) for row in rows]
-
-
-async def list_stage_totals(session: AsyncSession) -> list[StageTotals]:
-    rows = await session.execute(
-        select(
-            Deal.stage,
-            func.count().label("deal_count"),
-            func.sum(Deal.sale_price_egp).label("sales_egp"),
-            func.sum(Deal.payout_egp).label("payout_egp"),
-        ).group_by(Deal.stage)
-    )
-    totals_by_stage = {row.stage: StageTotals.model_validate(row) for row in rows}
-    return [
-        totals_by_stage.get(stage, StageTotals(stage=stage))
-        for stage in DealStage
-        if stage is not DealStage.CANCELLED
-    ]
-
-
-async def list_monthly_payouts(session: AsyncSession) -> list[MonthlyPayouts]:
-    months = list_chart_months()
-    start_time = datetime.combine(months[0], time.min, CAIRO)
-    month_column = build_month_column(PAYOUT_STATUS_TIME)
-    payout_sum = func.sum(Deal.payout_egp)
-    status_sums = [
-        func.coalesce(payout_sum.filter(Deal.payout_status == status), 0).label(f"{status}_egp")
-        for status in PayoutStatus
-    ]
-    rows = await session.execute(
-        select(month_column, payout_sum.label("total_egp"), *status_sums)
-        .where(Deal.payout_status.is_not(None), start_time <= PAYOUT_STATUS_TIME)
-        .group_by(month_column)
-    )
-    payouts_by_month = {row.month: MonthlyPayouts.model_validate(row) for row in rows}
-    return [payouts_by_month.get(month, MonthlyPayouts(month=month)) for month in months]

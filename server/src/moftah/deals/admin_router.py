@@ -22,7 +22,7 @@ from moftah.deals.models import Deal
 from moftah.deals.records import get_deal
 from moftah.deals.rules import Actor
 from moftah.deals.schemas import PayoutCalculation, ShareUpdate
-from moftah.deals.views import build_admin_deal
+from moftah.deals.views import get_admin_deal
 
 router = APIRouter(tags=["admin-deals"])
 
@@ -62,12 +62,12 @@ async def create_member_deal(
 ) -> AdminDeal:
     deal = await service.create_deal(session, owner_id=body.member_id, body=body, actor=actor)
     audit.write_record("deal.created", deal.id, describe_deal(deal))
-    return build_admin_deal(deal)
+    return await get_admin_deal(session, deal.id)
 
 
 @router.get("/deals/{deal_id}")
 async def get_member_deal(deal_id: UUID, session: DatabaseSession) -> AdminDeal:
-    return build_admin_deal(await get_deal(session, deal_id))
+    return await get_admin_deal(session, deal_id)
 
 
 @router.post("/deals/{deal_id}/cancellation")
@@ -80,7 +80,7 @@ async def cancel_member_deal(
 ) -> AdminDeal:
     await stages.cancel_deal(session, deal, reason=body.reason, actor=actor)
     audit.write_record("deal.cancelled", deal.id, describe_deal(deal))
-    return build_admin_deal(deal)
+    return await get_admin_deal(session, deal.id)
 
 
 @router.get("/deals/{deal_id}/splits/{member_id}/preview")
@@ -110,7 +110,7 @@ async def correct_member_share(
         session, deal, member_id=member_id, share_pct=body.share_pct, actor=actor
     )
     audit.write_record("deal.share_corrected", deal.id, describe_deal(deal))
-    return build_admin_deal(deal)
+    return await get_admin_deal(session, deal.id)
 
 
 @router.delete("/deals/{deal_id}/splits/{member_id}")
@@ -119,14 +119,14 @@ async def remove_member_share(
 ) -> AdminDeal:
     await splits.remove_share(session, deal, member_id=member_id, actor=actor)
     audit.write_record("deal.share_removed", deal.id, describe_deal(deal))
-    return build_admin_deal(deal)
+    return await get_admin_deal(session, deal.id)
 
 
 @router.get("/payouts")
 async def list_all_payouts(
     query: Annotated[AdminPayoutQuery, Query()], session: DatabaseSession
 ) -> Page[AdminDeal]:
-    return await admin_lists.list_all_payouts(session, query)
+    return await admin_lists.list_all_deals(session, query)
 
 
 @router.post("/deals/{deal_id}/invoice")
@@ -135,7 +135,7 @@ async def mark_payout_invoiced(
 ) -> AdminDeal:
     await payouts.mark_invoiced(session, deal, actor=actor)
     audit.write_record("payout.invoiced", deal.id, describe_deal(deal))
-    return build_admin_deal(deal)
+    return await get_admin_deal(session, deal.id)
 
 
 @router.delete("/deals/{deal_id}/invoice")
@@ -144,7 +144,7 @@ async def revert_payout_invoice(
 ) -> AdminDeal:
     await payouts.revert_invoice(session, deal, actor=actor)
     audit.write_record("payout.reverted", deal.id, describe_deal(deal))
-    return build_admin_deal(deal)
+    return await get_admin_deal(session, deal.id)
 
 
 @router.post("/deals/{deal_id}/payment")
@@ -153,4 +153,4 @@ async def mark_payout_paid(
 ) -> AdminDeal:
     await payouts.mark_paid(session, deal, payment=body, actor=actor)
     audit.write_record("payout.paid", deal.id, describe_deal(deal))
-    return build_admin_deal(deal)
+    return await get_admin_deal(session, deal.id)

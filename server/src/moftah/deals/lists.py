@@ -5,14 +5,11 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from moftah.core.pagination import Page
-from moftah.deals.models import ACTIVE_DEAL_STAGES, Deal
-from moftah.deals.records import STAGE_RANK, build_participant_condition, fetch_deal_page
+from moftah.core.pagination import Page, fetch_page
+from moftah.deals.models import ACTIVE_DEAL_STAGES, PAYOUT_STATUS_TIME, Deal
+from moftah.deals.records import STAGE_RANK, build_participant_condition
 from moftah.deals.schemas import DealCounts, DealQuery, DealSummary, PayoutQuery
-from moftah.deals.views import build_deal_summary
-
-# When a payout reached its current status.
-PAYOUT_STATUS_TIME = func.coalesce(Deal.paid_at, Deal.invoiced_at, Deal.reserved_at)
+from moftah.deals.views import SELECT_DEAL_SUMMARIES, build_deal_summary, select_member_deals
 
 
 def build_stage_conditions(query: DealQuery) -> list[ColumnElement[bool]]:
@@ -33,26 +30,26 @@ def build_payout_condition(query: PayoutQuery) -> ColumnElement[bool]:
 async def list_deals(
     session: AsyncSession, *, member_id: UUID, query: DealQuery
 ) -> Page[DealSummary]:
-    return await fetch_deal_page(
+    return await fetch_page(
         session,
-        build_participant_condition(member_id),
-        *build_stage_conditions(query),
+        select_member_deals(SELECT_DEAL_SUMMARIES, member_id).where(*build_stage_conditions(query)),
         query=query,
         sort_columns=[STAGE_RANK, Deal.stage_changed_at, Deal.id],
-        build_item=lambda deal: build_deal_summary(deal, viewer_id=member_id),
+        is_descending=True,
+        build_item=build_deal_summary,
     )
 
 
 async def list_payouts(
     session: AsyncSession, *, member_id: UUID, query: PayoutQuery
 ) -> Page[DealSummary]:
-    return await fetch_deal_page(
+    return await fetch_page(
         session,
-        build_participant_condition(member_id),
-        build_payout_condition(query),
+        select_member_deals(SELECT_DEAL_SUMMARIES, member_id).where(build_payout_condition(query)),
         query=query,
         sort_columns=[PAYOUT_STATUS_TIME, Deal.id],
-        build_item=lambda deal: build_deal_summary(deal, viewer_id=member_id),
+        is_descending=True,
+        build_item=build_deal_summary,
     )
 
 

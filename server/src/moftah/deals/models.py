@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Identity, Index, UniqueConstraint, text
+from sqlalchemy import CheckConstraint, ForeignKey, Identity, Index, UniqueConstraint, func, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from moftah.core.models import EgpColumn, Entity, InsertTimeColumn, JsonObject, PercentColumn
@@ -34,7 +34,7 @@ class Deal(Entity):
         CheckConstraint("sale_price_egp > 0", name="positive_sale_price"),
         CheckConstraint("stage <> 'eoi' OR payout_status IS NULL", name="no_payout_at_eoi"),
         Index(None, "owner_id", "created_at", "id"),
-        Index(None, "stage", "number"),
+        Index(None, "stage", "number", postgresql_include=["sale_price_egp", "payout_egp"]),
         Index(None, "payout_status", "number", postgresql_include=["invoiced_at"]),
         Index(
             "uq_deals_active_lead_and_unit",
@@ -87,6 +87,16 @@ class Deal(Entity):
 
     def find_split(self, member_id: UUID) -> "DealSplit | None":
         return next((split for split in self.splits if split.member_id == member_id), None)
+
+
+# When a payout reached its current status.
+PAYOUT_STATUS_TIME = func.coalesce(Deal.paid_at, Deal.invoiced_at, Deal.reserved_at)
+Index(
+    "ix_deals_payout_status_time",
+    PAYOUT_STATUS_TIME,
+    postgresql_include=["payout_status", "payout_egp", "paid_at", "invoiced_at", "reserved_at"],
+    postgresql_where=text("payout_status IS NOT NULL"),
+)
 
 
 class DealSplit(Entity):

@@ -9,6 +9,7 @@ from moftah.core.pagination import Page
 from moftah.deals import earnings, lists, payouts, records, service, splits, stages
 from moftah.deals.locks import lock_deal
 from moftah.deals.models import Deal
+from moftah.deals.previews import build_deal_calculation
 from moftah.deals.rules import Actor
 from moftah.deals.schemas import (
     DealCounts,
@@ -23,7 +24,7 @@ from moftah.deals.schemas import (
     ShareUpdate,
     StageUpdate,
 )
-from moftah.deals.views import build_deal_calculation, build_deal_detail
+from moftah.deals.views import get_deal_detail
 
 router = APIRouter(tags=["deals"])
 
@@ -64,13 +65,12 @@ async def create_deal(
     body: DealCreate, member: CurrentMember, session: DatabaseSession
 ) -> DealDetail:
     deal = await service.create_deal(session, owner_id=member.id, body=body, actor=Actor(member.id))
-    return build_deal_detail(deal, viewer_id=member.id)
+    return await get_deal_detail(session, deal.id, viewer_id=member.id)
 
 
 @router.get("/deals/{deal_id}")
 async def get_deal(deal_id: UUID, member: CurrentMember, session: DatabaseSession) -> DealDetail:
-    deal = await records.get_deal(session, deal_id, records.build_participant_condition(member.id))
-    return build_deal_detail(deal, viewer_id=member.id)
+    return await get_deal_detail(session, deal_id, viewer_id=member.id)
 
 
 @router.post("/deals/{deal_id}/stage")
@@ -78,7 +78,7 @@ async def change_deal_stage(
     deal: LockedOwnDeal, body: StageUpdate, session: DatabaseSession
 ) -> DealDetail:
     await stages.change_stage(session, deal, body=body, actor=Actor(deal.owner_id))
-    return build_deal_detail(deal, viewer_id=deal.owner_id)
+    return await get_deal_detail(session, deal.id, viewer_id=deal.owner_id)
 
 
 @router.get("/deals/{deal_id}/sale-price/preview")
@@ -95,13 +95,13 @@ async def change_sale_price(
     await service.change_sale_price(
         session, deal, sale_price_egp=body.sale_price_egp, actor=Actor(deal.owner_id)
     )
-    return build_deal_detail(deal, viewer_id=deal.owner_id)
+    return await get_deal_detail(session, deal.id, viewer_id=deal.owner_id)
 
 
 @router.post("/deals/{deal_id}/invoice")
 async def mark_deal_invoiced(deal: LockedOwnDeal, session: DatabaseSession) -> DealDetail:
     await payouts.mark_invoiced(session, deal, actor=Actor(deal.owner_id))
-    return build_deal_detail(deal, viewer_id=deal.owner_id)
+    return await get_deal_detail(session, deal.id, viewer_id=deal.owner_id)
 
 
 @router.get("/deals/{deal_id}/splits/{member_id}/preview")
@@ -123,7 +123,7 @@ async def set_deal_share(
     await splits.set_share(
         session, deal, member_id=member_id, share_pct=body.share_pct, actor=Actor(deal.owner_id)
     )
-    return build_deal_detail(deal, viewer_id=deal.owner_id)
+    return await get_deal_detail(session, deal.id, viewer_id=deal.owner_id)
 
 
 @router.delete("/deals/{deal_id}/splits/{member_id}")
@@ -131,7 +131,7 @@ async def remove_deal_share(
     deal: LockedOwnDeal, member_id: UUID, session: DatabaseSession
 ) -> DealDetail:
     await splits.remove_share(session, deal, member_id=member_id, actor=Actor(deal.owner_id))
-    return build_deal_detail(deal, viewer_id=deal.owner_id)
+    return await get_deal_detail(session, deal.id, viewer_id=deal.owner_id)
 
 
 @router.get("/earnings")

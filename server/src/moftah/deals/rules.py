@@ -2,9 +2,10 @@
 
 from dataclasses import dataclass
 from itertools import pairwise
+from typing import Protocol
 from uuid import UUID
 
-from moftah.deals.models import ACTIVE_DEAL_STAGES, Deal, DealSplit, DealStage, PayoutStatus
+from moftah.deals.models import ACTIVE_DEAL_STAGES, DealStage, PayoutStatus
 from moftah.deals.schemas import UnitConflict
 from moftah.inventory.enums import UnitStatus
 from moftah.inventory.models import Unit
@@ -20,28 +21,43 @@ class Actor:
     is_admin: bool = False
 
 
-def is_open(deal: Deal) -> bool:
+class DealState(Protocol):
+    """A deal as an entity, a row or a response body."""
+
+    @property
+    def stage(self) -> DealStage: ...
+
+    @property
+    def payout_status(self) -> PayoutStatus | None: ...
+
+
+class SplitOrigin(Protocol):
+    @property
+    def is_from_board(self) -> bool: ...
+
+
+def is_open(deal: DealState) -> bool:
     return deal.stage in ACTIVE_DEAL_STAGES
 
 
-def can_owner_cancel(deal: Deal) -> bool:
+def can_owner_cancel(deal: DealState) -> bool:
     return is_open(deal) and deal.payout_status is not PayoutStatus.PAID
 
 
-def can_edit_amounts(deal: Deal) -> bool:
+def can_edit_amounts(deal: DealState) -> bool:
     """Return whether the sale price and the shares can still change."""
     return deal.stage is DealStage.EOI or can_mark_invoiced(deal)
 
 
-def can_mark_invoiced(deal: Deal) -> bool:
+def can_mark_invoiced(deal: DealState) -> bool:
     return deal.payout_status is PayoutStatus.EXPECTED
 
 
-def is_awaiting_payment(deal: Deal) -> bool:
+def is_awaiting_payment(deal: DealState) -> bool:
     return deal.payout_status is PayoutStatus.INVOICED
 
 
-def can_owner_lower_share(deal: Deal, split: DealSplit) -> bool:
+def can_owner_lower_share(deal: DealState, split: SplitOrigin) -> bool:
     return deal.stage is DealStage.EOI and not split.is_from_board
 
 

@@ -156,16 +156,13 @@ class DealCounts(ApiModel):
     cancelled: int = 0
 
 
-class EarningsTotals(ApiModel):
-    expected_egp: int
-    invoiced_egp: int
-    paid_egp: int
-
-
 class MonthlyEarnings(ApiModel):
     month: date = Field(description="The first day of a month in Cairo.")
     paid_egp: int
 
 
-class Earnings(EarningsTotals):
+class Earnings(ApiModel):
+    expected_egp: int
+    invoiced_egp: int
+    paid_egp: int
     paid_by_month: list[MonthlyEarnings]

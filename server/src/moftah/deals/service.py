@@ -14,12 +14,12 @@ from moftah.deals.errors import DealAlreadyActiveError, SalePriceLockedError
 from moftah.deals.events import publish_change
 from moftah.deals.locks import lock_owner
 from moftah.deals.models import ACTIVE_DEAL_STAGES, Deal, DealSplit, DealStage
+from moftah.deals.previews import build_calculation
 from moftah.deals.records import select_deals
 from moftah.deals.rules import Actor
 from moftah.deals.schemas import DealCreate, PayoutCalculation, SalePriceChange
 from moftah.deals.shares import update_amounts
 from moftah.deals.stages import record_stage, require_unheld_unit
-from moftah.deals.views import build_calculation
 from moftah.inventory.models import Unit
 from moftah.inventory.service import get_unit, require_available_unit
 from moftah.leads.models import Lead, LeadStatus

@@ -17,10 +17,10 @@ from moftah.deals.errors import (
 )
 from moftah.deals.events import publish_change, publish_removal
 from moftah.deals.models import Deal, DealSplit
+from moftah.deals.previews import build_deal_calculation
 from moftah.deals.rules import Actor
 from moftah.deals.schemas import PayoutCalculation
 from moftah.deals.shares import TOTAL_PCT, update_amounts
-from moftah.deals.views import build_deal_calculation
 from moftah.members.service import lock_active_member
 from moftah.notifications.models import NotificationKind
 

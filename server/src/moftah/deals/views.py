@@ -1,10 +1,15 @@
-"""Response bodies of deals, as an owner, a partner or an admin sees them."""
+"""Stored deals, as an owner, a partner or an admin sees them."""
 
-from collections.abc import Sequence
-from decimal import Decimal
 from uuid import UUID
 
-from moftah.catalog.payout import calculate_payout
+from sqlalchemy import func, select
+from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from moftah.catalog.columns import select_project_reference
+from moftah.core.columns import build_json_object, list_schema_columns, select_reference
+from moftah.core.database import AnyRow, AnySelect
+from moftah.core.errors import RecordNotFoundError
 from moftah.deals import rules
 from moftah.deals.admin_schemas import AdminDeal, AdminDealActions
 from moftah.deals.models import Deal, DealSplit, DealStage
@@ -13,85 +18,93 @@ from moftah.deals.schemas import (
     DealDetail,
     DealFacts,
     DealHistory,
+    DealLead,
     DealSummary,
+    DealUnit,
     MemberShare,
     PayoutCalculation,
     UnitConflict,
 )
-from moftah.deals.shares import calculate_shares
+from moftah.inventory.models import Unit
+from moftah.leads.models import Lead
 from moftah.members.models import Member
 from moftah.members.schemas import MemberReference
 
-
-def build_calculation(
-    *,
-    sale_price_egp: int,
-    commission_rate: Decimal,
-    owner: Member,
-    partner_splits: Sequence[DealSplit],
-) -> PayoutCalculation:
-    payout_egp = calculate_payout(sale_price_egp=sale_price_egp, commission_rate=commission_rate)
-    shares = calculate_shares(
-        payout_egp=payout_egp,
-        owner_id=owner.id,
-        partner_pcts={split.member_id: split.share_pct for split in partner_splits},
-    )
-    board_member_ids = {split.member_id for split in partner_splits if split.is_from_board}
-    return PayoutCalculation(
-        sale_price_egp=sale_price_egp,
-        commission_rate=commission_rate,
-        payout_egp=payout_egp,
-        splits=[
-            MemberShare(
-                member=MemberReference.model_validate(member),
-                is_owner=member.id == owner.id,
-                is_from_board=member.id in board_member_ids,
-                share_pct=shares[member.id].share_pct,
-                amount_egp=shares[member.id].amount_egp,
-            )
-            for member in [owner, *(split.member for split in partner_splits)]
-        ],
-    )
-
-
-def build_deal_calculation(
-    deal: Deal,
-    *,
-    sale_price_egp: int | None = None,
-    partner_splits: Sequence[DealSplit] | None = None,
-) -> PayoutCalculation:
-    """Return the amounts of deal. The keyword arguments replace its own values for a preview."""
-    return build_calculation(
-        sale_price_egp=sale_price_egp or deal.sale_price_egp,
-        commission_rate=deal.commission_rate,
-        owner=deal.owner,
-        partner_splits=partner_splits or deal.partner_splits,
-    )
-
-
-def build_deal_summary(deal: Deal, *, viewer_id: UUID) -> DealSummary:
-    return DealSummary(
-        **vars(DealFacts.model_validate(deal)),
-        **vars(build_deal_calculation(deal)),
-        own_share_egp=next(
-            split.amount_egp for split in deal.splits if split.member_id == viewer_id
+IS_OWNER_SPLIT = DealSplit.member_id == Deal.owner_id
+SPLIT_ORDER = (~IS_OWNER_SPLIT, DealSplit.created_at, DealSplit.id)
+MEMBER_SHARE = build_json_object(
+    MemberShare,
+    DealSplit,
+    member=select_reference(MemberReference, Member, DealSplit.member_id),
+    is_owner=IS_OWNER_SPLIT,
+    is_from_board=DealSplit.client_owner_id.is_not(None),
+)
+MEMBER_SHARES = (
+    select(func.json_agg(aggregate_order_by(MEMBER_SHARE, *SPLIT_ORDER)))
+    .where(DealSplit.deal_id == Deal.id)
+    .correlate(Deal)
+    .scalar_subquery()
+)
+SELECT_DEAL_SUMMARIES = select(
+    *list_schema_columns(
+        DealFacts,
+        Deal,
+        unit=select_reference(
+            DealUnit, Unit, Deal.unit_id, project=select_project_reference(Unit.project_id)
         ),
-        is_owner=deal.owner_id == viewer_id,
+        lead=select_reference(DealLead, Lead, Deal.lead_id),
+        owner=select_reference(MemberReference, Member, Deal.owner_id),
+    ),
+    *list_schema_columns(PayoutCalculation, Deal, splits=MEMBER_SHARES),
+)
+HISTORY_COLUMNS = list_schema_columns(DealHistory, Deal)
+SELECT_ADMIN_DEALS = SELECT_DEAL_SUMMARIES.add_columns(
+    *HISTORY_COLUMNS, select(Unit.price_egp).where(Unit.id == Deal.unit_id).label("list_price_egp")
+)
+SELECT_DEAL_DETAILS = SELECT_DEAL_SUMMARIES.add_columns(
+    *HISTORY_COLUMNS,
+    select(Lead.phone)
+    .where(Lead.id == Deal.lead_id, Lead.owner_id == Deal.owner_id)
+    .label("client_phone"),
+    Unit,
+).join_from(Deal, Deal.unit)
+
+
+def select_member_deals(statement: AnySelect, member_id: UUID) -> AnySelect:
+    """Limit statement to the deals in which member_id has a share, and add the member's fields."""
+    return (
+        statement.add_columns(
+            DealSplit.amount_egp.label("own_share_egp"), IS_OWNER_SPLIT.label("is_owner")
+        )
+        .join_from(Deal, Deal.splits)
+        .where(DealSplit.member_id == member_id)
     )
 
 
-def build_deal_detail(deal: Deal, *, viewer_id: UUID) -> DealDetail:
-    summary = build_deal_summary(deal, viewer_id=viewer_id)
-    return DealDetail(
-        **vars(summary),
-        **vars(DealHistory.model_validate(deal)),
-        client_phone=deal.lead.phone if deal.owner_id == deal.lead.owner_id == viewer_id else None,
-        actions=build_owner_actions(deal) if summary.is_owner else DealActions(),
-    )
+def build_deal_summary(row: AnyRow) -> DealSummary:
+    return DealSummary.model_validate(row._asdict())
 
 
-def build_owner_actions(deal: Deal) -> DealActions:
-    unit_conflict = rules.find_unit_conflict(deal.unit) if deal.stage is DealStage.EOI else None
+async def find_deal_summary(
+    session: AsyncSession, deal_id: UUID, *, viewer_id: UUID
+) -> DealSummary | None:
+    statement = select_member_deals(SELECT_DEAL_SUMMARIES, viewer_id).where(Deal.id == deal_id)
+    row = (await session.execute(statement)).one_or_none()
+    return build_deal_summary(row) if row else None
+
+
+async def get_deal_detail(session: AsyncSession, deal_id: UUID, *, viewer_id: UUID) -> DealDetail:
+    row = await get_deal_row(session, select_member_deals(SELECT_DEAL_DETAILS, viewer_id), deal_id)
+    deal = DealDetail(**row._asdict(), actions=DealActions())
+    if deal.is_owner:
+        deal.actions = build_owner_actions(deal, row.Unit)
+    else:
+        deal.client_phone = None
+    return deal
+
+
+def build_owner_actions(deal: DealSummary, unit: Unit) -> DealActions:
+    unit_conflict = rules.find_unit_conflict(unit) if deal.stage is DealStage.EOI else None
     is_blocked = unit_conflict is UnitConflict.HELD
     return DealActions(
         next_stage=None if is_blocked else rules.NEXT_STAGES.get(deal.stage),
@@ -101,24 +114,32 @@ def build_owner_actions(deal: Deal) -> DealActions:
         can_mark_invoiced=rules.can_mark_invoiced(deal),
         can_edit_shares=rules.can_edit_amounts(deal),
         removable_partner_ids=[
-            split.member_id
-            for split in deal.partner_splits
-            if rules.can_owner_lower_share(deal, split)
+            split.member.id
+            for split in deal.splits
+            if not split.is_owner and rules.can_owner_lower_share(deal, split)
         ],
     )
 
 
-def build_admin_deal(deal: Deal) -> AdminDeal:
+async def get_admin_deal(session: AsyncSession, deal_id: UUID) -> AdminDeal:
+    return build_admin_deal(await get_deal_row(session, SELECT_ADMIN_DEALS, deal_id))
+
+
+def build_admin_deal(row: AnyRow) -> AdminDeal:
     return AdminDeal(
-        **vars(DealFacts.model_validate(deal)),
-        **vars(build_deal_calculation(deal)),
-        **vars(DealHistory.model_validate(deal)),
-        list_price_egp=deal.unit.price_egp,
+        **row._asdict(),
         actions=AdminDealActions(
-            can_cancel=rules.is_open(deal),
-            can_edit_shares=rules.can_edit_amounts(deal),
-            can_mark_invoiced=rules.can_mark_invoiced(deal),
-            can_revert_invoice=rules.is_awaiting_payment(deal),
-            can_mark_paid=rules.is_awaiting_payment(deal),
+            can_cancel=rules.is_open(row),
+            can_edit_shares=rules.can_edit_amounts(row),
+            can_mark_invoiced=rules.can_mark_invoiced(row),
+            can_revert_invoice=rules.is_awaiting_payment(row),
+            can_mark_paid=rules.is_awaiting_payment(row),
         ),
     )
+
+
+async def get_deal_row(session: AsyncSession, statement: AnySelect, deal_id: UUID) -> AnyRow:
+    row = (await session.execute(statement.where(Deal.id == deal_id))).one_or_none()
+    if row is None:
+        raise RecordNotFoundError(Deal, deal_id)
+    return row

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute, contains_eager
 
@@ -44,14 +44,9 @@ async def list_other_members(
     )
 
 
-async def list_all_members(session: AsyncSession, query: AdminMemberQuery) -> Page[AdminMember]:
-    """List members by name, without those whose deletion is complete."""
-    statement = (
-        select(Member)
-        .join(Member.account)
-        .options(contains_eager(Member.account))
-        .where(Member.deleted_at.is_(None))
-    )
+def select_all_members(query: AdminMemberQuery) -> Select[Member]:
+    """Select the members that match query, without those whose deletion is complete."""
+    statement = select(Member).join(Member.account).where(Member.deleted_at.is_(None))
     if query.search_query:
         statement = statement.where(
             build_details_condition(
@@ -65,9 +60,13 @@ async def list_all_members(session: AsyncSession, query: AdminMemberQuery) -> Pa
     if query.has_deletion_request is not None:
         has_request = Member.deletion_requested_at.is_not(None)
         statement = statement.where(has_request if query.has_deletion_request else ~has_request)
+    return statement
+
+
+async def list_all_members(session: AsyncSession, query: AdminMemberQuery) -> Page[AdminMember]:
     return await fetch_page(
         session,
-        statement,
+        select_all_members(query).options(contains_eager(Member.account)),
         query=query,
         sort_columns=[Member.search_key, Member.id],
         build_item=lambda row: AdminMember.model_validate(row.Member),
