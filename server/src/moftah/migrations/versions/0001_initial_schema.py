@@ -204,6 +204,17 @@ def upgrade() -> None:
         op.f("ix_audit_records_target_id"), "audit_records", ["target_id"], unique=False
     )
     op.create_table(
+        "launch_announcements",
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_launch_announcements_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("project_id", name=op.f("pk_launch_announcements")),
+    )
+    op.create_table(
         "members",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("account_id", sa.Uuid(), nullable=False),
@@ -983,7 +994,21 @@ def upgrade() -> None:
         unique=False,
         postgresql_include=["invoiced_at"],
     )
-    op.create_index(op.f("ix_deals_stage_number"), "deals", ["stage", "number"], unique=False)
+    op.create_index(
+        "ix_deals_payout_status_time",
+        "deals",
+        [sa.literal_column("coalesce(paid_at, invoiced_at, reserved_at)")],
+        unique=False,
+        postgresql_include=["payout_status", "payout_egp", "paid_at", "invoiced_at", "reserved_at"],
+        postgresql_where=sa.text("payout_status IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_deals_stage_number"),
+        "deals",
+        ["stage", "number"],
+        unique=False,
+        postgresql_include=["sale_price_egp", "payout_egp"],
+    )
     op.create_index(op.f("ix_deals_unit_id"), "deals", ["unit_id"], unique=False)
     op.create_index(
         "uq_deals_active_lead_and_unit",
