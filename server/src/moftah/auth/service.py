@@ -13,6 +13,7 @@ from moftah.auth.models import AuthSession
 from moftah.auth.schemas import LoginResponse
 from moftah.auth.tokens import Audience, decode_token, encode_token
 from moftah.core.clock import get_now
+from moftah.core.database import AnyRow, AnySelect, fetch_rows
 from moftah.core.language import Language
 from moftah.members.models import Admin, Member, MemberStatus
 from moftah.members.service import get_member_profile
@@ -105,10 +106,7 @@ async def authenticate_member(
     session: AsyncSession, *, token: str, secret_key: SecretStr
 ) -> MemberIdentity:
     auth_session_id = decode_token(token, audience=Audience.MEMBER, secret_key=secret_key)
-    result = await session.execute(SELECT_SESSION_MEMBER, {"id": auth_session_id, "now": get_now()})
-    member = result.one_or_none()
-    if member is None:
-        raise UnauthenticatedError("session is expired or revoked")
+    member = await fetch_session_owner(session, SELECT_SESSION_MEMBER, auth_session_id)
     if member.status is not MemberStatus.ACTIVE:
         raise AccessNotActiveError
     return MemberIdentity(member.id, member.account_id, auth_session_id, member.language)
@@ -118,10 +116,16 @@ async def authenticate_admin(
     session: AsyncSession, *, token: str, secret_key: SecretStr
 ) -> AdminIdentity:
     auth_session_id = decode_token(token, audience=Audience.ADMIN, secret_key=secret_key)
-    result = await session.execute(SELECT_SESSION_ADMIN, {"id": auth_session_id, "now": get_now()})
-    admin = result.one_or_none()
-    if admin is None:
-        raise UnauthenticatedError("session is expired or revoked")
+    admin = await fetch_session_owner(session, SELECT_SESSION_ADMIN, auth_session_id)
     if not admin.is_active:
         raise AccessNotActiveError
     return AdminIdentity(admin.id, admin.account_id, auth_session_id)
+
+
+async def fetch_session_owner(
+    session: AsyncSession, statement: AnySelect, auth_session_id: UUID
+) -> AnyRow:
+    rows = await fetch_rows(session, statement, {"id": auth_session_id, "now": get_now()})
+    if not rows:
+        raise UnauthenticatedError("session is expired or revoked")
+    return rows[0]

@@ -68,3 +68,9 @@ async def fetch_rows(
     """Run a select of plain columns without the ORM's result processing and autoflush."""
     connection = await session.connection()
     return (await connection.execute(statement, parameters)).all()
+
+
+def convert_to_dicts(rows: Sequence[AnyRow]) -> list[dict[str, Any]]:
+    """Return `row._asdict()` of each row, several times faster."""
+    column_names = rows[0]._fields if rows else ()
+    return [dict(zip(column_names, row, strict=True)) for row in rows]

@@ -1,6 +1,7 @@
 """The paged unit search."""
 
 from functools import lru_cache
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
@@ -20,9 +21,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from moftah.catalog.models import Developer, Project
 from moftah.catalog.payout import calculate_payout
-from moftah.catalog.schemas import DeveloperSummary
 from moftah.catalog.search import split_search_terms
-from moftah.core.database import AnyRow, AnySelect, fetch_rows
+from moftah.core.database import AnySelect, convert_to_dicts, fetch_rows
 from moftah.core.pagination import (
     Page,
     SortColumn,
@@ -97,7 +97,7 @@ async def search_units(
         select_unit_page(condition, query.sort, has_cursor=not is_first_page),
         criteria.parameters | build_page_parameters(query, sort_columns),
     )
-    units = [build_unit_summary(row) for row in rows[: query.limit]]
+    units = [build_unit_summary(fields) for fields in convert_to_dicts(rows[: query.limit])]
     next_cursor = build_next_cursor(rows, query, sort_columns)
     await attach_matching_plans(session, units, query)
 
@@ -112,7 +112,7 @@ async def search_units(
     return UnitPage(
         items=units,
         next_cursor=next_cursor,
-        developers=[DeveloperSummary(**row._asdict()) for row in developer_rows],
+        developers=convert_to_dicts(developer_rows),
         total_count=total_count,
     )
 
@@ -181,14 +181,13 @@ def select_matching_developers(condition: ColumnElement[bool]) -> AnySelect:
     )
 
 
-def build_unit_summary(row: AnyRow) -> UnitSummary:
-    return UnitSummary(
-        **row._asdict(),
-        thumbnail_url=build_thumbnail_url(row.cover_photo_id) if row.cover_photo_id else None,
-        estimated_payout_egp=calculate_payout(
-            sale_price_egp=row.price_egp, commission_rate=row.commission_rate
-        ),
+def build_unit_summary(fields: dict[str, Any]) -> UnitSummary:
+    cover_photo_id = fields["cover_photo_id"]
+    fields["thumbnail_url"] = cover_photo_id and build_thumbnail_url(cover_photo_id)
+    fields["estimated_payout_egp"] = calculate_payout(
+        sale_price_egp=fields["price_egp"], commission_rate=fields["commission_rate"]
     )
+    return UnitSummary.model_validate(fields)
 
 
 async def search_all_units(session: AsyncSession, query: AdminUnitQuery) -> Page[AdminUnitSummary]:
