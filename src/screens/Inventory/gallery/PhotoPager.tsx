@@ -12,6 +12,7 @@ const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 51 };
 interface PhotoPagerProps {
   photos: string[];
   initialIndex?: number;
+  isScrollEnabled?: boolean;
   /** The distance of the page counter from the bottom edge. */
   counterOffset: number;
   renderPhoto: (url: string, index: number) => ReactNode;
@@ -21,6 +22,7 @@ interface PhotoPagerProps {
 export function PhotoPager({
   photos,
   initialIndex = 0,
+  isScrollEnabled = true,
   counterOffset,
   renderPhoto,
 }: PhotoPagerProps): ReactNode {
@@ -37,6 +39,7 @@ export function PhotoPager({
       <FlatList
         horizontal
         pagingEnabled
+        scrollEnabled={isScrollEnabled}
         showsHorizontalScrollIndicator={false}
         data={photos}
         keyExtractor={(url) => url}

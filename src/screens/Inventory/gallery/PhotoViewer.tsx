@@ -1,19 +1,16 @@
-import { Image } from 'expo-image';
 import { StatusBar } from 'expo-status-bar';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/IconButton';
 import { ModalWindow } from '@/components/ModalWindow';
-import { resolveMediaUrl } from '@/lib/mediaUrl';
 import { colors, spacing } from '@/theme';
 
 import { PhotoPager } from './PhotoPager';
-
-const MAX_ZOOM_SCALE = 4;
+import { ZoomablePhoto } from './ZoomablePhoto';
 
 interface PhotoViewerProps {
   photos: string[];
@@ -21,11 +18,11 @@ interface PhotoViewerProps {
   onClose: () => void;
 }
 
-/** Shows photos full screen while it is mounted. ScrollView zooms on iOS only. */
+/** Shows photos full screen while it is mounted. */
 export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
+  const [isZoomed, setIsZoomed] = useState(false);
 
   return (
     <ModalWindow onClose={onClose}>
@@ -34,18 +31,14 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
         <PhotoPager
           photos={photos}
           initialIndex={initialIndex}
+          isScrollEnabled={!isZoomed}
           counterOffset={insets.bottom + spacing.lg}
           renderPhoto={(url, index) => (
-            <ScrollView maximumZoomScale={MAX_ZOOM_SCALE} alwaysBounceVertical={false}>
-              <Image
-                accessible
-                role="img"
-                accessibilityLabel={t('gallery.photo', { number: index + 1, total: photos.length })}
-                source={resolveMediaUrl(url)}
-                contentFit="contain"
-                style={{ width, height }}
-              />
-            </ScrollView>
+            <ZoomablePhoto
+              url={url}
+              label={t('gallery.photo', { number: index + 1, total: photos.length })}
+              onZoomChange={setIsZoomed}
+            />
           )}
         />
         <View style={[styles.closeButton, { top: insets.top + spacing.sm }]}>
