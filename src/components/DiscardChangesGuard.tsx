@@ -10,8 +10,8 @@ import { BACK_ACTION_TYPES, useInterceptBack } from '@/hooks/useInterceptBack';
 
 import { DiscardChangesSheet } from './DiscardChangesSheet';
 
-// A screen above the form, such as one that a notification opened, can pop to the tabs.
-const GUARDED_ACTION_TYPES = [...BACK_ACTION_TYPES, 'POP_TO'];
+// A screen above the form, such as one that a notification opened, can pop to a screen below it.
+const GUARDED_ACTION_TYPES = [...BACK_ACTION_TYPES, 'NAVIGATE', 'POP_TO'];
 
 /**
  * Asks before navigation discards a form's input.

@@ -1,5 +1,5 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { StackActions, useNavigation } from '@react-navigation/native';
 
 import { getRecordType, type NotificationPreview, type RecordType } from '@/lib/notifications';
 import type { RootStackParamList } from '@/navigation/types';
@@ -30,8 +30,7 @@ export function useOpenNotification(): (notification: NotificationPreview) => vo
       const recordType = getRecordType(kind);
       if (!recordType || !refId) return navigation.navigate('Notifications');
       const { name, params } = ROUTE_BUILDERS[recordType](refId);
-      // Unlike navigate, push keeps an open screen of the same name and what is typed in it.
-      navigation.dispatch(StackActions.push(name, params));
+      navigation.dispatch(CommonActions.navigate(name, params));
     },
     [navigation, markRead],
   );

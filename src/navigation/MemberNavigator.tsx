@@ -5,6 +5,7 @@ import { LeadQueueProvider } from '@/contexts/LeadQueueContext';
 
 import { LiveUpdates } from './LiveUpdates';
 import { MemberTabs } from './MemberTabs';
+import { returnToOpenRecord } from './recordRouter';
 import { dealRoutes } from './routes/deals';
 import { inventoryRoutes } from './routes/inventory';
 import { homeRoutes } from './routes/home';
@@ -20,7 +21,7 @@ export function MemberNavigator(): ReactNode {
   const { isClientMode } = useClientMode();
   return (
     <LeadQueueProvider>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator UNSTABLE_router={returnToOpenRecord} screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={MemberTabs} />
         {inventoryRoutes}
         {!isClientMode && (

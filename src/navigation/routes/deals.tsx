@@ -18,7 +18,11 @@ export type DealParamList = {
 export const dealRoutes = (
   <>
     <Stack.Screen name="StartDeal" component={StartDealScreen} />
-    <Stack.Screen name="DealDetail" component={DealDetailScreen} />
+    <Stack.Screen
+      name="DealDetail"
+      component={DealDetailScreen}
+      getId={({ params }) => params.dealId}
+    />
     <Stack.Screen name="ChoosePartner" component={ChoosePartnerScreen} />
     <Stack.Screen name="DealSplit" component={DealSplitScreen} />
     <Stack.Screen name="Earnings" component={EarningsScreen} />

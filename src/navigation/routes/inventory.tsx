@@ -21,7 +21,15 @@ export interface InventoryTabParams {
 
 export const inventoryRoutes = (
   <>
-    <Stack.Screen name="UnitDetail" component={UnitDetailScreen} />
-    <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />
+    <Stack.Screen
+      name="UnitDetail"
+      component={UnitDetailScreen}
+      getId={({ params }) => params.unitId}
+    />
+    <Stack.Screen
+      name="ProjectDetail"
+      component={ProjectDetailScreen}
+      getId={({ params }) => params.projectId}
+    />
   </>
 );

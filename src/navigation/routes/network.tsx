@@ -16,7 +16,11 @@ export type NetworkParamList = {
 
 export const networkRoutes = (
   <>
-    <Stack.Screen name="OfferDetail" component={OfferDetailScreen} />
+    <Stack.Screen
+      name="OfferDetail"
+      component={OfferDetailScreen}
+      getId={({ params }) => params.offerId}
+    />
     <Stack.Screen name="PostOffer" component={PostOfferScreen} />
     <Stack.Screen name="PickUpOffer" component={PickUpOfferScreen} />
     <Stack.Screen name="AcceptRequest" component={AcceptRequestScreen} />

@@ -12,7 +12,11 @@ export type QuoteParamList = {
 export const quoteRoutes = (
   <>
     <Stack.Screen name="CreateQuote" component={CreateQuoteScreen} />
-    <Stack.Screen name="QuoteDetail" component={QuoteDetailScreen} />
+    <Stack.Screen
+      name="QuoteDetail"
+      component={QuoteDetailScreen}
+      getId={({ params }) => params.quoteId}
+    />
     <Stack.Screen name="MyQuotes" component={MyQuotesScreen} />
   </>
 );

@@ -13,7 +13,11 @@ export type VisitParamList = {
 export const visitRoutes = (
   <>
     <Stack.Screen name="BookVisit" component={BookVisitScreen} />
-    <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />
+    <Stack.Screen
+      name="VisitDetail"
+      component={VisitDetailScreen}
+      getId={({ params }) => params.visitId}
+    />
     <Stack.Screen name="MyVisits" component={MyVisitsScreen} />
   </>
 );
