@@ -9,7 +9,7 @@ import {
   loadLeadQueue,
   type StoredLeadQueue,
 } from '@/lib/leadQueueStorage';
-import { convertQueuedLead, type ListedLead } from '@/lib/leads';
+import { convertQueuedLead, type ListedLead, omitDeliveredLeads } from '@/lib/leads';
 import { flattenPages } from '@/lib/paging';
 import { cacheCreatedLead, useLeads } from '@/queries/leads';
 
@@ -20,13 +20,13 @@ const RETRY_DELAY_MS = 10_000;
 const EMPTY_QUEUE: StoredLeadQueue = { entries: [], unreadableLeadIds: [] };
 
 interface LeadQueueContextValue {
-  /** The leads that exist only on this phone, newest first. */
+  /** The leads that wait to be sent, newest first. */
   queuedLeads: ListedLead[];
   /** The newest leads on the server. They are loaded at start, so that they open offline. */
   cachedLeads: ListedLead[];
   unreadableLeadIds: string[];
-  /** Adds a lead or replaces a rejected one. Rejects if the lead could not be kept. */
-  saveLead: (lead: LeadDraft) => Promise<void>;
+  /** Adds a lead or replaces a queued one. Rejects if the lead could not be kept. */
+  saveLead: (lead: LeadDraft, options: { isEdited: boolean }) => Promise<void>;
   discardLeads: (leadIds: string[]) => Promise<void>;
 }
 
@@ -51,15 +51,11 @@ export function LeadQueueProvider({ children }: PropsWithChildren): ReactNode {
   useDeliveryTriggers(startDelivery, { needsRetry: !isDelivering && entries.some(isPendingEntry) });
 
   const value: LeadQueueContextValue = {
-    // After a lost response, a lead is both queued and on the server.
-    queuedLeads: entries
-      .filter((entry) => !cachedLeads.some(({ id }) => id === entry.lead.id))
-      .map(convertQueuedLead)
-      .reverse(),
+    queuedLeads: omitDeliveredLeads(entries.map(convertQueuedLead).reverse(), cachedLeads),
     cachedLeads,
     unreadableLeadIds,
-    async saveLead(lead) {
-      await enqueueLead(sender, lead);
+    async saveLead(lead, options) {
+      await enqueueLead(sender, lead, options);
       await queueQuery.refetch();
       startDelivery();
     },

@@ -51,7 +51,7 @@ test('an entry in format version 1 is sent', async () => {
   const leadId = '3f2b8c1e-5d4a-4e6f-9a7b-0c1d2e3f4a5b';
   await AsyncStorage.setItem(
     `leadQueue.${sender.memberId}.${leadId}`,
-    `{"version":1,"lead":{"id":"${leadId}","name":"Mona","phone":"+201000000001","interest":"3 beds","budgetEgp":6000000},"queuedAt":"2027-01-05T09:00:00.000Z","rejectionCode":null}`,
+    `{"version":1,"lead":{"id":"${leadId}","name":"Mona","phone":"+201000000001","interest":"3 beds","budgetEgp":6000000},"queuedAt":"2027-01-05T09:00:00.000Z","isEdited":false,"rejectionCode":null}`,
   );
 
   await sendQueuedLeads(sender);
@@ -83,6 +83,40 @@ test('a lead whose response was lost is saved once', async () => {
 
   expect(await listSavedLeadNames(session)).toEqual(['Mona']);
   expect(await listQueuedNames()).toEqual([]);
+});
+
+test('an edit reaches a lead that the server already has', async () => {
+  const lead = buildLead('Mona');
+  await enqueueLead(sender, lead);
+  await sendQueuedLeads(sender);
+  await enqueueLead(sender, { ...lead, name: 'Mona Adel' }, { isEdited: true });
+
+  await sendQueuedLeads(sender);
+
+  expect(await listSavedLeadNames(session)).toEqual(['Mona Adel']);
+});
+
+test('an edit made while its lead is being sent stays in the queue', async () => {
+  const lead = buildLead('Mona');
+  await enqueueLead(sender, lead);
+  const editLead = () => enqueueLead(sender, { ...lead, name: 'Mona Adel' }, { isEdited: true });
+
+  await sendQueuedLeads({ ...sender, onSent: editLead });
+
+  expect(await listQueuedNames()).toEqual(['Mona Adel']);
+});
+
+test('an edit of a phone that a CIL has locked meanwhile is rejected', async () => {
+  const lead = buildLead('Mona');
+  await enqueueLead(sender, lead);
+  await sendQueuedLeads(sender);
+  await server.callFactory('cils/create_cil', { leadId: lead.id });
+  await enqueueLead(sender, { ...lead, phone: '+201000000002' }, { isEdited: true });
+
+  await sendQueuedLeads(sender);
+
+  const { entries } = await loadLeadQueue(sender.memberId);
+  expect(entries).toMatchObject([{ rejectionCode: 'lead_phone_locked' }]);
 });
 
 test.each([200, 404, 429, 500, 503])(

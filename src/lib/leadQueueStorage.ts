@@ -23,6 +23,8 @@ const queuedLeadSchema = z.object({
     budgetEgp: z.nullable(z.number()),
   }),
   queuedAt: z.string(),
+  /** True if lead replaces an earlier entry, which the server may already have. */
+  isEdited: z.boolean(),
   /** The server's error code, if it refused the lead. Such a lead is not sent until it is edited. */
   rejectionCode: z.nullable(z.string()),
 });
@@ -41,8 +43,8 @@ function buildKey(memberId: string, leadId = ''): string {
   return `leadQueue.${memberId}.${leadId}`;
 }
 
-export function buildQueuedLead(lead: LeadDraft): QueuedLead {
-  return { version: 1, lead, queuedAt: new Date().toISOString(), rejectionCode: null };
+export function buildQueuedLead(lead: LeadDraft, { isEdited = false } = {}): QueuedLead {
+  return { version: 1, lead, queuedAt: new Date().toISOString(), isEdited, rejectionCode: null };
 }
 
 /** Returns null if the entry has been deleted, and rejects if it is unreadable. */
@@ -68,7 +70,7 @@ export async function loadLeadQueue(memberId: string): Promise<StoredLeadQueue> 
   return { entries, unreadableLeadIds };
 }
 
-export async function saveQueuedLead(memberId: string, entry: QueuedLead): Promise<void> {
+async function writeQueuedLead(memberId: string, entry: QueuedLead): Promise<void> {
   const key = buildKey(memberId, entry.lead.id);
   const json = JSON.stringify(entry);
   try {
@@ -78,6 +80,33 @@ export async function saveQueuedLead(memberId: string, entry: QueuedLead): Promi
     await clearPersistedQueries();
     await AsyncStorage.setItem(key, json);
   }
+}
+
+let lastWrite: Promise<unknown> = Promise.resolve();
+
+/** Runs writes one at a time, so that an edit cannot fall between the steps of settleQueuedLead. */
+function serializeWrite(write: () => Promise<void>): Promise<void> {
+  const result = lastWrite.then(write);
+  lastWrite = Promise.allSettled([result]);
+  return result;
+}
+
+export function saveQueuedLead(memberId: string, entry: QueuedLead): Promise<void> {
+  return serializeWrite(() => writeQueuedLead(memberId, entry));
+}
+
+/** Deletes sentEntry, or stores its rejectionCode, unless it was edited while it was being sent. */
+export function settleQueuedLead(
+  memberId: string,
+  sentEntry: QueuedLead,
+  rejectionCode: string | null,
+): Promise<void> {
+  return serializeWrite(async () => {
+    const entry = await readQueuedLead(buildKey(memberId, sentEntry.lead.id));
+    if (JSON.stringify(entry) !== JSON.stringify(sentEntry)) return;
+    if (rejectionCode === null) await deleteQueuedLeads(memberId, [sentEntry.lead.id]);
+    else await writeQueuedLead(memberId, { ...sentEntry, rejectionCode });
+  });
 }
 
 export async function deleteQueuedLeads(memberId: string, leadIds: string[]): Promise<void> {

@@ -2,6 +2,7 @@ import type { LeadListItem, LeadStatus } from '@moftah/api-client';
 
 import type { Tone } from '@/theme';
 
+import { countDaysFromToday } from './dates';
 import type { QueuedLead } from './leadQueueStorage';
 import { formatPhoneInput } from './phone';
 import { convertToWesternDigits } from './text';
@@ -12,6 +13,8 @@ const LETTER_PATTERN = /[a-z\u0621-\u064a]/i;
 export interface ListedLead extends LeadListItem {
   queueEntry?: QueuedLead;
 }
+
+export type LeadFilter = 'all' | 'followUpDue' | LeadStatus;
 
 export const LEAD_STATUS_TONES: Record<LeadStatus, Tone> = {
   new: 'info',
@@ -31,6 +34,25 @@ export function convertQueuedLead(entry: QueuedLead): ListedLead {
     createdAt: entry.queuedAt,
     queueEntry: entry,
   };
+}
+
+/**
+ * Returns queuedLeads without those that savedLeads has, as it does after a lost response.
+ *
+ * An edited lead stays, because the server's copy is older.
+ */
+export function omitDeliveredLeads(
+  queuedLeads: ListedLead[],
+  savedLeads: ListedLead[],
+): ListedLead[] {
+  return queuedLeads.filter(
+    (lead) => lead.queueEntry?.isEdited || !savedLeads.some(({ id }) => id === lead.id),
+  );
+}
+
+export function matchesFilter({ status, followUpAt }: ListedLead, filter: LeadFilter): boolean {
+  if (filter === 'followUpDue') return followUpAt !== null && countDaysFromToday(followUpAt) <= 0;
+  return filter === 'all' || filter === status;
 }
 
 function buildNameKey(text: string): string {

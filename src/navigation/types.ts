@@ -1,7 +1,9 @@
-import type { DealCounts, LeadStatus } from '@moftah/api-client';
+import type { DealCounts } from '@moftah/api-client';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { LeadFilter } from '@/lib/leads';
 
 import type { AccessParamList } from './routes/access';
 import type { DealParamList } from './routes/deals';
@@ -16,8 +18,8 @@ import type { VisitParamList } from './routes/visits';
 export type TabParamList = {
   Home: undefined;
   Inventory: InventoryTabParams | undefined;
-  // The filters are params, so that opening the tab from another screen resets them.
-  Leads: { status?: LeadStatus } | undefined;
+  /** Navigating with params also clears the search. */
+  Leads: { filter: LeadFilter } | undefined;
   Deals: { filter: keyof DealCounts } | undefined;
   Network: undefined;
 };

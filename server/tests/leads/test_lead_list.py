@@ -1,5 +1,9 @@
-import pytest
+from datetime import datetime, timedelta
 
+import pytest
+import time_machine
+
+from moftah.core.clock import CAIRO
 from tests.factories.cils import create_approved_cil, create_cil
 from tests.factories.leads import create_lead
 from tests.support.api import list_item_values
@@ -70,12 +74,41 @@ async def test_counts_cover_only_the_members_leads(client, session):
 
     assert response.json() == {
         "total": 3,
+        "followUpDue": 0,
         "new": 2,
         "contacted": 0,
         "qualified": 0,
         "lost": 1,
         "converted": 0,
     }
+
+
+@pytest.fixture
+async def leads_with_follow_ups(session, member):
+    midnight = datetime(2027, 1, 11, tzinfo=CAIRO)
+    for name, follow_up_at in [
+        ("Overdue", midnight - timedelta(days=3)),
+        ("Tonight", midnight - timedelta(seconds=1)),
+        ("Tomorrow", midnight),
+        ("Without a follow-up", None),
+    ]:
+        await create_lead(session, owner_id=member.id, name=name, follow_up_at=follow_up_at)
+    with time_machine.travel(midnight - timedelta(hours=12)):
+        yield
+
+
+@pytest.mark.usefixtures("leads_with_follow_ups")
+async def test_due_filter_lists_follow_ups_until_midnight_in_cairo(client):
+    names = await list_item_values(client, "/leads", "name", isFollowUpDue=True)
+
+    assert sorted(names) == ["Overdue", "Tonight"]
+
+
+@pytest.mark.usefixtures("leads_with_follow_ups")
+async def test_counts_include_the_due_follow_ups(client):
+    response = await client.get("/lead-counts")
+
+    assert response.json()["followUpDue"] == 2
 
 
 async def test_list_omits_the_leads_of_other_members(client, session):

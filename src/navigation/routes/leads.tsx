@@ -9,8 +9,8 @@ import { NewLeadScreen } from '@/screens/Leads/NewLeadScreen';
 import { RegisterCilScreen } from '@/screens/Leads/RegisterCilScreen';
 
 export type LeadParamList = {
-  /** rejectedLeadId opens a queued lead that the server refused, for correction. */
-  NewLead: { rejectedLeadId: string } | undefined;
+  /** queuedLeadId opens a lead that is pending sync or was refused, for editing. */
+  NewLead: { queuedLeadId: string } | undefined;
   LeadDetail: { leadId: string };
   LeadMatches: { leadId: string };
   EditLead: { leadId: string };
@@ -23,12 +23,20 @@ export type LeadParamList = {
 export const leadRoutes = (
   <>
     <Stack.Screen name="NewLead" component={NewLeadScreen} />
-    <Stack.Screen name="LeadDetail" component={LeadDetailScreen} />
+    <Stack.Screen
+      name="LeadDetail"
+      component={LeadDetailScreen}
+      getId={({ params }) => params.leadId}
+    />
     <Stack.Screen name="LeadMatches" component={LeadMatchesScreen} />
     <Stack.Screen name="EditLead" component={EditLeadScreen} />
     <Stack.Screen name="LeadNote" component={LeadNoteScreen} />
     <Stack.Screen name="RegisterCil" component={RegisterCilScreen} />
-    <Stack.Screen name="CilDetail" component={CilDetailScreen} />
+    <Stack.Screen
+      name="CilDetail"
+      component={CilDetailScreen}
+      getId={({ params }) => params.cilId}
+    />
     <Stack.Screen name="MyCils" component={MyCilsScreen} />
   </>
 );

@@ -1,8 +1,6 @@
-import type { LeadStatus } from '@moftah/api-client';
 import Users from 'lucide-react-native/icons/users';
-import { type ReactNode, useCallback, useState } from 'react';
+import { type ReactElement, type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ListedLead } from '@/lib/leads';
 
 import { EmptyState, NoSearchResults } from '@/components/EmptyState';
 import { FLOATING_BUTTON_INSET, FloatingButton } from '@/components/FloatingButton';
@@ -12,28 +10,36 @@ import { QueryFallback } from '@/components/QueryView';
 import { ListToolbar, Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { TabHeader } from '@/components/TabHeader';
+import { useTabState } from '@/hooks/useTabState';
+import type { LeadFilter, ListedLead } from '@/lib/leads';
 import type { TabScreenProps } from '@/navigation/types';
 
-import { LeadStatusChips } from './components/LeadStatusChips';
+import { LeadFilterChips } from './components/LeadFilterChips';
 import { UnreadableLeadsNotice } from './components/UnreadableLeadsNotice';
 import { useLeadList } from './hooks/useLeadList';
 
+interface LeadsState {
+  searchText: string;
+  filter: LeadFilter;
+}
+
+function buildInitialState(params?: { filter: LeadFilter }): LeadsState {
+  return { searchText: '', filter: params?.filter ?? 'all' };
+}
+
 export function LeadsScreen({ navigation, route }: TabScreenProps<'Leads'>): ReactNode {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState('');
-  const status = route.params?.status;
-  const setStatus = (value: LeadStatus | undefined): void =>
-    navigation.setParams({ status: value });
+  const { state, updateState } = useTabState(route.params, buildInitialState);
+  const { searchText, filter } = state;
   const { query, searchQuery, leads, counts, pendingCount, refetchList } = useLeadList(
     searchText,
-    status,
+    filter,
   );
   // Without the error, the queued leads would look like the member's whole list.
   const hasOnlyQueuedLeads = query.isLoadingError && leads.length > 0;
 
   function clearFilters(): void {
-    setSearchText('');
-    setStatus(undefined);
+    updateState(buildInitialState());
   }
 
   function openNewLead(): void {
@@ -42,21 +48,28 @@ export function LeadsScreen({ navigation, route }: TabScreenProps<'Leads'>): Rea
     navigation.navigate('NewLead');
   }
 
-  const emptyList = status ? (
-    <EmptyState
-      icon={Users}
-      title={t('leadList.emptyStatusTitle')}
-      message={t(`lead.statusDescription.${status}`)}
-      action={{ label: t('common.clearFilters'), variant: 'outline', onPress: clearFilters }}
-    />
-  ) : (
-    <EmptyState
-      icon={Users}
-      title={t('leadPicker.emptyTitle')}
-      message={t('leadPicker.emptyMessage')}
-      action={{ label: t('leadList.addFirstLead'), onPress: openNewLead }}
-    />
-  );
+  function renderEmptyState(): ReactElement {
+    if (searchText) return <NoSearchResults onClear={clearFilters} />;
+    if (filter === 'all') {
+      return (
+        <EmptyState
+          icon={Users}
+          title={t('leadPicker.emptyTitle')}
+          message={t('leadPicker.emptyMessage')}
+          action={{ label: t('leadList.addFirstLead'), onPress: openNewLead }}
+        />
+      );
+    }
+    const isFollowUpDue = filter === 'followUpDue';
+    return (
+      <EmptyState
+        icon={Users}
+        title={t(isFollowUpDue ? 'leadList.emptyDueTitle' : 'leadList.emptyStatusTitle')}
+        message={t(isFollowUpDue ? 'leadList.emptyDueMessage' : `lead.statusDescription.${filter}`)}
+        action={{ label: t('common.clearFilters'), variant: 'outline', onPress: clearFilters }}
+      />
+    );
+  }
 
   const renderLead = useCallback(
     (lead: ListedLead) => (
@@ -74,22 +87,24 @@ export function LeadsScreen({ navigation, route }: TabScreenProps<'Leads'>): Rea
         <SearchField
           label={t('leadPicker.searchPlaceholder')}
           value={searchText}
-          onChange={setSearchText}
+          onChange={(text) => updateState({ searchText: text })}
         />
-        <LeadStatusChips counts={counts} selectedStatus={status} onSelect={setStatus} />
+        <LeadFilterChips
+          counts={counts}
+          selectedFilter={filter}
+          onSelect={(selectedFilter) => updateState({ filter: selectedFilter })}
+        />
         <UnreadableLeadsNotice />
       </ListToolbar>
       <PagedList
-        // A new key scrolls the list of another status to its top.
-        key={status}
-        scrollResetKey={searchQuery}
+        scrollResetKey={JSON.stringify([filter, searchQuery])}
         query={query}
         items={leads}
         header={hasOnlyQueuedLeads ? <QueryFallback query={query} skeleton={null} /> : undefined}
         layout="grouped"
         bottomInset={FLOATING_BUTTON_INSET}
         onRefresh={refetchList}
-        emptyState={searchText ? <NoSearchResults onClear={clearFilters} /> : emptyList}
+        emptyState={renderEmptyState()}
         renderItem={renderLead}
       />
       <FloatingButton label={t('leadPicker.newLead')} onPress={openNewLead} />

@@ -27,7 +27,7 @@ export function MyCilsScreen({ navigation }: ScreenProps<'MyCils'>): ReactNode {
       message={t(`myCils.emptyMessage.${segment}`)}
       action={{
         label: t('myCils.openLeads'),
-        onPress: () => navigation.popTo('Tabs', { screen: 'Leads' }),
+        onPress: () => navigation.popTo('Tabs', { screen: 'Leads', params: { filter: 'all' } }),
       }}
     />
   );

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useLeadForm } from '@/components/leads/useLeadForm';
 import { useLeadQueue } from '@/contexts/LeadQueueContext';
+import type { LeadDraft } from '@/lib/leadQueueStorage';
 import type { ScreenProps } from '@/navigation/types';
 
 import { LeadFormScreen } from './components/LeadFormScreen';
@@ -12,15 +13,18 @@ import { useCloseOnSuccess } from './hooks/useCloseOnSuccess';
 
 export function NewLeadScreen({ route }: ScreenProps<'NewLead'>): ReactNode {
   const { t } = useTranslation();
-  const [leadId] = useState(() => route.params?.rejectedLeadId ?? randomUUID());
+  const isEdited = route.params !== undefined;
+  const [leadId] = useState(() => route.params?.queuedLeadId ?? randomUUID());
   const { queuedLeads, saveLead } = useLeadQueue();
   const form = useLeadForm(queuedLeads.find(({ id }) => id === leadId));
-  const saveMutation = useMutation({ mutationFn: saveLead });
+  const saveMutation = useMutation({
+    mutationFn: (lead: LeadDraft) => saveLead(lead, { isEdited }),
+  });
   useCloseOnSuccess(saveMutation.isSuccess, t('leadForm.saved'));
 
   return (
     <LeadFormScreen
-      title={route.params ? t('lead.edit') : t('leadPicker.newLead')}
+      title={isEdited ? t('lead.edit') : t('leadPicker.newLead')}
       leadId={leadId}
       form={form}
       offlineMessage={t('leadForm.offline')}

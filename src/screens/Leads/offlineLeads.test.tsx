@@ -78,6 +78,21 @@ test('a queued lead can be called at once', async () => {
   expect(links.openUrl).toHaveBeenCalledWith('tel:+201000000007');
 });
 
+test('a pending lead can be edited offline', async () => {
+  const session = await server.createMemberSession();
+  const { connectivity } = await openLeadsOffline(session);
+  await addLead('Youssef', '01000000007');
+  await pressControl(/^Youssef/);
+  await pressControl('Edit lead');
+
+  await fillField('Name', 'Youssef Samir');
+  await pressControl('Save');
+  await screen.findByRole('heading', { name: 'Youssef Samir' });
+  connectivity.setOnline(true);
+
+  await waitForSavedLeads(session, ['Youssef Samir']);
+});
+
 test('a cached lead can be found and opened after an offline restart', async () => {
   const { session } = await createMemberWithLead({ interest: '3 beds' });
   await restartApp(await openLeadsOffline(session));

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { createMemberWithLead, openLeads } from '@test/leads';
 import { fillField, pressControl, renderApp } from '@test/renderApp';
 import { server } from '@test/server';
 
@@ -50,4 +51,14 @@ test('names the text that matched nothing', async () => {
   await fillField('Unit, project or lead', 'zzz');
 
   expect(await screen.findByText('Nothing found for “zzz”')).toBeOnTheScreen();
+});
+
+test('finds a cached lead offline', async () => {
+  const { connectivity } = await openLeads((await createMemberWithLead()).session);
+  connectivity.setOnline(false);
+  await pressControl('Search');
+
+  await fillField('Unit, project or lead', 'mon');
+
+  expect(await screen.findByText('Mona Adel')).toBeOnTheScreen();
 });

@@ -1,20 +1,19 @@
 """Everything that a member's Home screen shows."""
 
-from datetime import datetime, time, timedelta
-
 from sqlalchemy import bindparam, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from moftah.auth.service import MemberIdentity
 from moftah.catalog.models import Project
 from moftah.cils.models import Cil
-from moftah.core.clock import CAIRO, get_cairo_date
+from moftah.core.clock import get_cairo_day_bounds
 from moftah.core.database import fetch_rows
 from moftah.dashboard.schemas import HomeFollowUp, HomeSummary, HomeVisit, MemberMilestones
 from moftah.deals.earnings import SELECT_SHARE_TOTALS
 from moftah.deals.models import DealSplit
 from moftah.inventory.projects import list_hot_launches
-from moftah.leads.models import OPEN_LEAD_STATUSES, Lead, LeadStatus
+from moftah.leads.models import OPEN_LEAD_STATUSES, Lead
+from moftah.leads.service import build_due_follow_up_condition
 from moftah.notifications.inbox import list_notifications
 from moftah.notifications.schemas import NotificationQuery
 from moftah.quotes.models import Quote
@@ -31,7 +30,7 @@ DAY_START = bindparam("day_start", type_=Visit.starts_at.type)
 DAY_END = bindparam("day_end", type_=Visit.starts_at.type)
 
 IS_OWN_LEAD = Lead.owner_id == MEMBER_ID
-IS_FOLLOW_UP_DUE = IS_OWN_LEAD & (Lead.status != LeadStatus.LOST) & (Lead.follow_up_at < DAY_END)
+IS_FOLLOW_UP_DUE = IS_OWN_LEAD & build_due_follow_up_condition(DAY_END)
 IS_OPEN_LEAD = IS_OWN_LEAD & Lead.status.in_(OPEN_LEAD_STATUSES)
 IS_DEAL_SHARE = (DealSplit.member_id == MEMBER_ID) & DealSplit.deal_id.is_not(None)
 
@@ -82,9 +81,7 @@ SELECT_VISITS_OF_DAY = (
 
 
 async def get_home_summary(session: AsyncSession, *, member: MemberIdentity) -> HomeSummary:
-    day_start = datetime.combine(get_cairo_date(), time.min, CAIRO)
-    # Arithmetic in CAIRO follows the wall clock, so day_end is midnight on a day of 23 or 25 hours.
-    day_end = day_start + timedelta(days=1)
+    day_start, day_end = get_cairo_day_bounds()
     parameters = {"member_id": member.id, "day_start": day_start, "day_end": day_end}
 
     (aggregates,) = await fetch_rows(session, SELECT_AGGREGATES, parameters)

@@ -62,6 +62,7 @@ class LeadUpdate(ApiModel):
 class LeadQuery(PageQuery):
     search_query: SearchQuery | None = None
     status: LeadStatus | None = None
+    is_follow_up_due: bool = False
     phone: Phone | None = None
 
 
@@ -90,6 +91,7 @@ class LeadDetail(LeadSummary):
 
 class LeadCounts(ApiModel):
     total: int
+    follow_up_due: int
     new: int = 0
     contacted: int = 0
     qualified: int = 0

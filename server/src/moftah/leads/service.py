@@ -1,10 +1,12 @@
 from dataclasses import dataclass
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from moftah.core.clock import get_cairo_day_bounds
 from moftah.core.pagination import Page, fetch_page
 from moftah.core.records import get_record
 from moftah.core.search import (
@@ -88,6 +90,13 @@ def update_lead(lead: Lead, *, body: LeadUpdate, locks: LeadLocks) -> None:
         setattr(lead, field_name, value)
 
 
+def build_due_follow_up_condition(
+    day_end: datetime | ColumnElement[datetime],
+) -> ColumnElement[bool]:
+    """Match the leads whose follow-up is overdue or due before day_end."""
+    return (Lead.status != LeadStatus.LOST) & (Lead.follow_up_at < day_end)
+
+
 def build_filter_conditions(query: LeadQuery) -> list[ColumnElement[bool]]:
     conditions: list[ColumnElement[bool]] = []
     if search_key := build_search_key(query.search_query or ""):
@@ -96,6 +105,9 @@ def build_filter_conditions(query: LeadQuery) -> list[ColumnElement[bool]]:
         )
     if query.status:
         conditions.append(Lead.status == query.status)
+    if query.is_follow_up_due:
+        _, day_end = get_cairo_day_bounds()
+        conditions.append(build_due_follow_up_condition(day_end))
     if query.phone:
         conditions.append(Lead.phone == query.phone)
     return conditions
@@ -119,8 +131,15 @@ async def list_leads(
 
 
 async def count_leads(session: AsyncSession, *, owner_id: UUID) -> LeadCounts:
+    _, day_end = get_cairo_day_bounds()
+    is_own_lead = Lead.owner_id == owner_id
     rows = await session.execute(
-        select(Lead.status, func.count()).where(Lead.owner_id == owner_id).group_by(Lead.status)
+        select(Lead.status, func.count()).where(is_own_lead).group_by(Lead.status)
     )
     counts_by_status = {status.value: lead_count for status, lead_count in rows}
-    return LeadCounts(total=sum(counts_by_status.values()), **counts_by_status)
+    due_counts = await session.scalars(
+        select(func.count()).where(is_own_lead, build_due_follow_up_condition(day_end))
+    )
+    return LeadCounts(
+        total=sum(counts_by_status.values()), follow_up_due=due_counts.one(), **counts_by_status
+    )

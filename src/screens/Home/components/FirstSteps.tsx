@@ -27,7 +27,7 @@ export function FirstSteps({ milestones }: { milestones: MemberMilestones }): Re
       name: 'cil',
       icon: ShieldCheck,
       isDone: milestones.hasCil,
-      onPress: () => navigation.navigate('Tabs', { screen: 'Leads' }),
+      onPress: () => navigation.navigate('Tabs', { screen: 'Leads', params: { filter: 'all' } }),
     },
     {
       name: 'quote',

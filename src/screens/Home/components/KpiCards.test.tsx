@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTab, pressControl, renderApp } from '@test/renderApp';
+import { fillField, openTab, pressControl, renderApp } from '@test/renderApp';
 import { server } from '@test/server';
 
 test.each([
@@ -19,3 +19,14 @@ test.each([
     expect(await screen.findByRole('button', { name: expectedChip })).toBeSelected();
   },
 );
+
+test('Open leads clears the earlier search of Leads', async () => {
+  await renderApp({ session: await server.createMemberSession() });
+  await pressControl('Open leads');
+  await fillField('Name or phone', 'Mona');
+  await openTab('Home');
+
+  await pressControl('Open leads');
+
+  expect(screen.getByLabelText('Name or phone')).toHaveDisplayValue('');
+});

@@ -60,7 +60,9 @@ export function KpiCards({ home }: { home: HomeSummary }): ReactNode {
           icon={Users}
           count={home.openLeadCount}
           label={t('home.openLeads')}
-          onPress={() => navigation.navigate('Tabs', { screen: 'Leads' })}
+          onPress={() =>
+            navigation.navigate('Tabs', { screen: 'Leads', params: { filter: 'all' } })
+          }
         />
         <CountCard
           icon={BriefcaseBusiness}

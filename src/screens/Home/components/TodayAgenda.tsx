@@ -38,7 +38,9 @@ export function TodayAgenda({ home }: { home: HomeSummary }): ReactNode {
           <ListRow
             title={t('home.today.moreFollowUps', { count: hiddenCount })}
             titleColor="brand"
-            onPress={() => navigation.navigate('Tabs', { screen: 'Leads' })}
+            onPress={() =>
+              navigation.navigate('Tabs', { screen: 'Leads', params: { filter: 'followUpDue' } })
+            }
           />
         )}
         {visits.length + followUps.length === 0 && (

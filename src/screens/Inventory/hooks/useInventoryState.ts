@@ -1,6 +1,6 @@
 import type { UnitSort } from '@moftah/api-client';
-import { useState } from 'react';
 
+import { useTabState } from '@/hooks/useTabState';
 import type { UnitFilters } from '@/lib/unitFilters';
 import type { InventoryTabParams } from '@/navigation/routes/inventory';
 
@@ -33,13 +33,5 @@ function buildInitialState(params: InventoryTabParams = {}): InventoryState {
 
 /** Holds the state of both segments, and resets it each time another screen passes params. */
 export function useInventoryState(params: InventoryTabParams | undefined): InventoryStore {
-  const [state, setState] = useState(() => buildInitialState(params));
-  const [appliedParams, setAppliedParams] = useState(params);
-
-  if (params && params !== appliedParams) {
-    setAppliedParams(params);
-    setState(buildInitialState(params));
-  }
-
-  return { state, updateState: (changes) => setState((current) => ({ ...current, ...changes })) };
+  return useTabState(params, buildInitialState);
 }

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { ButtonProps } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { Screen, ScreenScrollView } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -19,24 +21,20 @@ export function QueuedLeadDetail({ lead }: { lead: ListedLead }): ReactNode {
   const navigation = useNavigation();
   const [isDiscarding, setIsDiscarding] = useState(false);
   const rejectionCode = lead.queueEntry?.rejectionCode;
+  const openForm = (): void => navigation.navigate('NewLead', { queuedLeadId: lead.id });
 
-  const rejectionActions = (
-    <ButtonRow
-      buttons={[
+  const buttons: ButtonProps[] = rejectionCode
+    ? [
         { label: t('leadQueue.discard'), variant: 'outline', onPress: () => setIsDiscarding(true) },
-        {
-          label: t('leadQueue.fix'),
-          onPress: () => navigation.navigate('NewLead', { rejectedLeadId: lead.id }),
-        },
-      ]}
-    />
-  );
+        { label: t('leadQueue.fix'), onPress: openForm },
+      ]
+    : [{ label: t('lead.edit'), icon: Pencil, variant: 'secondary', onPress: openForm }];
 
   return (
     <>
       <Screen
         header={<ScreenHeader title={t('lead.title')} />}
-        footer={rejectionCode ? rejectionActions : undefined}
+        footer={<ButtonRow buttons={buttons} />}
       >
         <ScreenScrollView>
           <LeadProfileCard lead={lead} />

@@ -1,11 +1,10 @@
-import type { LeadCounts, LeadStatus } from '@moftah/api-client';
+import type { LeadCounts } from '@moftah/api-client';
 
 import { useLeadQueue } from '@/contexts/LeadQueueContext';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
-import { useIsOnline } from '@/hooks/useIsOnline';
-import { type ListedLead, matchesSearch } from '@/lib/leads';
-import { flattenPages } from '@/lib/paging';
-import { useLeadCounts, useLeads } from '@/queries/leads';
+import { useLeadSearch } from '@/hooks/useLeadSearch';
+import type { LeadFilter, ListedLead } from '@/lib/leads';
+import { useLeadCounts, type useLeads } from '@/queries/leads';
 
 interface LeadList {
   query: ReturnType<typeof useLeads>;
@@ -16,26 +15,17 @@ interface LeadList {
   refetchList: () => Promise<unknown>;
 }
 
-/** Returns the queued leads followed by the server's. Offline, it filters the cached list. */
-export function useLeadList(searchText: string, status: LeadStatus | undefined): LeadList {
-  const isOnline = useIsOnline();
+/** Returns the rows of the Leads tab, and its counts including the queued leads. */
+export function useLeadList(searchText: string, filter: LeadFilter): LeadList {
   const { queuedLeads } = useLeadQueue();
   const searchQuery = useDebouncedValue(searchText);
-  const query = useLeads(isOnline ? { searchQuery, status } : {});
+  const { query, leads } = useLeadSearch(searchQuery, filter);
   const { data: savedCounts, refetch: refetchCounts } = useLeadCounts();
 
-  function matchesFilters(lead: ListedLead): boolean {
-    return (!status || lead.status === status) && matchesSearch(lead, searchQuery);
-  }
-
-  const savedLeads = flattenPages(query.data).filter((lead) => isOnline || matchesFilters(lead));
-  const unsavedLeads = queuedLeads.filter(
-    (lead) => matchesFilters(lead) && !savedLeads.some(({ id }) => id === lead.id),
-  );
   return {
     query,
     searchQuery,
-    leads: [...unsavedLeads, ...savedLeads],
+    leads,
     counts: savedCounts && {
       ...savedCounts,
       total: savedCounts.total + queuedLeads.length,

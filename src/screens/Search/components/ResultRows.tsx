@@ -1,17 +1,18 @@
-import type { LeadListItem, ProjectSummary, UnitSummary } from '@moftah/api-client';
+import type { ProjectSummary, UnitSummary } from '@moftah/api-client';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { LeadRow } from '@/components/leads/LeadRow';
 import { ListRow } from '@/components/ListRow';
 import { Thumbnail } from '@/components/Photo';
+import type { ListedLead } from '@/lib/leads';
 import { formatCompactEgp } from '@/lib/numbers';
 import { isolateLeftToRight, joinParts } from '@/lib/text';
 import { formatUnitLayout } from '@/lib/units';
 
 const THUMBNAIL_SIZE = 44;
 
-export function LeadResult({ lead }: { lead: LeadListItem }): ReactNode {
+export function LeadResult({ lead }: { lead: ListedLead }): ReactNode {
   const navigation = useNavigation();
   return (
     <LeadRow lead={lead} onPress={() => navigation.navigate('LeadDetail', { leadId: lead.id })} />

@@ -1,4 +1,4 @@
-import type { LeadListItem, ProjectSummary, UnitSummary } from '@moftah/api-client';
+import type { ProjectSummary, UnitSummary } from '@moftah/api-client';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { Fragment, memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,8 +9,9 @@ import { PagedList } from '@/components/PagedList';
 import { QueryFallback } from '@/components/QueryView';
 import { ScreenScrollView } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
+import { useLeadSearch } from '@/hooks/useLeadSearch';
+import type { ListedLead } from '@/lib/leads';
 import { flattenPages, getDisplayableData, type PagedQuery } from '@/lib/paging';
-import { useLeads } from '@/queries/leads';
 import { useProjects } from '@/queries/projects';
 import { useInvalidateResources } from '@/queries/rootKeys';
 import { useUnits } from '@/queries/units';
@@ -23,8 +24,8 @@ const PREVIEW_ROW_COUNT = 3;
 interface ResultGroup {
   scope: SearchScope;
   query: PagedQuery<unknown>;
-  /** Undefined until the query has results for the current text. */
-  previewRows: ReactElement[] | undefined;
+  isLoaded: boolean;
+  previewRows: ReactElement[];
   list: ReactElement;
 }
 
@@ -43,7 +44,7 @@ export const SearchResults = memo(function SearchResults({
   onClear,
 }: SearchResultsProps): ReactNode {
   const { t } = useTranslation();
-  const leadsQuery = useLeads({ searchQuery });
+  const leadSearch = useLeadSearch(searchQuery);
   const projectsQuery = useProjects({ searchQuery });
   const unitsQuery = useUnits({ searchQuery });
   const refetchResults = useInvalidateResources('leads', 'projects', 'units');
@@ -61,18 +62,20 @@ export const SearchResults = memo(function SearchResults({
     scope: SearchScope,
     query: PagedQuery<Item>,
     renderRow: (item: Item) => ReactElement,
+    items: Item[] = flattenPages(getDisplayableData(query)),
   ): ResultGroup {
-    const data = getDisplayableData(query);
     return {
       scope,
       query,
-      previewRows: data && flattenPages(data).slice(0, PREVIEW_ROW_COUNT).map(renderRow),
+      isLoaded: getDisplayableData(query) !== undefined,
+      previewRows: items.slice(0, PREVIEW_ROW_COUNT).map(renderRow),
       list: (
         <PagedList
           key={scope}
           scrollResetKey={searchQuery}
           layout="grouped"
           query={query}
+          items={items}
           renderItem={renderRow}
           emptyState={emptyState}
         />
@@ -81,15 +84,15 @@ export const SearchResults = memo(function SearchResults({
   }
 
   const groups = [
-    buildGroup('leads', leadsQuery, renderLead),
+    buildGroup('leads', leadSearch.query, renderLead, leadSearch.leads),
     buildGroup('projects', projectsQuery, renderProject),
     buildGroup('units', unitsQuery, renderUnit),
   ];
   const selectedGroup = groups.find((group) => group.scope === selectedScope);
   if (selectedGroup) return selectedGroup.list;
 
-  const matchedGroups = groups.filter((group) => group.previewRows?.length);
-  const unloadedGroup = groups.find((group) => !group.previewRows);
+  const matchedGroups = groups.filter((group) => group.previewRows.length > 0);
+  const unloadedGroup = groups.find((group) => !group.isLoaded);
   return (
     <ScreenScrollView>
       {matchedGroups.map(({ scope, previewRows }) => (
@@ -109,7 +112,7 @@ export const SearchResults = memo(function SearchResults({
   );
 });
 
-function renderLead(lead: LeadListItem): ReactElement {
+function renderLead(lead: ListedLead): ReactElement {
   return <LeadResult key={lead.id} lead={lead} />;
 }
 
