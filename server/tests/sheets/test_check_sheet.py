@@ -1,12 +1,11 @@
 import json
-from pathlib import Path
 
 import pytest
 from typer.testing import CliRunner
 
 from moftah.cli import cli
+from tests.sheets.files import CASES_DIRECTORY
 
-CASES_DIRECTORY = Path(__file__).parent / "cases"
 CASES = json.loads((CASES_DIRECTORY / "cases.json").read_text(encoding="utf-8"))
 
 

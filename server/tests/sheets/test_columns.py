@@ -56,6 +56,8 @@ def test_doubtful_column_stops_the_import(header, expected_message):
         ["Code,Area,Price,Currency", "A1,120,95000,USD"],
         ["Code,Area,Price", ",m2,USD", "A1,120,95000"],
         ["All prices in US dollars", "Code,Area,Price", "A1,120,95000"],
+        ["Code,Area,Price", "A1,120,95000", "All prices in US dollars"],
+        ["Code,Area,Price", "A1,120,5000000", "Villas in USD", "Code,Area,Price", "V1,300,950000"],
     ],
 )
 def test_foreign_currency_stops_the_import(lines):

@@ -65,6 +65,25 @@ def test_unreadable_file_is_refused_with_its_cause(content, expected_message):
         read_content(content)
 
 
+def test_workbook_with_a_damaged_zip_version_is_refused():
+    buffer = BytesIO()
+    with ZipFile(buffer, "w") as archive:
+        archive.writestr("xl/workbook.xml", "")
+        archive.getinfo("xl/workbook.xml").extract_version = 200
+
+    with pytest.raises(UnreadableFileError, match="workbook cannot be read"):
+        read_content(buffer.getvalue())
+
+
+def test_binary_workbook_is_refused():
+    buffer = BytesIO()
+    with ZipFile(buffer, "w") as archive:
+        archive.writestr("xl/workbook.bin", "")
+
+    with pytest.raises(UnreadableFileError, match="xlsb"):
+        read_content(buffer.getvalue())
+
+
 def test_file_over_the_size_limit_is_refused():
     with pytest.raises(SheetTooLargeError, match="50 MB"):
         read_content(bytes(MAX_FILE_BYTES + 1))

@@ -1,19 +1,17 @@
 from io import BytesIO
-from zipfile import ZipFile
 
 import pytest
 import xlsxwriter
 
 from moftah.sheets.failures import UnresolvedColumnsError
-from moftah.sheets.reading.number_formats import find_format_currency
-from tests.sheets.files import read_content
+from tests.sheets.files import build_ods, build_ods_cell, build_ods_row, read_case, read_content
 
 
-def build_formatted_xlsx(number_format):
+def build_formatted_xlsx(number_format, price_headers=("Price",)):
     buffer = BytesIO()
     with xlsxwriter.Workbook(buffer) as workbook:
         worksheet = workbook.add_worksheet()
-        worksheet.write_row("A1", ["Code", "Area", "Price"])
+        worksheet.write_row("A1", ["Code", "Area", *price_headers])
         worksheet.write_row("A2", ["A1", 120])
         worksheet.write("C2", 250_000, workbook.add_format({"num_format": number_format}))
     return buffer.getvalue()
@@ -21,7 +19,7 @@ def build_formatted_xlsx(number_format):
 
 @pytest.mark.parametrize(
     ("number_format", "currency"),
-    [('"$"#,##0', "USD"), ("[$$-409]#,##0", "USD"), ("#,##0 [$€-407]", "EUR")],
+    [('"$"#,##0', "USD"), ("[$$-409]#,##0", "USD"), ("#,##0 [$€-407]", "EUR"), (5, "USD")],
 )
 def test_foreign_currency_format_stops_the_import(number_format, currency):
     with pytest.raises(UnresolvedColumnsError, match=f"formatted as {currency}"):
@@ -43,12 +41,38 @@ def test_chosen_price_column_overrides_the_format():
     assert [unit.price_egp for unit in sheet.units] == [250_000]
 
 
-def test_currency_symbol_of_an_ods_style_is_found():
-    with ZipFile(BytesIO(), "w") as archive:
-        archive.writestr(
-            "styles.xml",
-            '<currency-style xmlns="urn:oasis:names:tc:opendocument:xmlns:datastyle:1.0">'
-            "<currency-symbol>$</currency-symbol></currency-style>",
-        )
+@pytest.mark.parametrize("price_headers", [["Price", "Cash Price"], ["Old Price"], ["Amt"]])
+def test_request_to_choose_the_price_column_names_the_currency(price_headers):
+    with pytest.raises(UnresolvedColumnsError, match="formatted as USD"):
+        read_content(build_formatted_xlsx('"$"#,##0', price_headers))
 
-        assert find_format_currency(archive) == "USD"
+
+def test_foreign_currency_format_stops_an_xls_import():
+    with pytest.raises(UnresolvedColumnsError, match="formatted as USD"):
+        read_case("dollar-format.xls")
+
+
+def test_egp_format_of_an_xls_file_is_imported():
+    assert [unit.price_egp for unit in read_case("egp-format.xls").units] == [250_000]
+
+
+@pytest.mark.parametrize(
+    ("styles", "cell_attributes"),
+    [
+        (
+            "<number:currency-style><number:currency-symbol>$</number:currency-symbol>"
+            "</number:currency-style>",
+            "",
+        ),
+        ("<number:number-style><number:text>USD</number:text></number:number-style>", ""),
+        ("", 'office:currency="USD"'),
+    ],
+)
+def test_foreign_currency_format_stops_an_ods_import(styles, cell_attributes):
+    rows = [
+        build_ods_row("Code", "Area", "Price"),
+        build_ods_row("A1", "120", build_ods_cell("250000", cell_attributes)),
+    ]
+
+    with pytest.raises(UnresolvedColumnsError, match="formatted as USD"):
+        read_content(build_ods({"Units": rows}, styles=styles))

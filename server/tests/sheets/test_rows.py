@@ -1,6 +1,14 @@
 import pytest
 
-from tests.sheets.files import HEADER, build_xlsx, read_content, read_lines
+from tests.sheets.files import (
+    HEADER,
+    build_ods,
+    build_ods_cell,
+    build_ods_row,
+    build_xlsx,
+    read_content,
+    read_lines,
+)
 
 UNIT_ROW = "Lotus Park,A1,120,5000000"
 
@@ -89,5 +97,21 @@ def test_merged_cell_applies_to_each_of_its_rows():
     rows = [["Code", "Area", "Price"], ["A1", 120, 5_000_000], ["A2", 120], ["A3", 120]]
 
     sheet = read_content(build_xlsx({"Units": rows}, merged_ranges=["C2:C3"]))
+
+    assert {unit.code: unit.price_egp for unit in sheet.units} == {"A1": 5_000_000, "A2": 5_000_000}
+
+
+def test_merged_ods_cell_applies_to_each_of_its_rows():
+    blank_cells = '<table:table-cell table:number-columns-repeated="2"/>'
+    merged_price = build_ods_cell("5000000", 'table:number-rows-spanned="2"')
+    rows = [
+        build_ods_row(blank_cells, attributes='table:number-rows-repeated="3"'),
+        build_ods_row(blank_cells, "Code", "Area", "Price"),
+        build_ods_row(blank_cells, "A1", "120", merged_price),
+        build_ods_row(blank_cells, "A2", "120", "<table:covered-table-cell/>"),
+        build_ods_row(blank_cells, "A3", "120"),
+    ]
+
+    sheet = read_content(build_ods({"Notes": [build_ods_row("January")], "Units": rows}))
 
     assert {unit.code: unit.price_egp for unit in sheet.units} == {"A1": 5_000_000, "A2": 5_000_000}

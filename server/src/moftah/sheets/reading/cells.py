@@ -5,7 +5,6 @@ import re
 import zlib
 from collections import defaultdict
 from collections.abc import Iterator
-from contextlib import suppress
 from io import BytesIO, StringIO
 from pathlib import PurePath
 from typing import NamedTuple
@@ -18,7 +17,6 @@ from python_calamine import (
     CalamineError,
     CalamineSheet,
     CalamineWorkbook,
-    MergedCellsNotSupported,
     PasswordError,
     SheetTypeEnum,
     SheetVisibleEnum,
@@ -27,13 +25,21 @@ from python_calamine import (
 from moftah.core.files import MEGABYTE
 from moftah.sheets.failures import SheetTooLargeError, UnreadableFileError, check_file_size
 from moftah.sheets.limits import MAX_TAB_CELL_COUNT, MAX_UNPACKED_BYTES
+from moftah.sheets.reading.formatting import (
+    ODS_CONTENT_PATH,
+    CellRange,
+    Formatting,
+    read_ods_formatting,
+    read_xls_formatting,
+    read_xlsx_formatting,
+)
 from moftah.sheets.reading.headers import HEADER_SEARCH_ROW_COUNT, HeaderScore, score_header
-from moftah.sheets.reading.number_formats import find_format_currency
 from moftah.sheets.reading.text import Cell
 
 ZIP_SIGNATURE = b"PK\x03\x04"
 XLS_SIGNATURE = b"\xd0\xcf\x11\xe0"
 PDF_SIGNATURE = b"%PDF"
+XLSB_WORKBOOK_PATH = "xl/workbook.bin"
 # In order of preference: any bytes are valid Windows-1256, so valid UTF-8 has to win.
 TEXT_ENCODINGS = ["utf_8", "utf_16", "cp1256"]
 DELIMITERS = ",;\t|"
@@ -70,25 +76,41 @@ def read_tabs(content: bytes, *, file_name: str) -> Iterator[Tab]:
         yield from read_workbook_tabs(content)
     except PasswordError as error:
         raise UnreadableFileError("The workbook has a password. Save it without one.") from error
-    except (CalamineError, BadZipFile, ParseError, zlib.error) as error:
+    # zipfile raises RuntimeError for a damaged version or encryption flag.
+    except (CalamineError, BadZipFile, ParseError, RuntimeError, zlib.error) as error:
         raise UnreadableFileError(f"The workbook cannot be read: {error}.") from error
 
 
 def read_workbook_tabs(content: bytes) -> Iterator[Tab]:
-    archive = ZipFile(BytesIO(content)) if content.startswith(ZIP_SIGNATURE) else None
-    entries = archive.infolist() if archive else []
-    if sum(entry.file_size for entry in entries) > MAX_UNPACKED_BYTES:
+    archive = open_archive(content) if content.startswith(ZIP_SIGNATURE) else None
+    with CalamineWorkbook.from_filelike(BytesIO(content)) as workbook:
+        formatting = read_archive_formatting(archive) if archive else read_xls_formatting(content)
+        format_currency = formatting.find_currency()
+        for tab in workbook.sheets_metadata:
+            if tab.visible == SheetVisibleEnum.Visible and tab.typ == SheetTypeEnum.WorkSheet:
+                ods_ranges = formatting.merged_ranges_by_tab.get(tab.name)
+                sheet = load_worksheet(workbook, tab.name, load_merged_cells=ods_ranges is None)
+                merged_ranges = sheet.merged_cell_ranges if ods_ranges is None else ods_ranges
+                rows = read_worksheet_rows(sheet, merged_ranges)
+                _, first_column_index = sheet.start or (0, 0)
+                yield Tab(tab.name, rows, first_column_index, format_currency)
+
+
+def open_archive(content: bytes) -> ZipFile:
+    archive = ZipFile(BytesIO(content))
+    if sum(entry.file_size for entry in archive.infolist()) > MAX_UNPACKED_BYTES:
         raise SheetTooLargeError(
             f"The workbook exceeds the limit of {MAX_UNPACKED_BYTES // MEGABYTE} MB unpacked."
         )
-    is_ods = any(entry.filename == "content.xml" for entry in entries)
-    format_currency = find_format_currency(archive) if archive else None
-    with CalamineWorkbook.from_filelike(BytesIO(content)) as workbook:
-        for tab in workbook.sheets_metadata:
-            if tab.visible == SheetVisibleEnum.Visible and tab.typ == SheetTypeEnum.WorkSheet:
-                sheet = load_worksheet(workbook, tab.name, load_merged_cells=not is_ods)
-                _, first_column_index = sheet.start or (0, 0)
-                yield Tab(tab.name, read_worksheet_rows(sheet), first_column_index, format_currency)
+    # calamine reads the cells of an xlsb file, but a currency in its formats would go unnoticed.
+    if XLSB_WORKBOOK_PATH in archive.namelist():
+        raise UnreadableFileError("The file is a binary workbook (xlsb). Save it as xlsx.")
+    return archive
+
+
+def read_archive_formatting(archive: ZipFile) -> Formatting:
+    is_ods = ODS_CONTENT_PATH in archive.namelist()
+    return read_ods_formatting(archive) if is_ods else read_xlsx_formatting(archive)
 
 
 def load_worksheet(
@@ -110,15 +132,14 @@ def load_worksheet(
     return sheet
 
 
-def read_worksheet_rows(sheet: CalamineSheet) -> Iterator[Row]:
+def read_worksheet_rows(sheet: CalamineSheet, merged_ranges: list[CellRange]) -> Iterator[Row]:
     """Yield the rows that have a value. A cell merged over several rows repeats in each."""
     if sheet.start is None:
         return
     merges_by_top_row = defaultdict(list)
-    with suppress(MergedCellsNotSupported):
-        for (top, left), (bottom, _) in sheet.merged_cell_ranges:
-            if 0 <= (column_index := left - sheet.start[1]) < sheet.width:
-                merges_by_top_row[top].append((column_index, bottom))
+    for (top, left), (bottom, _) in merged_ranges:
+        if 0 <= (column_index := left - sheet.start[1]) < sheet.width:
+            merges_by_top_row[top].append((column_index, bottom))
 
     latest_merges: dict[int, tuple[int, Cell]] = {}
     for row_index, cells in enumerate(sheet.iter_rows()):

@@ -45,7 +45,11 @@ def map_columns(
         )
         is_disabled = mapping.columns.get(field) == []
         if column.header is None and not is_disabled:
-            column.problem = find_candidate_problem(field, ranks, currency_warning)
+            column.problem = (
+                find_price_problem(ranks, currency_warning)
+                if field is SheetField.PRICE
+                else find_candidate_problem(field, ranks)
+            )
             if column.candidates and not column.problem:
                 column.header = column.candidates[0]
         if field is SheetField.PRICE and column.header:
@@ -64,28 +68,30 @@ def quote_headers(headers: Iterable[str]) -> str:
     return ", ".join(f'"{header}"' for header in headers)
 
 
-def find_candidate_problem(
-    field: SheetField, ranks: dict[str, int], currency_warning: str | None
-) -> str | None:
+def find_candidate_problem(field: SheetField, ranks: dict[str, int]) -> str | None:
     if not ranks:
         return f"No column looks like the unit's {field}." if field in REQUIRED_FIELDS else None
     if len(ranks) > 1 and field in CRITICAL_FIELDS:
         return f"{len(ranks)} columns look like the {field}: {quote_headers(ranks)}. Choose one."
-    if field is not SheetField.PRICE:
-        return None
-    [(header, rank)] = ranks.items()
-    request = f'Choose "{header}" as the price column if it is the full price in EGP.'
-    if rank == KEYWORD_RANK:
-        return find_price_header_problem(header) or request
-    if currency_warning and not EGP_MARKER.search(header):
-        return f"{currency_warning} {request}"
     return None
 
 
-def build_currency_warning(*, title: str, format_currency: str | None) -> str | None:
-    """Return why prices may not be in EGP. title is the text of the rows above the header."""
-    if title_currency := find_foreign_currency(title):
-        return f"The text above the header mentions {title_currency}."
+def find_price_problem(ranks: dict[str, int], currency_warning: str | None) -> str | None:
+    """Every request to choose a column includes currency_warning, because a choice overrides it."""
+    problem = find_candidate_problem(SheetField.PRICE, ranks)
+    if problem is None:
+        [(header, rank)] = ranks.items()
+        if rank != KEYWORD_RANK and (currency_warning is None or EGP_MARKER.search(header)):
+            return None
+        request = f'Choose "{header}" as the price column if it is the full price in EGP.'
+        problem = find_price_header_problem(header) or request
+    return f"{currency_warning} {problem}" if currency_warning else problem
+
+
+def build_currency_warning(*, notes: str, format_currency: str | None) -> str | None:
+    """Return why prices may not be in EGP. notes is the text of a tab's titles and footers."""
+    if note_currency := find_foreign_currency(notes):
+        return f"A title or note mentions {note_currency}."
     return f"Some cells are formatted as {format_currency}." if format_currency else None
 
 

@@ -6,11 +6,11 @@ from moftah.sheets.reading.cells import Row
 from moftah.sheets.reading.headers import get_header_field, score_header
 from moftah.sheets.reading.numbers import parse_area, parse_price
 from moftah.sheets.reading.schemas import SheetField
-from moftah.sheets.reading.text import Cell, format_cell, format_label
+from moftah.sheets.reading.text import Cell, format_label
 
 
-def split_at_header(rows: list[Row]) -> tuple[str, Row, list[Row]]:
-    """Return the text above the header, the header as one row, and the rows below it."""
+def split_at_header(rows: list[Row]) -> tuple[list[Row], Row, list[Row]]:
+    """Return the rows above the header, the header as one row, and the rows below it."""
     header_index = find_header_index(rows)
     title_rows = rows[:header_index]
     header_row, *body_rows = rows[header_index:]
@@ -18,8 +18,7 @@ def split_at_header(rows: list[Row]) -> tuple[str, Row, list[Row]]:
         header_row = fill_blank_headers(header_row, title_rows[-1])
     if body_rows and is_subheader(header_row, body_rows[0]):
         header_row = merge_header_rows(header_row, body_rows.pop(0))
-    title = " ".join(format_cell(cell) for row in title_rows for cell in row.cells)
-    return title, header_row, body_rows
+    return title_rows, header_row, body_rows
 
 
 def fill_blank_headers(header_row: Row, upper_row: Row) -> Row:

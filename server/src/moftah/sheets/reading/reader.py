@@ -54,7 +54,8 @@ def read_sheet(content: bytes, options: ReadOptions) -> ParsedSheet:
         raise UnreadableFileError("No visible tab has a header with a unit code, price and area.")
     flag_missing_choices(layouts, options.mapping)
     for table in collector.tables:
-        flag_foreign_prices(table)
+        if not table.layout.has_problem():
+            flag_foreign_prices(table)
     if any(layout.has_problem() for layout in layouts):
         raise UnresolvedColumnsError(layouts)
 

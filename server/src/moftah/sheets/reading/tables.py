@@ -19,7 +19,7 @@ from moftah.sheets.reading.headers import (
     score_header,
 )
 from moftah.sheets.reading.numbers import parse_area
-from moftah.sheets.reading.records import Record, is_summary_row
+from moftah.sheets.reading.records import Record, is_note_row, is_summary_row
 from moftah.sheets.reading.schemas import REQUIRED_FIELDS, SheetField, SheetLayout, SheetMapping
 from moftah.sheets.reading.text import build_phrase_key, format_cell, format_label
 
@@ -28,22 +28,21 @@ EMPTY_CELL_INDEX = -1
 
 
 class Table:
-    def __init__(self, tab: Tab, header_row: Row, *, title: str, mapping: SheetMapping) -> None:
+    def __init__(self, tab: Tab, header_row: Row, mapping: SheetMapping) -> None:
         self.first_column_index = tab.first_column_index
         self.header_keys = build_header_keys(header_row)
         self.records: deque[Record] = deque()
 
         indexes_by_header = self.name_columns(header_row)
-        matches = {
+        self.matches = {
             header: match_header(format_cell(header_row.cells[index]))
             for header, index in indexes_by_header.items()
         }
-        currency_warning = build_currency_warning(title=title, format_currency=tab.format_currency)
         self.layout = SheetLayout(
             sheet_name=tab.name,
             header_row_number=header_row.number,
             headers=list(indexes_by_header),
-            columns=map_columns(matches, currency_warning=currency_warning, mapping=mapping),
+            columns=map_columns(self.matches, currency_warning=None, mapping=mapping),
         )
         self.indexes = {
             column.field: indexes_by_header[column.header] if column.header else EMPTY_CELL_INDEX
@@ -102,34 +101,54 @@ class TableCollector:
         if not rows:
             self.skipped_tab_names.append(tab.name)
             return
-        title, header_row, body_rows = split_at_header(rows)
-        table = Table(tab, header_row, title=title, mapping=self.mapping)
+        title_rows, header_row, body_rows = split_at_header(rows)
+        table = Table(tab, header_row, self.mapping)
 
         is_mapped = sum(map(table.has_column, REQUIRED_FIELDS)) >= 2
         if is_mapped or any(score_header(row.cells).is_header for row in rows):
-            self.add_rows(tab, table, chain(body_rows, tab.rows), title=title)
+            tables, note_rows = self.collect_tables(tab, table, chain(body_rows, tab.rows))
+            self.apply_currency_warning(tab, tables, title_rows + note_rows)
+            self.tables += tables
             return
         self.skipped_tab_names.append(tab.name)
         if len(table.layout.headers) >= len(REQUIRED_FIELDS):
+            self.apply_currency_warning(tab, [table], title_rows)
             self.unrecognized_layouts.append(table.layout)
 
-    def add_rows(self, tab: Tab, table: Table, rows: Iterator[Row], *, title: str) -> None:
-        """Add rows to table. A header row with other columns starts a new table."""
-        self.tables.append(table)
+    def collect_tables(
+        self, tab: Tab, table: Table, rows: Iterator[Row]
+    ) -> tuple[list[Table], list[Row]]:
+        """Add rows to table, or to a new table after a header row with other columns.
+
+        Return the tables, and the rows that are section titles or footers.
+        """
+        tables, note_rows = [table], []
         for row in rows:
             if not table.is_resolved:
-                return
+                break
             record = table.build_record(row)
             if parse_area(record.area) is None:
                 if build_header_keys(row) == table.header_keys:
                     continue
                 if score_header(row.cells).is_header and not has_amount(row):
-                    table = Table(tab, row, title=title, mapping=self.mapping)
-                    self.tables.append(table)
+                    table = Table(tab, row, self.mapping)
+                    tables.append(table)
                     continue
+                if is_note_row(record):
+                    note_rows.append(row)
             if is_summary_row(record, row.cells):
                 continue
             table.records.append(record)
             self.row_count += 1
             if self.row_count > MAX_ROW_COUNT:
                 raise SheetTooLargeError(f"The sheet exceeds the limit of {MAX_ROW_COUNT:,} rows.")
+        return tables, note_rows
+
+    def apply_currency_warning(self, tab: Tab, tables: list[Table], note_rows: list[Row]) -> None:
+        """Make an admin confirm each price column if the tab hints at another currency."""
+        notes = " ".join(format_cell(cell) for row in note_rows for cell in row.cells)
+        if warning := build_currency_warning(notes=notes, format_currency=tab.format_currency):
+            for table in tables:
+                table.layout.columns = map_columns(
+                    table.matches, currency_warning=warning, mapping=self.mapping
+                )
