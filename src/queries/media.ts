@@ -1,7 +1,7 @@
 import {
   createMedia,
-  type CreateMediaBodyPurpose,
   getErrorCode,
+  type MediaUploadPurpose,
   type UploadedMedia,
 } from '@moftah/api-client';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
@@ -15,7 +15,7 @@ const UPLOAD_TIMEOUT_MS = 120_000;
 /** Uploads file, and calls onProgress with the fraction sent, from 0 to 1. */
 export function uploadMedia(
   file: UploadFile,
-  purpose: CreateMediaBodyPurpose,
+  purpose: MediaUploadPurpose,
   onProgress?: (fraction: number) => void,
 ): Promise<UploadedMedia> {
   return createMedia(
@@ -31,7 +31,7 @@ export type PhotoMutation<Data, Variables> = UseMutationResult<Data, Error, Vari
 
 /** Uploads a photo and passes its id to attachMedia. A retry does not repeat a finished upload. */
 export function usePhotoMutation<Data, Variables extends { photo: PickedPhoto }>(
-  purpose: CreateMediaBodyPurpose,
+  purpose: MediaUploadPurpose,
   attachMedia: (mediaId: string, variables: Variables) => Promise<Data>,
 ): PhotoMutation<Data, Variables> {
   const [uploadedFraction, setUploadedFraction] = useState(0);

@@ -5,7 +5,7 @@ import pytest
 
 from moftah.applications.jobs import erase_rejected_applications
 from moftah.core.clock import get_now
-from moftah.media.service import get_file_path
+from moftah.media.storage import get_file_path
 from tests.factories.applications import create_application
 from tests.factories.media import upload_file
 

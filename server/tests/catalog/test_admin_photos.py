@@ -4,8 +4,12 @@ from uuid import UUID, uuid4
 
 import pytest
 from PIL import Image
+from sqlalchemy import select
 
+from moftah.catalog.jobs import delete_unused_photos
+from moftah.media.models import MediaFile
 from tests.factories.catalog import create_project
+from tests.factories.media import create_media_file
 from tests.support.api import get_error
 
 FIRST_ID = UUID(int=1)
@@ -82,3 +86,14 @@ async def test_removed_photo_is_no_longer_served(admin_client, client, session):
     await admin_client.delete(f"/admin/projects/{project.id}/photos/{photo['id']}")
 
     assert (await client.get(photo["url"])).status_code == 404
+
+
+async def test_job_deletes_only_the_photos_that_no_gallery_lists(session, job_context):
+    listed_photo = await create_media_file(session, purpose="project_photo")
+    await create_project(session, photo_ids=[listed_photo.id])
+    await create_media_file(session, purpose="project_photo")
+    logo = await create_media_file(session, purpose="firm_logo")
+
+    await delete_unused_photos(job_context)
+
+    assert set(await session.scalars(select(MediaFile.id))) == {listed_photo.id, logo.id}

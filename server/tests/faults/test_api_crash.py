@@ -9,8 +9,8 @@ import pytest
 
 from tests.factories.applications import create_application
 from tests.factories.media import PDF_CONTENT, upload_file
-from tests.faults.locks import hold_lock, wait_until_blocked
 from tests.support.database import read_all_rows
+from tests.support.locks import hold_lock, wait_until_blocked
 from tests.support.processes import run_server_process
 
 WRITER_COUNT = 8

@@ -10,9 +10,9 @@ from tests.factories.cils import create_approved_cil
 from tests.factories.leads import create_lead
 from tests.factories.sheets import create_sheet_source
 from tests.factories.visits import create_visit
-from tests.faults.locks import hold_lock, wait_until_blocked
 from tests.sheets.files import build_price_list
 from tests.support.gorush import run_mock_gateway
+from tests.support.locks import hold_lock, wait_until_blocked
 from tests.support.outbox import queue_mail, wait_for_empty_outbox
 from tests.support.processes import run_worker_process
 from tests.support.waiting import wait_until

@@ -7,9 +7,9 @@ import pytest
 from sqlalchemy import make_url
 from websockets import connect
 
-from tests.faults.locks import hold_lock, wait_until_blocked
 from tests.support.api import get_error
 from tests.support.database import execute_on_server, terminate_connections
+from tests.support.locks import hold_lock, wait_until_blocked
 from tests.support.processes import SUBPROCESS_APPLICATION_NAME, run_server_process
 
 LEAD = {"id": str(uuid4()), "name": "Mona Adel", "phone": "01000000001"}

@@ -6,9 +6,9 @@ from sqlalchemy import func, select
 from moftah.inventory.models import UnitPriceChange
 from tests.factories.catalog import create_project
 from tests.factories.sheets import create_sheet_source
-from tests.faults.locks import hold_lock, wait_until_blocked
 from tests.sheets.files import build_price_list
 from tests.support.database import terminate_connections
+from tests.support.locks import hold_lock, wait_until_blocked
 from tests.support.processes import SUBPROCESS_APPLICATION_NAME, run_worker_process
 
 

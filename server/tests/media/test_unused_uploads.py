@@ -8,7 +8,7 @@ from sqlalchemy import select
 from moftah.core.clock import get_now
 from moftah.media.jobs import delete_unused_uploads
 from moftah.media.models import MediaFile, MediaPurpose
-from moftah.media.service import get_file_path
+from moftah.media.storage import get_file_path
 from tests.factories.applications import create_application
 from tests.factories.media import create_media_file, upload_file
 from tests.factories.members import create_member

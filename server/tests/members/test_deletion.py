@@ -3,7 +3,7 @@ from uuid import UUID
 
 import pytest
 
-from moftah.media.service import get_file_path
+from moftah.media.storage import get_file_path
 from tests.factories.applications import build_application_body, create_application
 from tests.factories.catalog import create_developer, create_project
 from tests.factories.inventory import create_unit

@@ -25,11 +25,9 @@ async def submit_application(
     session_factory: AppSessionFactory,
     settings: AppSettings,
 ) -> ApplicationReceipt:
-    # A separate transaction, so that a refused application counts too.
-    async with session_factory.begin() as counter_session:
-        limits = rate_limits.build_signed_out_limits("application", client_address)
-        await rate_limits.count_attempt(counter_session, limits)
-
+    await rate_limits.count_signed_out_attempt(
+        session_factory, action="application", client_address=client_address
+    )
     application = await service.submit_application(session, fields)
     status_token = encode_token(
         application.id, audience=Audience.APPLICANT, secret_key=settings.secret_key

@@ -7,6 +7,7 @@ from fastapi import Depends, Request
 from fastapi.security import APIKeyCookie, HTTPAuthorizationCredentials, HTTPBearer
 
 from moftah.auth.credentials import CredentialContext
+from moftah.auth.deletion_lock import lock_for_member_write
 from moftah.auth.errors import UnauthenticatedError
 from moftah.auth.service import (
     AdminIdentity,
@@ -14,15 +15,17 @@ from moftah.auth.service import (
     authenticate_admin,
     authenticate_member,
 )
+from moftah.auth.tokens import Audience, decode_token
 from moftah.core.database import SessionFactory
 from moftah.core.dependencies import AppSettings, DatabaseSession
 
 ADMIN_COOKIE_NAME = "moftah_admin_session"
 
-BearerCredentials = Annotated[
-    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
-]
-AdminCookie = Annotated[str | None, Depends(APIKeyCookie(name=ADMIN_COOKIE_NAME, auto_error=False))]
+read_bearer = HTTPBearer(auto_error=False)
+read_admin_cookie = APIKeyCookie(name=ADMIN_COOKIE_NAME, auto_error=False)
+
+BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(read_bearer)]
+AdminCookie = Annotated[str | None, Depends(read_admin_cookie)]
 
 
 async def get_session_factory(request: Request) -> SessionFactory:
@@ -57,11 +60,13 @@ def require_bearer_token(bearer: HTTPAuthorizationCredentials | None) -> str:
 
 
 async def require_member(
-    bearer: BearerCredentials, session: DatabaseSession, settings: AppSettings
+    request: Request, bearer: BearerCredentials, session: DatabaseSession, settings: AppSettings
 ) -> MemberIdentity:
-    return await authenticate_member(
-        session, token=require_bearer_token(bearer), secret_key=settings.secret_key
-    )
+    token, secret_key = require_bearer_token(bearer), settings.secret_key
+    if request.method != "GET":
+        auth_session_id = decode_token(token, audience=Audience.MEMBER, secret_key=secret_key)
+        await lock_for_member_write(session, auth_session_id=auth_session_id)
+    return await authenticate_member(session, token=token, secret_key=secret_key)
 
 
 async def require_admin(
@@ -76,7 +81,9 @@ async def require_detached_member(
     bearer: BearerCredentials, session_factory: AppSessionFactory, settings: AppSettings
 ) -> MemberIdentity:
     async with session_factory() as session:
-        return await require_member(bearer, session, settings)
+        return await authenticate_member(
+            session, token=require_bearer_token(bearer), secret_key=settings.secret_key
+        )
 
 
 async def require_detached_admin(
@@ -86,9 +93,17 @@ async def require_detached_admin(
         return await require_admin(token, session, settings)
 
 
+async def find_detached_member(
+    bearer: BearerCredentials, session_factory: AppSessionFactory, settings: AppSettings
+) -> MemberIdentity | None:
+    """Return None for a signed-out caller. A token that is present has to be valid."""
+    return await require_detached_member(bearer, session_factory, settings) if bearer else None
+
+
 CurrentMember = Annotated[MemberIdentity, Depends(require_member)]
 CurrentAdmin = Annotated[AdminIdentity, Depends(require_admin)]
 # The same callers, for a route that must not hold a database connection while it runs.
 DetachedMember = Annotated[MemberIdentity, Depends(require_detached_member)]
+OptionalMember = Annotated[MemberIdentity | None, Depends(find_detached_member)]
 DetachedAdmin = Annotated[AdminIdentity, Depends(require_detached_admin)]
 RequestCredentialContext = Annotated[CredentialContext, Depends(get_credential_context)]

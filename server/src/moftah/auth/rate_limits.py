@@ -12,6 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from moftah.auth.errors import RateLimitedError
 from moftah.auth.models import RateLimitCounter
 from moftah.core.clock import get_now
+from moftah.core.database import SessionFactory
 
 
 @dataclass(frozen=True)
@@ -43,10 +44,6 @@ def build_credential_limits(action: str, client_address: str, *, email: str) -> 
         build_account_limit(action, client_address, email=email),
         RateLimit(action, client_address, max_attempt_count=100, window_minutes=15),
     ]
-
-
-def build_signed_out_limits(action: str, client_address: str) -> list[RateLimit]:
-    return [RateLimit(action, client_address, max_attempt_count=30, window_minutes=60)]
 
 
 async def require_remaining_attempt(session: AsyncSession, limits: Sequence[RateLimit]) -> None:
@@ -86,6 +83,15 @@ async def count_attempt(session: AsyncSession, limits: Sequence[RateLimit]) -> N
         )
         if attempt_counts.one() > limit.max_attempt_count:
             raise limit.build_error()
+
+
+async def count_signed_out_attempt(
+    session_factory: SessionFactory, *, action: str, client_address: str
+) -> None:
+    """Count in a separate transaction, so that an attempt that is refused later counts too."""
+    limit = RateLimit(action, client_address, max_attempt_count=30, window_minutes=60)
+    async with session_factory.begin() as session:
+        await count_attempt(session, [limit])
 
 
 async def clear_attempts(session: AsyncSession, limit: RateLimit) -> None:

@@ -13,6 +13,9 @@ from moftah.core.errors import NotFoundError
 from moftah.media.models import MediaFile, MediaPurpose
 from moftah.media.service import store_image
 
+IS_IN_GALLERY = exists().where(MediaFile.id == any_(Project.photo_ids))
+IS_UNUSED_PHOTO = (MediaFile.purpose == MediaPurpose.PROJECT_PHOTO) & ~IS_IN_GALLERY
+
 
 async def add_photo(
     session: AsyncSession, project: Project, *, media_directory: Path, content: bytes
@@ -45,5 +48,4 @@ def remove_photo(project: Project, photo_id: UUID) -> None:
 
 def build_unused_photos_condition(photo_ids: list[UUID]) -> ColumnElement[bool]:
     """Return a condition for those of photo_ids that no gallery lists."""
-    is_in_gallery = exists().where(MediaFile.id == any_(Project.photo_ids))
-    return MediaFile.id.in_(photo_ids) & ~is_in_gallery
+    return IS_UNUSED_PHOTO & MediaFile.id.in_(photo_ids)

@@ -7,7 +7,7 @@ from moftah.core.dependencies import AppSettings, DatabaseSession
 from moftah.core.records import get_record
 from moftah.media.models import MediaFile, MediaPurpose
 from moftah.media.responses import build_file_response
-from moftah.media.service import get_file_path
+from moftah.media.storage import get_file_path
 
 router = APIRouter(tags=["admin-media"])
 

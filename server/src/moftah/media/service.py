@@ -1,19 +1,15 @@
-"""Storage of media files in the directory that all servers share."""
-
 import asyncio
-from collections.abc import Sequence
 from concurrent.futures import ThreadPoolExecutor
-from contextlib import suppress
 from pathlib import Path
 from uuid import UUID, uuid4
 
-import aiofiles.os
+from aiofiles.os import wrap
 from sqlalchemy import ColumnElement, delete, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from moftah.core.database import SessionFactory
-from moftah.core.files import write_file_durably
 from moftah.core.models import Base
+from moftah.media import storage
 from moftah.media.errors import UnknownUploadError, UnsupportedFileTypeError
 from moftah.media.images import IMAGE_CONTENT_TYPE, reencode_image
 from moftah.media.models import MediaFile, MediaPurpose
@@ -23,15 +19,8 @@ PDF_SIGNATURE = b"%PDF-"
 # A decoded image of 50 megapixels takes 200 MB, so few are decoded at once.
 IMAGE_EXECUTOR = ThreadPoolExecutor(max_workers=2, thread_name_prefix="image")
 
-write_file = aiofiles.os.wrap(write_file_durably)
-
-
-def get_file_path(media_directory: Path, media_id: UUID) -> Path:
-    return media_directory / "files" / media_id.hex[:2] / media_id.hex
-
-
-def get_thumbnail_path(media_directory: Path, media_id: UUID) -> Path:
-    return get_file_path(media_directory, media_id).with_suffix(".thumbnail")
+write_files = wrap(storage.write_files)
+remove_files = wrap(storage.remove_files)
 
 
 async def store_image(
@@ -51,8 +40,9 @@ async def store_image(
         content_type=IMAGE_CONTENT_TYPE,
         owner_account_id=owner_account_id,
     )
-    await write_file(get_file_path(media_directory, media_file.id), image.full_size)
-    await write_file(get_thumbnail_path(media_directory, media_file.id), image.thumbnail)
+    await write_files(
+        media_directory, media_file.id, content=image.full_size, thumbnail=image.thumbnail
+    )
     session.add(media_file)
     await session.flush()
     return media_file
@@ -75,7 +65,7 @@ async def store_pdf(
         content_type=PDF_CONTENT_TYPE,
         owner_account_id=owner_account_id,
     )
-    await write_file(get_file_path(media_directory, media_file.id), content)
+    await write_files(media_directory, media_file.id, content=content, thumbnail=None)
     session.add(media_file)
     await session.flush()
     return media_file
@@ -120,10 +110,3 @@ async def erase_unreferenced_media(
         )
         # Before the commit, so that delete_unused_uploads completes an interrupted removal.
         await remove_files(media_directory, media_ids.all())
-
-
-async def remove_files(media_directory: Path, media_ids: Sequence[UUID]) -> None:
-    for media_id in media_ids:
-        for get_path in (get_file_path, get_thumbnail_path):
-            with suppress(FileNotFoundError):
-                await aiofiles.os.remove(get_path(media_directory, media_id))

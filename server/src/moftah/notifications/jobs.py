@@ -10,6 +10,9 @@ from moftah.notifications.gorush import send_push_message
 from moftah.outbox.models import OutboxChannel, OutboxMessage
 from moftah.outbox.service import deliver_due_messages
 
+# A request that times out is repeated, although the gateway may have accepted it.
+GATEWAY_TIMEOUT_SECONDS = 30
+
 
 async def deliver_push_messages(context: JobContext) -> None:
     """Send the due push messages to the gateway, or discard them if none is configured."""
@@ -18,7 +21,9 @@ async def deliver_push_messages(context: JobContext) -> None:
         await discard_push_messages(context)
         return
     async with httpx.AsyncClient(
-        base_url=str(settings.push_gateway_url), verify=load_ssl_context()
+        base_url=str(settings.push_gateway_url),
+        verify=load_ssl_context(),
+        timeout=GATEWAY_TIMEOUT_SECONDS,
     ) as gateway:
         send_message = partial(
             send_push_message, gateway=gateway, ios_topic=settings.push_ios_topic

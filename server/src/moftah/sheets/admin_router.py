@@ -26,7 +26,8 @@ from moftah.sheets.schemas import (
     SheetSourceUpdate,
 )
 
-router = APIRouter(tags=["admin-sheets"], route_class=AdminUploadRoute)
+router = APIRouter(tags=["admin-sheets"])
+upload_router = APIRouter(route_class=AdminUploadRoute)
 
 
 async def lock_source(source_id: UUID, session: DatabaseSession) -> SheetSource:
@@ -82,7 +83,7 @@ async def retire_sheet_source(
     return await health.get_source_detail(session, source.id)
 
 
-@router.post("/sheet-sources/{source_id}/file", status_code=202)
+@upload_router.post("/sheet-sources/{source_id}/file", status_code=202)
 async def upload_sheet_file(
     source: LockedSource, file: UploadFile, session: DatabaseSession, audit: Audit
 ) -> SheetRunSummary:
@@ -159,3 +160,6 @@ async def discard_sheet_run(
     run = await runs.discard_run(session, run_id)
     audit.write_record("sheet_run.discarded", run.id, {"fileName": run.file_name})
     return SheetRunSummary.model_validate(run)
+
+
+router.include_router(upload_router)

@@ -12,10 +12,11 @@ from moftah.inventory.projects import get_admin_project_detail
 from moftah.inventory.schemas import AdminProjectDetail
 from moftah.media.dependencies import DeferredMediaEraser
 
-router = APIRouter(prefix="/projects/{project_id}/photos", route_class=AdminUploadRoute)
+router = APIRouter(prefix="/projects/{project_id}")
+upload_router = APIRouter(route_class=AdminUploadRoute)
 
 
-@router.post("", status_code=201)
+@upload_router.post("/photos", status_code=201)
 async def upload_project_photo(
     project: LockedProject,
     file: UploadFile,
@@ -30,7 +31,7 @@ async def upload_project_photo(
     return await get_admin_project_detail(session, project_id=project.id)
 
 
-@router.put("/order")
+@router.put("/photos/order")
 async def reorder_project_photos(
     project: LockedProject, body: ProjectPhotoOrder, audit: Audit, session: DatabaseSession
 ) -> AdminProjectDetail:
@@ -39,7 +40,7 @@ async def reorder_project_photos(
     return await get_admin_project_detail(session, project_id=project.id)
 
 
-@router.delete("/{photo_id}")
+@router.delete("/photos/{photo_id}")
 async def remove_project_photo(
     project: LockedProject,
     photo_id: UUID,
@@ -51,3 +52,6 @@ async def remove_project_photo(
     erase_media(photos.build_unused_photos_condition([photo_id]))
     audit.write_record("project_photo.removed", project.id, {"name": project.name})
     return await get_admin_project_detail(session, project_id=project.id)
+
+
+router.include_router(upload_router)

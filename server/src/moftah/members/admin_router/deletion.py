@@ -3,6 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from moftah.auth.auditing import Audit
+from moftah.auth.deletion_lock import lock_for_deletion
 from moftah.core.dependencies import DatabaseSession
 from moftah.domains import import_domain_modules
 from moftah.media.dependencies import DeferredMediaEraser
@@ -32,6 +33,7 @@ async def complete_member_deletion(
     erase_media: DeferredMediaEraser,
 ) -> AdminMember:
     """Erase the personal data of a member who requested it. Deals and payouts remain."""
+    await lock_for_deletion(session, member_id=member_id)
     service.require_deletion_request(await service.lock_member(session, member_id))
     for module in reversed(import_domain_modules("erasure")):
         await module.erase_member_data(session, member_id=member_id)
