@@ -2,6 +2,7 @@ from datetime import timedelta
 from decimal import Decimal
 from math import ceil
 from random import Random
+from uuid import UUID
 
 import pytest
 from dateutil.relativedelta import relativedelta
@@ -10,6 +11,7 @@ from moftah.catalog.models import PaymentFrequency
 from moftah.catalog.schedule import MONTHS_PER_PERIOD
 from moftah.catalog.schemas import PaymentKind, PlanTerms
 from moftah.core.clock import get_cairo_date
+from moftah.core.schemas import MAX_AMOUNT_EGP
 from moftah.inventory.models import Unit
 from moftah.inventory.service import calculate_unit_schedule
 from tests.factories.catalog import create_payment_plan, create_project
@@ -77,6 +79,21 @@ async def test_cash_plan_does_not_match_a_monthly_limit_alone(client, session, u
 
 async def test_unit_without_a_plan_does_not_match(client, unit):
     assert await list_matching_plans(client, downPaymentMax=unit.price_egp) == []
+
+
+async def test_plan_of_another_project_does_not_match(client, session, unit):
+    project = await create_project(session, id=UUID(int=1))
+    await create_payment_plan(session, project_id=project.id)
+
+    assert await list_matching_plans(client, downPaymentMax=unit.price_egp) == []
+
+
+async def test_highest_limit_does_not_overflow_on_the_lowest_percentage(client, session, unit):
+    await create_payment_plan(session, project_id=unit.project_id, down_payment_pct=Decimal("0.01"))
+
+    (plan,) = await list_matching_plans(client, downPaymentMax=MAX_AMOUNT_EGP)
+
+    assert plan["downPaymentEgp"] == 400
 
 
 async def test_matching_plan_is_null_without_payment_limits(client, session, unit):

@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ForeignKey, Index, UniqueConstraint, Uuid
+from sqlalchemy import ARRAY, Computed, ForeignKey, Index, UniqueConstraint, Uuid
 from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
 
 from moftah.core.models import (
@@ -87,6 +87,10 @@ class LaunchAnnouncement(Base):
     )
 
 
+def compute_basis_points(percent_sql: str) -> Mapped[int]:
+    return mapped_column(Computed(f"({percent_sql}) * 100", persisted=True))
+
+
 class PaymentPlan(Entity):
     __tablename__ = "payment_plans"
 
@@ -103,6 +107,11 @@ class PaymentPlan(Entity):
     extra_pct: Mapped[PercentColumn] = mapped_column(server_default="0")
     upfront_extra_pct: Mapped[PercentColumn] = mapped_column(server_default="0")
     delivery_extra_pct: Mapped[PercentColumn] = mapped_column(server_default="0")
+    # Integers for price_ceilings.py, where NUMERIC arithmetic is several times slower.
+    total_basis_points: Mapped[int] = compute_basis_points("100 - discount_pct")
+    upfront_basis_points: Mapped[int] = compute_basis_points("down_payment_pct + upfront_extra_pct")
+    delivery_basis_points: Mapped[int] = compute_basis_points("delivery_extra_pct")
+    balance_basis_points: Mapped[int] = compute_basis_points("100 - down_payment_pct - extra_pct")
     created_at: Mapped[InsertTimeColumn]
 
     @validates("extra_payments")

@@ -3,10 +3,9 @@
 A NULL limit means no limit. It propagates through the arithmetic, and LEAST ignores it.
 """
 
-from decimal import Decimal
 from typing import Any
 
-from sqlalchemy import BigInteger, ColumnElement, SQLColumnExpression, case, cast, func
+from sqlalchemy import BigInteger, ColumnElement, SQLColumnExpression, case, func, type_coerce
 
 from moftah.catalog.models import PaymentPlan
 from moftah.catalog.schedule import MONTHS_PER_PERIOD
@@ -14,9 +13,8 @@ from moftah.core.schemas import MAX_AMOUNT_EGP
 
 Expression = SQLColumnExpression[Any]
 
-# In piastres. A percentage has two decimals, so no amount lies between these two values.
-HALF_POUND = Decimal(50)
-BELOW_HALF_POUND = Decimal("49.99")
+BASIS_POINTS = 10_000
+HALF_POUND = BASIS_POINTS // 2
 
 PERIOD_MONTHS = case(
     *((PaymentPlan.frequency == name, months) for name, months in MONTHS_PER_PERIOD.items())
@@ -31,27 +29,35 @@ def build_price_ceiling(
     It is 0 for a cash plan without down_payment_max: having no instalments, that plan would
     otherwise make every unit meet any monthly_instalment_max.
     """
-    upfront_pct = PaymentPlan.down_payment_pct + PaymentPlan.upfront_extra_pct
+    upfront_basis_points: Expression = PaymentPlan.upfront_basis_points
     if is_delivery_upfront:
-        upfront_pct += PaymentPlan.delivery_extra_pct
+        upfront_basis_points += PaymentPlan.delivery_basis_points
     total_ceiling = func.least(
-        invert_percentage(down_payment_max, upfront_pct), invert_instalment(monthly_instalment_max)
+        invert_percentage(down_payment_max, upfront_basis_points),
+        invert_instalment(monthly_instalment_max),
+        MAX_AMOUNT_EGP,  # Keeps the next product within BIGINT.
     )
-    price_ceiling = invert_percentage(total_ceiling, 100 - PaymentPlan.discount_pct)
+    price_ceiling = invert_percentage(total_ceiling, PaymentPlan.total_basis_points)
     return case(
         ((PaymentPlan.years == 0) & down_payment_max.is_(None), 0),
-        else_=cast(func.least(price_ceiling, MAX_AMOUNT_EGP), BigInteger),
+        else_=func.least(price_ceiling, MAX_AMOUNT_EGP, type_=BigInteger),
     )
 
 
-def invert_percentage(result_max: Expression, percent: Expression) -> Expression:
-    """Return the highest amount whose percent, rounded half up, is at most result_max."""
-    return func.div(result_max * 100 + BELOW_HALF_POUND, func.nullif(percent, 0))
+def invert_percentage(result_max: Expression, basis_points: Expression) -> Expression:
+    """Return the highest amount whose basis_points, rounded half up, are at most result_max."""
+    return divide_integers(result_max * BASIS_POINTS + (HALF_POUND - 1), basis_points)
 
 
 def invert_instalment(monthly_instalment_max: Expression) -> Expression:
     """Return the highest discounted price whose instalment meets monthly_instalment_max."""
-    instalment_count = func.div(func.nullif(PaymentPlan.years * 12, 0), PERIOD_MONTHS)
+    instalment_count = divide_integers(func.nullif(PaymentPlan.years * 12, 0), PERIOD_MONTHS)
     balance_max = (monthly_instalment_max * PERIOD_MONTHS + 1) * instalment_count - 1
-    balance_pct = 100 - PaymentPlan.down_payment_pct - PaymentPlan.extra_pct
-    return func.div(balance_max * 100 + HALF_POUND, func.nullif(balance_pct, 0))
+    return divide_integers(
+        balance_max * BASIS_POINTS + HALF_POUND, PaymentPlan.balance_basis_points
+    )
+
+
+def divide_integers(dividend: Expression, divisor: Expression) -> Expression:
+    """Return the truncated quotient, or NULL if divisor is 0."""
+    return type_coerce(dividend, BigInteger) // func.nullif(divisor, 0, type_=BigInteger)

@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from datetime import date
 from functools import cache
 from math import ceil
+from typing import Any
 from uuid import UUID
 
 from dateutil.relativedelta import relativedelta
@@ -13,6 +14,7 @@ from sqlalchemy import (
     BigInteger,
     ColumnElement,
     Date,
+    Grouping,
     Select,
     Text,
     Uuid,
@@ -24,15 +26,15 @@ from sqlalchemy import (
     func,
     select,
 )
-from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.types import NullType, TypeEngine
 
 from moftah.catalog.models import UPFRONT_MONTHS, PaymentPlan
 from moftah.catalog.price_ceilings import Expression, build_price_ceiling
 from moftah.catalog.schedule import MONTHS_PER_PERIOD, split_price
 from moftah.catalog.schemas import ExtraPayment, PlanSummary
 from moftah.core.clock import get_cairo_date
-from moftah.core.database import AnySelect, fetch_rows
+from moftah.core.database import AnySelect, convert_to_dicts, fetch_rows
 from moftah.inventory.models import Unit
 from moftah.inventory.schemas import MatchingPlan, UnitFacts, UnitFilters, UnitSummary
 
@@ -78,13 +80,21 @@ def build_ceiling_condition(
     return Unit.price_egp <= case((is_delivered_early, early_delivery_egp), else_=late_delivery_egp)
 
 
-def look_up_ceiling(parameter_name: str) -> Expression:
-    """Return a unit's ceiling from a parameter that maps project ids to ceilings.
+def bind_array_literal(parameter_name: str, item_type: type[TypeEngine[Any]]) -> Expression:
+    """Return an array parameter whose value is PostgreSQL's text, which Python does not parse."""
+    return Grouping(cast(bindparam(parameter_name, type_=NullType), ARRAY(item_type)))
 
-    A map, unlike a join, leaves PostgreSQL free to scan the index of the sort order.
+
+def look_up_ceiling(parameter_name: str) -> Expression:
+    """Return a unit's ceiling from an array that is parallel to the sorted ceiling_project_ids.
+
+    A lookup, unlike a join, leaves PostgreSQL free to scan the index of the sort order.
+    width_bucket is a binary search that returns the preceding index for an absent id.
     """
-    ceilings = bindparam(parameter_name, type_=JSONB)
-    return cast(ceilings.op("->")(cast(Unit.project_id, Text)), BigInteger)
+    project_ids = bind_array_literal("ceiling_project_ids", Uuid)
+    ceilings = bind_array_literal(parameter_name, BigInteger)
+    index = func.width_bucket(Unit.project_id, project_ids)
+    return case((project_ids[index] == Unit.project_id, ceilings[index]))
 
 
 MATCHES_PAYMENT_LIMITS = and_(
@@ -110,10 +120,15 @@ def select_payment_parameters(project_ids: Select[UUID]) -> AnySelect:
         .subquery()
     )
     early_delivery_egp, late_delivery_egp, project_id = ceilings.c
+
+    def aggregate_in_id_order(column: Expression) -> ColumnElement[str]:
+        return cast(func.array_agg(column).aggregate_order_by(project_id), Text)
+
     return select(
         func.max(late_delivery_egp).label("max_ceiling_egp"),
-        func.json_object_agg(project_id, early_delivery_egp).label("early_delivery_ceilings"),
-        func.json_object_agg(project_id, late_delivery_egp).label("late_delivery_ceilings"),
+        aggregate_in_id_order(project_id).label("ceiling_project_ids"),
+        aggregate_in_id_order(early_delivery_egp).label("early_delivery_ceilings"),
+        aggregate_in_id_order(late_delivery_egp).label("late_delivery_ceilings"),
     )
 
 
@@ -126,8 +141,8 @@ async def attach_matching_plans(
     project_ids = list({unit.project_id for unit in units})
     rows = await fetch_rows(session, SELECT_PROJECT_PLANS, {"project_ids": project_ids})
     plans_by_project_id: dict[UUID, list[PlanSummary]] = defaultdict(list)
-    for row in rows:
-        plans_by_project_id[row.project_id].append(PlanSummary.model_validate(row._asdict()))
+    for fields in convert_to_dicts(rows):
+        plans_by_project_id[fields["project_id"]].append(PlanSummary.model_validate(fields))
     for unit in units:
         unit.matching_plan = choose_plan(unit, plans_by_project_id[unit.project_id], filters)
 
