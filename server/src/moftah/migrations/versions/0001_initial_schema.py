@@ -293,6 +293,30 @@ def upgrade() -> None:
             server_default="0",
             nullable=False,
         ),
+        sa.Column(
+            "total_basis_points",
+            sa.Integer(),
+            sa.Computed("(100 - discount_pct) * 100", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
+            "upfront_basis_points",
+            sa.Integer(),
+            sa.Computed("(down_payment_pct + upfront_extra_pct) * 100", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
+            "delivery_basis_points",
+            sa.Integer(),
+            sa.Computed("(delivery_extra_pct) * 100", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
+            "balance_basis_points",
+            sa.Integer(),
+            sa.Computed("(100 - down_payment_pct - extra_pct) * 100", persisted=True),
+            nullable=False,
+        ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["project_id"], ["projects.id"], name=op.f("fk_payment_plans_project_id")
