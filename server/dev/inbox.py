@@ -18,6 +18,7 @@ from starlette.routing import Route
 from dev.settings import LOOPBACK_HOST, SMTP_PORT
 
 MAX_MESSAGE_COUNT = 100
+STARTUP_TIMEOUT_SECONDS = 60
 PAGE_TEMPLATE = Template(Path(__file__).with_suffix(".html").read_text("utf-8"), autoescape=True)
 
 
@@ -41,7 +42,11 @@ def run_smtp_inbox() -> Iterator[Starlette]:
     """Receive mail on SMTP_PORT, and yield the application that shows it."""
     inbox = Inbox()
     controller = Controller(
-        inbox, hostname=LOOPBACK_HOST, port=SMTP_PORT, server_hostname="localhost"
+        inbox,
+        hostname=LOOPBACK_HOST,
+        port=SMTP_PORT,
+        server_hostname="localhost",
+        ready_timeout=STARTUP_TIMEOUT_SECONDS,
     )
     controller.start()
     try:

@@ -35,6 +35,11 @@ def build_settings() -> Settings:
     )
 
 
+def build_sheet_url(path: Path) -> str:
+    """Return the address on the sheet host of a file in SHEET_DIRECTORY."""
+    return f"http://{LOOPBACK_HOST}:{SHEET_HOST_PORT}/{path.name}"
+
+
 def load_secret_key() -> str:
     """Return a random key that persists across restarts, so that sessions do too."""
     key_path = DATA_DIRECTORY / "secret-key"

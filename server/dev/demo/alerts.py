@@ -5,9 +5,9 @@ from dataclasses import replace
 from sqlalchemy import select
 
 from dev.demo.context import DemoContext
-from dev.demo.sheet_files import SheetFormat, build_csv
+from dev.demo.sheet_files import build_csv
 from dev.demo.units import FEATURED_UNITS
-from dev.settings import LOOPBACK_HOST, SHEET_DIRECTORY, SHEET_HOST_PORT
+from dev.settings import SHEET_DIRECTORY, build_sheet_url
 from moftah.alerts.jobs import send_unit_alerts
 from moftah.alerts.service import save_search
 from moftah.inventory.enums import UnitType
@@ -39,18 +39,18 @@ async def load_records(context: DemoContext) -> None:
 
 
 async def sync_new_phase(context: DemoContext) -> None:
-    template_unit, sheet_format = FEATURED_UNITS[0], SheetFormat("csv", build_csv)
-    path = SHEET_DIRECTORY / f"phase-2.{sheet_format.extension}"
+    template_unit = FEATURED_UNITS[0]
+    path = SHEET_DIRECTORY / "phase-2.csv"
     source = SheetSource(
         developer_id=context.projects[template_unit.project].developer_id,
         name="Phase 2",
-        url=f"http://{LOOPBACK_HOST}:{SHEET_HOST_PORT}/{path.name}",
+        url=build_sheet_url(path),
     )
     async with context.session_factory.begin() as session:
         session.add(source)
     for prices in (FIRST_PRICES_EGP, SECOND_PRICES_EGP):
         units = [replace(template_unit, code=code, price_egp=prices[code]) for code in prices]
-        path.write_bytes(sheet_format.build_content(units))
+        path.write_bytes(build_csv(units))
         async with context.session_factory.begin() as session:
             await queue_sync(session, await lock_active_source(session, source.id))
         await sync_due_sources(context)

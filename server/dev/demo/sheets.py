@@ -18,7 +18,7 @@ from dev.demo.sheet_files import (
     build_report,
 )
 from dev.demo.units import DemoUnit, generate_units, reprice_units
-from dev.settings import LOOPBACK_HOST, SHEET_DIRECTORY, SHEET_HOST_PORT
+from dev.settings import SHEET_DIRECTORY, build_sheet_url
 from moftah.catalog.models import Developer
 from moftah.core.clock import get_now
 from moftah.core.text import build_search_key
@@ -63,7 +63,7 @@ async def load_url_source(
     source = SheetSource(
         developer_id=developer.id,
         name="Live availability",
-        url=f"http://{LOOPBACK_HOST}:{SHEET_HOST_PORT}/{path.name}",
+        url=build_sheet_url(path),
         mapping=REPORT_MAPPING if sheet_format is REPORT_FORMAT else {},
     )
     async with context.session_factory.begin() as session:

@@ -68,9 +68,13 @@ async def test_code_allows_five_attempts(
 
 @pytest.mark.parametrize(("elapsed_minutes", "expected_status"), [(14, 200), (15, 422)])
 async def test_code_expires_after_15_minutes(
-    anonymous_client, member, code, elapsed_minutes, expected_status
+    anonymous_client, member, job_context, smtp_server, elapsed_minutes, expected_status
 ):
-    with time_machine.travel(get_now() + timedelta(minutes=elapsed_minutes)):
+    with time_machine.travel(get_now(), tick=False) as clock:
+        await anonymous_client.post("/auth/reset", json={"email": member.email})
+        code = await receive_code(job_context, smtp_server)
+        clock.shift(timedelta(minutes=elapsed_minutes))
+
         response = await redeem_code(anonymous_client, member.email, code)
 
     assert response.status_code == expected_status

@@ -1,8 +1,8 @@
-from datetime import datetime, time, timedelta
+from datetime import datetime, timedelta
 
 import pytest
 
-from moftah.core.clock import CAIRO, get_cairo_date
+from moftah.core.clock import CAIRO
 from tests.deals.api import post_stage
 from tests.factories.deals import create_deal, create_deal_split
 from tests.support.api import get_json
@@ -89,8 +89,9 @@ async def test_cancelled_deal_leaves_the_totals(client, deals):
     assert (await get_json(client, "/earnings"))["invoicedEgp"] == 0
 
 
-async def test_paid_shares_are_grouped_by_month_in_cairo(client, session, member):
-    month_start = datetime.combine(get_cairo_date().replace(day=1), time(1), CAIRO)
+async def test_paid_shares_are_grouped_by_month_in_cairo(client, session, member, time_machine):
+    time_machine.move_to(datetime(2026, 12, 15, tzinfo=CAIRO))
+    month_start = datetime(2026, 12, 1, 1, tzinfo=CAIRO)
     for paid_at in (month_start, month_start, month_start - timedelta(hours=3)):
         await create_deal(
             session, owner_id=member.id, stage="closed", payout_status="paid", paid_at=paid_at

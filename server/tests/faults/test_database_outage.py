@@ -5,7 +5,6 @@ from uuid import uuid4
 
 import pytest
 from sqlalchemy import make_url
-from websockets import connect
 
 from tests.support.api import get_error
 from tests.support.database import execute_on_server, terminate_connections
@@ -103,7 +102,7 @@ async def test_request_gets_503_while_the_pool_is_exhausted(block_write, client)
 async def test_socket_is_told_to_retry_while_the_pool_is_exhausted(block_write, server, client):
     token = client.headers["Authorization"].removeprefix("Bearer ")
 
-    async with block_write(), connect(server.socket_url, proxy=None) as socket:
+    async with block_write(), server.connect_socket() as socket:
         await socket.send(json.dumps({"token": token}))
         await socket.wait_closed()
 

@@ -1,7 +1,6 @@
 import json
 
 from sqlalchemy import select, text
-from websockets import connect
 
 from moftah.auth.dependencies import ADMIN_COOKIE_NAME
 from moftah.outbox.models import OutboxMessage
@@ -21,7 +20,7 @@ async def test_signing_in_logs_no_password_or_token(server, member, admin):
     await log_in(client, member.email, "wrong-password")
     token = (await log_in(client, member.email)).json()["token"]
     await client.get("/me", headers={"Authorization": f"Bearer {token}"})
-    async with connect(server.socket_url, proxy=None) as socket:
+    async with server.connect_socket() as socket:
         await socket.send(json.dumps({"token": token}))
         await socket.recv()
     await log_in(client, admin.email, path="/admin/auth/login")

@@ -4,9 +4,10 @@ from unittest.mock import AsyncMock
 
 import pytest
 import time_machine
+from sqlalchemy import select
 
 from moftah.core.clock import get_now
-from moftah.outbox.models import OutboxChannel
+from moftah.outbox.models import OutboxChannel, OutboxMessage
 from moftah.outbox.schemas import MailPayload
 from moftah.outbox.service import deliver_due_messages, enqueue_mail
 
@@ -31,8 +32,10 @@ async def test_concurrent_workers_send_a_message_once(deliver_queued_mail):
 async def test_failed_message_is_not_retried_before_its_backoff(deliver_queued_mail):
     send_message = AsyncMock(side_effect=ConnectionError)
 
-    await deliver_queued_mail(send_message)
-    await deliver_queued_mail(send_message)
+    with time_machine.travel(get_now(), tick=False) as clock:
+        await deliver_queued_mail(send_message)
+        clock.shift(timedelta(seconds=9))
+        await deliver_queued_mail(send_message)
 
     assert send_message.await_count == 1
 
@@ -45,3 +48,10 @@ async def test_failed_message_is_retried_after_its_backoff(deliver_queued_mail):
         await deliver_queued_mail(send_message)
 
     assert send_message.await_count == 2
+
+
+async def test_message_that_fails_for_seven_days_is_dropped(deliver_queued_mail, session):
+    with time_machine.travel(get_now() + timedelta(days=7, seconds=1)):
+        await deliver_queued_mail(AsyncMock(side_effect=ConnectionError))
+
+    assert list(await session.scalars(select(OutboxMessage))) == []

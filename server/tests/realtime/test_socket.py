@@ -6,7 +6,7 @@ from contextlib import AsyncExitStack
 from uuid import uuid4
 
 import pytest
-from websockets import ConnectionClosed, connect
+from websockets import ConnectionClosed
 
 from moftah.members.models import MemberStatus
 from moftah.notifications.service import notify_all_members
@@ -22,18 +22,18 @@ from tests.support.waiting import TIMEOUT_SECONDS
 
 
 @pytest.fixture(scope="module")
-async def socket_url(settings):
-    async with run_server_process(settings, MOFTAH_DATABASE_POOL_SIZE="1") as server:
-        yield server.socket_url
+async def server(settings):
+    async with run_server_process(settings, MOFTAH_DATABASE_POOL_SIZE="1") as server_process:
+        yield server_process
 
 
 @pytest.fixture
-async def open_socket(socket_url):
+async def open_socket(server):
     """A function that opens a socket with the session of the given HTTP client."""
     async with AsyncExitStack() as stack:
 
         async def open_authenticated_socket(client):
-            socket = await stack.enter_async_context(connect(socket_url, proxy=None))
+            socket = await stack.enter_async_context(server.connect_socket())
             token = client.headers["Authorization"].removeprefix("Bearer ")
             await socket.send(json.dumps({"token": token}))
             assert await receive_message(socket) == {"type": "ready"}
@@ -114,8 +114,8 @@ async def test_event_of_a_rolled_back_transaction_is_not_sent(
 
 
 @pytest.mark.parametrize("first_message", ['{"token": "invalid"}', "not JSON", b"binary"])
-async def test_socket_without_a_valid_token_is_closed(socket_url, first_message):
-    async with connect(socket_url, proxy=None) as socket:
+async def test_socket_without_a_valid_token_is_closed(server, first_message):
+    async with server.connect_socket() as socket:
         await socket.send(first_message)
 
         assert await receive_close_code(socket) == 4401

@@ -9,6 +9,7 @@ from moftah.sheets.jobs import MAX_CONCURRENT_RUNS, delete_old_sheet_runs
 from moftah.sheets.models import SheetRun
 from tests.factories.base import insert_record
 from tests.sheets.files import build_numbered_units
+from tests.support.waiting import wait_until
 
 
 def serve_sheet(_):
@@ -23,11 +24,11 @@ async def create_run(session, source, **overrides):
 
 
 async def wait_until_synced(driver, source):
-    while True:
+    async def get_synced_source():
         details = await driver.get_source(source)
-        if details["lastSyncedAt"]:
-            return details
-        await asyncio.sleep(0.05)
+        return details if details["lastSyncedAt"] else None
+
+    return await wait_until(get_synced_source)
 
 
 async def test_due_source_is_synced_and_due_again_in_30_minutes(driver, url_source, session):
@@ -65,7 +66,7 @@ async def test_slow_host_with_many_sources_delays_no_other_host(driver, create_u
         await slow_host_released.wait()
         return httpx.Response(504)
 
-    async with asyncio.timeout(60), asyncio.TaskGroup() as task_group:
+    async with asyncio.TaskGroup() as task_group:
         task_group.create_task(driver.run_worker(handle_request))
         source = await wait_until_synced(driver, fast_source)
         slow_host_released.set()

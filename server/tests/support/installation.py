@@ -4,56 +4,41 @@
 and serves until standard input closes. The text of the latest mail is written to MAIL_PATH.
 """
 
-import os
 import subprocess
 import sys
 from contextlib import ExitStack
-from email import message_from_bytes, policy
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
 import httpx
-from aiosmtpd.controller import Controller
 
 from tests.support.database import create_temporary_database
 from tests.support.environment import build_environment
-from tests.support.ports import find_free_port
+from tests.support.ports import reserve_port
+from tests.support.processes import get_inherited_environment
 from tests.support.settings import build_test_settings
+from tests.support.smtp import run_smtp_server
 
 COMMAND_PATH = Path(sys.executable).with_name("moftah")
 # httpx doubles its delay from 0.5 s, so this waits for about a minute.
 CONNECTION_RETRY_COUNT = 8
 
 
-class MailWriter:
-    def __init__(self, mail_path):
-        self.mail_path = Path(mail_path)
-
-    async def handle_DATA(self, server, session, envelope):  # noqa: N802 (aiosmtpd's hook name)
-        message = message_from_bytes(envelope.content, policy=policy.default)
-        self.mail_path.write_text(message.get_body("plain").get_content(), encoding="utf-8")
-        return "250 OK"
-
-
 def main(admin_email, admin_password, mail_path):
-    with ExitStack() as stack:
-        smtp = Controller(
-            MailWriter(mail_path), "127.0.0.1", find_free_port(), server_hostname="test"
-        )
-        smtp.start()
-        stack.callback(smtp.stop)
+    def write_mail(message):
+        Path(mail_path).write_text(message.get_body("plain").get_content(), encoding="utf-8")
 
-        port = find_free_port()
+    with ExitStack() as stack:
+        smtp_server = stack.enter_context(run_smtp_server(on_message=write_mail))
+        port = reserve_port()
         url = f"http://127.0.0.1:{port}"
         settings = build_test_settings(
             database_url=stack.enter_context(create_temporary_database(is_migrated=False)),
             media_directory=stack.enter_context(TemporaryDirectory()),
             public_url=url,
-            smtp_host=smtp.hostname,
-            smtp_port=smtp.port,
-            smtp_security="none",
+            **smtp_server.settings,
         )
-        environment = os.environ | build_environment(settings)
+        environment = get_inherited_environment() | build_environment(settings)
         environment["MOFTAH_ADMIN_PASSWORD"] = admin_password
         options = {"env": environment, "stdin": subprocess.DEVNULL, "stdout": subprocess.DEVNULL}
 

@@ -10,9 +10,10 @@ from pathlib import Path
 from tempfile import NamedTemporaryFile
 
 import httpx
+import websockets
 
 from tests.support.environment import build_environment
-from tests.support.ports import find_free_port
+from tests.support.ports import reserve_port
 from tests.support.waiting import TIMEOUT_SECONDS, wait_until
 
 # Distinguishes the pooled connections of a subprocess from those of the test.
@@ -45,7 +46,6 @@ class ServerProcess(CommandProcess):
         super().__init__(command.process, command.log_path)
         self.port = port
         self.url = f"http://127.0.0.1:{port}"
-        self.socket_url = f"ws://127.0.0.1:{port}/ws"
         # Without keep-alive, no request races with the server's closing of an idle connection.
         self.transport = httpx.AsyncHTTPTransport(limits=httpx.Limits(max_keepalive_connections=0))
 
@@ -57,6 +57,10 @@ class ServerProcess(CommandProcess):
         if signed_in_client:
             client.headers, client.cookies = signed_in_client.headers, signed_in_client.cookies
         return client
+
+    def connect_socket(self):
+        url = f"ws://127.0.0.1:{self.port}/ws"
+        return websockets.connect(url, proxy=None, open_timeout=TIMEOUT_SECONDS)
 
     async def is_listening(self):
         assert self.process.poll() is None, self.read_log()
@@ -97,7 +101,7 @@ def run_worker_process(settings, **variables):
 @asynccontextmanager
 async def run_server_process(settings, **variables):
     """Keyword arguments are additional environment variables."""
-    port = find_free_port()
+    port = reserve_port()
     with run_command_process(settings, ["serve", f"--port={port}"], variables) as command:
         server = ServerProcess(command, port)
         await wait_until(server.is_listening)

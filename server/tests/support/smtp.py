@@ -6,18 +6,21 @@ from email import message_from_bytes, policy
 
 from aiosmtpd.controller import Controller
 
-from tests.support.ports import find_free_port
-from tests.support.waiting import wait_until
+from tests.support.ports import reserve_port
+from tests.support.waiting import TIMEOUT_SECONDS, wait_until
 
 
 class SmtpServer:
-    def __init__(self, port):
+    def __init__(self, port, on_message):
+        self.on_message = on_message
         self.messages = []
         self.is_responding = True
         self.settings = {"smtp_host": "127.0.0.1", "smtp_port": port, "smtp_security": "none"}
 
     async def handle_DATA(self, server, session, envelope):  # noqa: N802 (aiosmtpd's hook name)
         self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
+        if self.on_message:
+            self.on_message(self.messages[-1])
         if not self.is_responding:
             await asyncio.Future()  # aiosmtpd cancels this when the client disconnects.
         return "250 OK"
@@ -30,10 +33,17 @@ class SmtpServer:
 
 
 @contextmanager
-def run_smtp_server(port=None):
-    port = port or find_free_port()
-    smtp_server = SmtpServer(port)
-    controller = Controller(smtp_server, hostname="127.0.0.1", port=port, server_hostname="test")
+def run_smtp_server(port=None, *, on_message=None, **controller_options):
+    port = port or reserve_port()
+    smtp_server = SmtpServer(port, on_message)
+    controller = Controller(
+        smtp_server,
+        hostname="127.0.0.1",
+        port=port,
+        server_hostname="test",
+        ready_timeout=TIMEOUT_SECONDS,
+        **controller_options,
+    )
     controller.start()
     try:
         yield smtp_server

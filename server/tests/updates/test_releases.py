@@ -9,9 +9,10 @@ import pytest
 from cryptography.hazmat.primitives.asymmetric.padding import PKCS1v15
 from cryptography.hazmat.primitives.hashes import SHA256
 
-from tests.updates.release_fixtures import RUNTIME_VERSION, write_export, write_key_pair
+from tests.support.certificates import write_key_pair
+from tests.updates.exports import RUNTIME_VERSION, write_export
 
-each_platform = pytest.mark.parametrize("platform", ["ios", "android"])
+parametrize_platforms = pytest.mark.parametrize("platform", ["ios", "android"])
 
 
 @pytest.fixture
@@ -69,7 +70,7 @@ def has_valid_signature(part, public_key):
     return digest == hashlib.sha256(part.get_payload(decode=True)).digest()
 
 
-@each_platform
+@parametrize_platforms
 async def test_manifest_is_signed(anonymous_client, publish_update, public_key, platform):
     await publish_update()
 
@@ -79,7 +80,7 @@ async def test_manifest_is_signed(anonymous_client, publish_update, public_key, 
     assert has_valid_signature(part, public_key)
 
 
-@each_platform
+@parametrize_platforms
 async def test_every_asset_matches_its_hash(anonymous_client, publish_update, platform):
     await publish_update()
 
@@ -90,7 +91,7 @@ async def test_every_asset_matches_its_hash(anonymous_client, publish_update, pl
         assert asset["hash"] == urlsafe_b64encode(digest).decode().rstrip("=")
 
 
-@each_platform
+@parametrize_platforms
 async def test_each_platform_gets_its_own_bundle(anonymous_client, publish_update, platform):
     await publish_update()
 
