@@ -65,6 +65,7 @@ module.exports = defineConfig([
             },
             { name: 'date-fns', allowTypeImports: true, message: 'Import date-fns/<function>.' },
             { name: 'date-fns/locale', message: 'Import date-fns/locale/<name>.' },
+            { name: 'date-fns-tz', message: 'Import date-fns-tz/<function>.' },
             { name: 'zod', message: 'Import zod/mini.' },
           ],
         },

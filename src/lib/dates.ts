@@ -1,10 +1,11 @@
 /** Formatting of API timestamps and dates, in Cairo time whatever the phone's time zone. */
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { format } from 'date-fns/format';
 import { arEG } from 'date-fns/locale/ar-EG';
 import { enUS } from 'date-fns/locale/en-US';
 import { parseISO } from 'date-fns/parseISO';
-import { formatInTimeZone } from 'date-fns-tz';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
 
 import { i18n } from '@/i18n';
 
@@ -22,7 +23,7 @@ export function formatInCairo(
   // Arabic does not abbreviate the names of months.
   const localPattern = isArabic ? pattern.replace(/\bMMM\b/, 'MMMM') : pattern;
   const locale = isArabic ? arEG : enUS;
-  return formatInTimeZone(new Date(timestamp), CAIRO_TIME_ZONE, localPattern, { locale });
+  return format(toZonedTime(new Date(timestamp), CAIRO_TIME_ZONE), localPattern, { locale });
 }
 
 /** Returns the calendar date in Cairo as `yyyy-MM-dd`. */

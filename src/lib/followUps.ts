@@ -3,7 +3,7 @@ import { addHours } from 'date-fns/addHours';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfMinute } from 'date-fns/startOfMinute';
-import { fromZonedTime } from 'date-fns-tz';
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 
 import { CAIRO_TIME_ZONE, getCairoDate } from './dates';
 
