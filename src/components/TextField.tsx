@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useContext, useRef, useState } from 'react';
+import { type ReactNode, type Ref, useContext, useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   type StyleProp,
@@ -9,6 +9,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { useAutoFocus } from '@/hooks/useAutoFocus';
 import { isRightToLeft } from '@/i18n';
 import { colors, fontFamilies, MAX_FONT_SCALE, radius, sizes, spacing, typography } from '@/theme';
 
@@ -48,13 +49,19 @@ export function TextField({
   leading,
   trailing,
   style,
+  autoFocus = false,
+  ref,
   ...inputProps
 }: TextFieldProps): ReactNode {
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   const fieldRef = useRef<View>(null);
+  const inputRef = useRef<TextInput>(null);
+  const isFocusedOnMount = useAutoFocus(inputRef, autoFocus);
   const reportFocusedField = useContext(FocusedFieldContext);
   const helperText = error ?? hint;
+
+  useImperativeHandle(ref, () => inputRef.current!, []);
 
   return (
     <View ref={fieldRef} style={[styles.field, style]}>
@@ -66,6 +73,8 @@ export function TextField({
       <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
         {leading}
         <TextInput
+          ref={inputRef}
+          autoFocus={isFocusedOnMount}
           aria-label={label}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.text.secondary}

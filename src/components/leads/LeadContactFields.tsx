@@ -1,5 +1,5 @@
 import Lock from 'lucide-react-native/icons/lock';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormField } from '@/components/FormField';
@@ -8,9 +8,6 @@ import { PhoneField } from '@/components/PhoneField';
 import { getNextKeyProps } from '@/lib/returnKey';
 
 import type { LeadForm } from './useLeadForm';
-
-// autoFocus opens no keyboard in an Android modal, whose window is not focusable while it attaches.
-const FOCUS_DELAY_MS = 250;
 
 interface LeadContactFieldsProps {
   form: LeadForm;
@@ -26,13 +23,6 @@ export function LeadContactFields({
 }: LeadContactFieldsProps): ReactNode {
   const { t } = useTranslation();
 
-  useEffect(() => {
-    const timer = setTimeout(() => {
-      if (form.getValues('name') === '') form.setFocus('name');
-    }, FOCUS_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [form]);
-
   // Autofill is off because it would offer the member's own name and number.
   return (
     <>
@@ -40,6 +30,7 @@ export function LeadContactFields({
         form={form}
         name="name"
         label={t('leadPicker.name')}
+        autoFocus={!form.formState.defaultValues?.name}
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}
