@@ -2,7 +2,7 @@ import { logOutMember } from '@moftah/api-client';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { openTab, pressControl, renderApp } from '@test/renderApp';
+import { openTab, renderApp } from '@test/renderApp';
 import { server } from '@test/server';
 
 async function readStoredText() {
@@ -18,7 +18,6 @@ test('deletes the stored queries when the server refuses the session', async () 
   expect(await readStoredText()).toContain('B-204');
 
   await logOutMember(session.requestOptions);
-  await pressControl(/B-204/);
 
   await waitFor(async () => expect(await readStoredText()).not.toContain('B-204'));
 });

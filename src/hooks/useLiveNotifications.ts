@@ -4,8 +4,9 @@ import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react'
 
 import { useServices } from '@/contexts/ServicesContext';
 import type { NotificationPreview } from '@/lib/notifications';
+import { refetchResources } from '@/queries/invalidation';
 import { unreadNotificationsQuery } from '@/queries/notifications';
-import { listChangedResources, refetchResources } from '@/queries/realtime';
+import { listChangedResources } from '@/queries/realtime';
 import type { PushMessage } from '@/services/push';
 
 import { useOpenNotification } from './useOpenNotification';

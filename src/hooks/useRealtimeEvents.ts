@@ -6,7 +6,7 @@ import { AppState } from 'react-native';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSession } from '@/contexts/SessionContext';
 import { RealtimeClient } from '@/lib/realtimeClient';
-import { refetchResources } from '@/queries/realtime';
+import { refetchResources } from '@/queries/invalidation';
 import { rootKeys } from '@/queries/rootKeys';
 
 import { useIsOnline } from './useIsOnline';

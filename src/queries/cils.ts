@@ -14,18 +14,20 @@ import {
   type InfiniteData,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
-  useMutation,
   type UseMutationResult,
   useQuery,
-  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
 import { cursorPaging } from '@/lib/paging';
 import { getPersistenceOptions } from '@/lib/queryPersistence';
 
-import { useInvalidateRecord } from './invalidation';
+import { useRecordMutation } from './recordMutation';
 import { rootKeys } from './rootKeys';
+
+function getCilKey(cilId: string): string[] {
+  return [rootKeys.cils, 'detail', cilId];
+}
 
 export function useCils(
   params: ListCilsParams,
@@ -40,7 +42,7 @@ export function useCils(
 
 export function useCil(cilId: string): UseQueryResult<CilSummary> {
   return useQuery({
-    queryKey: [rootKeys.cils, 'detail', cilId],
+    queryKey: getCilKey(cilId),
     queryFn: () => getCil(cilId),
     ...getPersistenceOptions(),
   });
@@ -55,22 +57,10 @@ export function useCilConflictCheck(params: CilCreate): UseQueryResult<CilConfli
   });
 }
 
-function useCilMutation<Variables>(
-  mutationFn: (variables: Variables) => Promise<CilSummary>,
-): UseMutationResult<CilSummary, Error, Variables> {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn,
-    onSuccess: (cil) => queryClient.setQueryData([rootKeys.cils, 'detail', cil.id], cil),
-    // A 409 also means that the cached state is out of date.
-    onSettled: useInvalidateRecord('cil'),
-  });
-}
-
 export function useRegisterCil(): UseMutationResult<CilSummary, Error, CilCreate> {
-  return useCilMutation((body) => registerCil(body));
+  return useRecordMutation('cil', getCilKey, (body) => registerCil(body));
 }
 
 export function useWithdrawCil(cilId: string): UseMutationResult<CilSummary, Error, void> {
-  return useCilMutation(() => withdrawCil(cilId));
+  return useRecordMutation('cil', getCilKey, () => withdrawCil(cilId));
 }

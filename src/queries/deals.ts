@@ -19,17 +19,15 @@ import {
   type InfiniteData,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
-  useMutation,
   type UseMutationResult,
   useQuery,
-  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
 import { cursorPaging } from '@/lib/paging';
 import { getPersistenceOptions } from '@/lib/queryPersistence';
 
-import { useInvalidateRecord } from './invalidation';
+import { useRecordMutation } from './recordMutation';
 import { rootKeys } from './rootKeys';
 
 type DealMutation<Variables = void> = UseMutationResult<DealDetail, Error, Variables>;
@@ -65,38 +63,30 @@ export function useDeal(dealId: string): UseQueryResult<DealDetail> {
   });
 }
 
-/** Also refetches after a failure, which usually means that the deal on screen is outdated. */
-function useDealMutation<Variables = void>(
-  mutationFn: (variables: Variables) => Promise<DealDetail>,
-): DealMutation<Variables> {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn,
-    onSuccess: (deal) => queryClient.setQueryData(getDealKey(deal.id), deal),
-    onSettled: useInvalidateRecord('deal'),
-  });
-}
-
 export function useCreateDeal(): DealMutation<DealCreate> {
-  return useDealMutation((deal) => createDeal(deal));
+  return useRecordMutation('deal', getDealKey, (deal) => createDeal(deal));
 }
 
 export function useChangeDealStage(dealId: string): DealMutation<StageUpdate> {
-  return useDealMutation((update) => changeDealStage(dealId, update));
+  return useRecordMutation('deal', getDealKey, (update) => changeDealStage(dealId, update));
 }
 
 export function useChangeSalePrice(dealId: string): DealMutation<number> {
-  return useDealMutation((salePriceEgp) => changeSalePrice(dealId, { salePriceEgp }));
+  return useRecordMutation('deal', getDealKey, (salePriceEgp) =>
+    changeSalePrice(dealId, { salePriceEgp }),
+  );
 }
 
 export function useMarkDealInvoiced(dealId: string): DealMutation {
-  return useDealMutation(() => markDealInvoiced(dealId));
+  return useRecordMutation('deal', getDealKey, () => markDealInvoiced(dealId));
 }
 
 export function useSetDealShare(dealId: string, memberId: string): DealMutation<number> {
-  return useDealMutation((sharePct) => setDealShare(dealId, memberId, { sharePct }));
+  return useRecordMutation('deal', getDealKey, (sharePct) =>
+    setDealShare(dealId, memberId, { sharePct }),
+  );
 }
 
 export function useRemoveDealShare(dealId: string, memberId: string): DealMutation {
-  return useDealMutation(() => removeDealShare(dealId, memberId));
+  return useRecordMutation('deal', getDealKey, () => removeDealShare(dealId, memberId));
 }

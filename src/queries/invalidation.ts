@@ -1,8 +1,10 @@
+import { type Query, type QueryClient, useQueryClient } from '@tanstack/react-query';
+
 import type { RecordType } from '@/lib/notifications';
 
-import { type RootKey, useInvalidateResources } from './rootKeys';
+import type { RootKey } from './rootKeys';
 
-type ChangedRecordType = RecordType | 'quote';
+export type ChangedRecordType = RecordType | 'quote';
 
 /** The resources whose screens show a record of each type, apart from Home, which shows all. */
 const RESOURCES_BY_RECORD_TYPE: Record<ChangedRecordType, RootKey[]> = {
@@ -18,6 +20,29 @@ const RESOURCES_BY_RECORD_TYPE: Record<ChangedRecordType, RootKey[]> = {
 
 export function listAffectedResources(recordType: ChangedRecordType): RootKey[] {
   return ['home', ...RESOURCES_BY_RECORD_TYPE[recordType]];
+}
+
+/** Resolves when the mounted queries of resources have data that was requested after this call. */
+export async function refetchResources(
+  queryClient: QueryClient,
+  resources: RootKey[],
+): Promise<void> {
+  const predicate = ({ queryKey }: Query): boolean =>
+    resources.some((resource) => resource === queryKey[0]);
+  const loadingQueries = queryClient
+    .getQueryCache()
+    .findAll({ predicate, fetchStatus: 'fetching' })
+    .filter(({ state }) => state.data === undefined);
+
+  await queryClient.invalidateQueries({ predicate });
+  // An invalidation does not replace a query's first request, whose response can predate the change.
+  await queryClient.invalidateQueries({ predicate: (query) => loadingQueries.includes(query) });
+}
+
+/** Returns a function that refetches the queries of resources without waiting for them. */
+export function useInvalidateResources(...resources: RootKey[]): () => void {
+  const queryClient = useQueryClient();
+  return () => void refetchResources(queryClient, resources);
 }
 
 /** Returns a function that refetches every resource that shows a record of recordType. */

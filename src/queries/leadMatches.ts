@@ -20,7 +20,8 @@ import {
 import { cursorPaging } from '@/lib/paging';
 import { getPersistenceOptions } from '@/lib/queryPersistence';
 
-import { rootKeys, useInvalidateResources } from './rootKeys';
+import { useInvalidateResources } from './invalidation';
+import { rootKeys } from './rootKeys';
 
 interface LeadSearch {
   leadId: string;

@@ -15,7 +15,8 @@ import {
 import { cursorPaging } from '@/lib/paging';
 import { getPersistenceOptions } from '@/lib/queryPersistence';
 
-import { rootKeys, useInvalidateResources } from './rootKeys';
+import { useInvalidateResources } from './invalidation';
+import { rootKeys } from './rootKeys';
 
 export function useLeadTimeline(
   leadId: string,

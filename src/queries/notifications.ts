@@ -18,7 +18,8 @@ import {
 import { cursorPaging } from '@/lib/paging';
 import { getPersistenceOptions } from '@/lib/queryPersistence';
 
-import { rootKeys, useInvalidateResources } from './rootKeys';
+import { useInvalidateResources } from './invalidation';
+import { rootKeys } from './rootKeys';
 
 export const unreadNotificationsQuery = queryOptions({
   queryKey: [rootKeys.notifications, 'unread'],

@@ -19,17 +19,15 @@ import {
   type InfiniteData,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
-  useMutation,
   type UseMutationResult,
   useQuery,
-  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
 import { cursorPaging } from '@/lib/paging';
 import { getPersistenceOptions } from '@/lib/queryPersistence';
 
-import { useInvalidateRecord } from './invalidation';
+import { useRecordMutation } from './recordMutation';
 import { rootKeys } from './rootKeys';
 
 type OfferMutation<Variables = void> = UseMutationResult<OfferDetail, Error, Variables>;
@@ -57,45 +55,35 @@ export function useOffer(offerId: string): UseQueryResult<OfferDetail> {
   });
 }
 
-/** Also refetches after a failure, which usually means that the offer on screen is outdated. */
-function useOfferMutation<Variables = void>(
-  mutationFn: (variables: Variables) => Promise<OfferDetail>,
-): OfferMutation<Variables> {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn,
-    onSuccess: (offer) => queryClient.setQueryData(getOfferKey(offer.id), offer),
-    onSettled: useInvalidateRecord('offer'),
-  });
-}
-
 export function useCreateOffer(): OfferMutation<OfferCreate> {
-  return useOfferMutation((offer) => createOffer(offer));
+  return useRecordMutation('offer', getOfferKey, (offer) => createOffer(offer));
 }
 
 export function useCloseOffer(offerId: string): OfferMutation {
-  return useOfferMutation(() => closeOffer(offerId));
+  return useRecordMutation('offer', getOfferKey, () => closeOffer(offerId));
 }
 
 export function useSendOfferRequest(offerId: string): OfferMutation<OfferRequestCreate> {
-  return useOfferMutation((request) => sendOfferRequest(offerId, request));
+  return useRecordMutation('offer', getOfferKey, (request) => sendOfferRequest(offerId, request));
 }
 
 export function useWithdrawOfferRequest(offerId: string): OfferMutation {
-  return useOfferMutation(() => withdrawOfferRequest(offerId));
+  return useRecordMutation('offer', getOfferKey, () => withdrawOfferRequest(offerId));
 }
 
 export function useAcceptOfferRequest(
   offerId: string,
   requestId: string,
 ): OfferMutation<OfferAcceptance> {
-  return useOfferMutation((acceptance) => acceptOfferRequest(offerId, requestId, acceptance));
+  return useRecordMutation('offer', getOfferKey, (acceptance) =>
+    acceptOfferRequest(offerId, requestId, acceptance),
+  );
 }
 
 export function useDeclineOfferRequest(offerId: string, requestId: string): OfferMutation {
-  return useOfferMutation(() => declineOfferRequest(offerId, requestId));
+  return useRecordMutation('offer', getOfferKey, () => declineOfferRequest(offerId, requestId));
 }
 
 export function useReleaseOfferSplit(offerId: string): OfferMutation {
-  return useOfferMutation(() => releaseOfferSplit(offerId));
+  return useRecordMutation('offer', getOfferKey, () => releaseOfferSplit(offerId));
 }

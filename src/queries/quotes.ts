@@ -25,9 +25,9 @@ import { cursorPaging } from '@/lib/paging';
 import { getPersistenceOptions } from '@/lib/queryPersistence';
 import type { UploadFile } from '@/services/uploadFile';
 
-import { useInvalidateRecord } from './invalidation';
+import { useInvalidateRecord, useInvalidateResources } from './invalidation';
 import { uploadMedia } from './media';
-import { rootKeys, useInvalidateResources } from './rootKeys';
+import { rootKeys } from './rootKeys';
 
 export function usePaymentSchedule(
   unitId: string,

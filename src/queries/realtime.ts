@@ -1,5 +1,4 @@
 import type { RealtimeEvent } from '@moftah/api-client';
-import type { QueryClient } from '@tanstack/react-query';
 
 import { getRecordType } from '@/lib/notifications';
 
@@ -13,11 +12,4 @@ export function listChangedResources({ type, notificationKind }: RealtimeEvent):
   return recordType
     ? ['notifications', ...listAffectedResources(recordType)]
     : ['notifications', 'home'];
-}
-
-/** Resolves when the mounted queries of resources have been refetched. */
-export function refetchResources(queryClient: QueryClient, resources: RootKey[]): Promise<void> {
-  return queryClient.invalidateQueries({
-    predicate: ({ queryKey }) => resources.some((resource) => resource === queryKey[0]),
-  });
 }

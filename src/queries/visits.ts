@@ -15,7 +15,6 @@ import {
   skipToken,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
-  useMutation,
   type UseMutationResult,
   useQuery,
   useQueryClient,
@@ -25,7 +24,7 @@ import {
 import { cursorPaging, flattenPages } from '@/lib/paging';
 import { getPersistenceOptions } from '@/lib/queryPersistence';
 
-import { useInvalidateRecord } from './invalidation';
+import { useRecordMutation } from './recordMutation';
 import { rootKeys } from './rootKeys';
 
 function getVisitKey(visitId: string): string[] {
@@ -74,22 +73,10 @@ export function useVisit(visitId: string): UseQueryResult<VisitSummary> {
   });
 }
 
-function useVisitMutation<Variables>(
-  mutationFn: (variables: Variables) => Promise<VisitSummary>,
-): UseMutationResult<VisitSummary, Error, Variables> {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn,
-    onSuccess: (visit) => queryClient.setQueryData(getVisitKey(visit.id), visit),
-    // A conflict also means that the cached slots or visits are out of date.
-    onSettled: useInvalidateRecord('visit'),
-  });
-}
-
 export function useBookVisit(): UseMutationResult<VisitSummary, Error, VisitCreate> {
-  return useVisitMutation((visit) => bookVisit(visit));
+  return useRecordMutation('visit', getVisitKey, (visit) => bookVisit(visit));
 }
 
 export function useCancelVisit(): UseMutationResult<VisitSummary, Error, string> {
-  return useVisitMutation((visitId) => cancelVisit(visitId));
+  return useRecordMutation('visit', getVisitKey, (visitId) => cancelVisit(visitId));
 }

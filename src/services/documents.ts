@@ -19,7 +19,7 @@ export interface ImageEncoding {
   maxEdgePixels: number;
 }
 
-export interface PrintedPdf {
+interface PrintedPdf {
   file: UploadFile;
   /** Resolves when the sheet closes, whether or not the file was sent. */
   openShareSheet(): Promise<void>;

@@ -29,7 +29,9 @@ const ANDROID_CHANNEL_ID = 'default';
 
 const pushDataSchema = z.object({ id: z.string(), kind: z.string(), refId: z.nullish(z.string()) });
 
-function toPushPermission(status: Notifications.NotificationPermissionsStatus): PushPermission {
+function convertPermissionStatus(
+  status: Notifications.NotificationPermissionsStatus,
+): PushPermission {
   if (status.granted) return 'granted';
   return status.canAskAgain ? 'undetermined' : 'denied';
 }
@@ -44,12 +46,12 @@ async function createAndroidChannel(): Promise<void> {
 
 /** Sets no notification handler, so the system shows nothing over the app's own banner. */
 export const expoPush: PushService = {
-  getPermission: async () => toPushPermission(await Notifications.getPermissionsAsync()),
+  getPermission: async () => convertPermissionStatus(await Notifications.getPermissionsAsync()),
 
   async requestPermission() {
     // Android 13 shows the dialog only to an app that has a channel.
     await createAndroidChannel();
-    return toPushPermission(await Notifications.requestPermissionsAsync());
+    return convertPermissionStatus(await Notifications.requestPermissionsAsync());
   },
 
   async register() {

@@ -17,7 +17,7 @@ async function signInAsNewMember(type: string) {
 test('an individual partner sees the notifications prompt at first sign-in', async () => {
   await signInAsNewMember('individual');
 
-  expect(screen.getByRole('button', { name: 'Allow notifications' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Allow notifications' })).toBeOnTheScreen();
 });
 
 test('a broker sees no notifications prompt at first sign-in', async () => {

@@ -1,11 +1,11 @@
 import type { AppServices } from '@/services/types';
 
+import { FakePushService } from '../../dev/standIns/FakePushService';
 import { server } from '../server';
 import { createFakeConnectivity } from './connectivity';
 import { fakeDateTimePicker } from './dateTimePicker';
 import { createFakeDocuments } from './documents';
 import { createFakePhotoPicker } from './photoPicker';
-import { createFakePush } from './push';
 import { createFakeTokenStorage } from './tokenStorage';
 
 export function createFakeServices() {
@@ -18,7 +18,7 @@ export function createFakeServices() {
     links: { openUrl: jest.fn(async (_url: string) => {}), openSettings: jest.fn(async () => {}) },
     documents: createFakeDocuments(),
     photoPicker: createFakePhotoPicker(),
-    push: createFakePush(),
+    push: new FakePushService(),
     tokenStorage: createFakeTokenStorage(),
   } satisfies AppServices;
 }

@@ -4,9 +4,8 @@ import type { ReactNode } from 'react';
 import { QueryView } from '@/components/QueryView';
 import { Screen, ScreenScrollView } from '@/components/Screen';
 import { TabHeader } from '@/components/TabHeader';
-import { UpdateNotice } from '@/components/UpdateNotice';
 import { useHome } from '@/queries/home';
-import { refetchResources } from '@/queries/realtime';
+import { refetchResources } from '@/queries/invalidation';
 
 import { FirstSteps } from './components/FirstSteps';
 import { HomeSkeleton } from './components/HomeSkeleton';
@@ -14,6 +13,7 @@ import { KpiCards } from './components/KpiCards';
 import { LaunchRail } from './components/LaunchRail';
 import { RecentUpdates } from './components/RecentUpdates';
 import { TodayAgenda } from './components/TodayAgenda';
+import { UpdateNotice } from './components/UpdateNotice';
 import { useGreeting } from './hooks/useGreeting';
 
 export function HomeScreen(): ReactNode {

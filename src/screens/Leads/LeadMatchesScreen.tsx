@@ -1,5 +1,6 @@
+import type { UnitSummary } from '@moftah/api-client';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/EmptyState';
@@ -23,7 +24,14 @@ export function LeadMatchesScreen({ route }: ScreenProps<'LeadMatches'>): ReactN
   const lead = useLead(leadId).data;
   const summary = useLeadMatchSummary(leadId).data;
   const matchesQuery = useLeadMatches(leadId, { isRecent });
-  const developers = matchesQuery.data?.pages.flatMap((page) => page.developers) ?? [];
+  const developers = useMemo(
+    () => matchesQuery.data?.pages.flatMap((page) => page.developers) ?? [],
+    [matchesQuery.data],
+  );
+  const renderUnit = useCallback(
+    (unit: UnitSummary) => <MatchCard leadId={leadId} unit={unit} developers={developers} />,
+    [leadId, developers],
+  );
   const title = lead
     ? t('leadMatches.forLead', { name: isolateDirection(lead.name) })
     : t('leadMatches.title');
@@ -50,7 +58,7 @@ export function LeadMatchesScreen({ route }: ScreenProps<'LeadMatches'>): ReactN
             message={t(isRecent ? 'leadMatches.noRecentMessage' : 'leadMatches.emptyMessage')}
           />
         }
-        renderItem={(unit) => <MatchCard leadId={leadId} unit={unit} developers={developers} />}
+        renderItem={renderUnit}
       />
     </Screen>
   );

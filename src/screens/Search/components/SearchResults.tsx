@@ -12,8 +12,8 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { useLeadSearch } from '@/hooks/useLeadSearch';
 import type { ListedLead } from '@/lib/leads';
 import { flattenPages, getDisplayableData, type PagedQuery } from '@/lib/paging';
+import { useInvalidateResources } from '@/queries/invalidation';
 import { useProjects } from '@/queries/projects';
-import { useInvalidateResources } from '@/queries/rootKeys';
 import { useUnits } from '@/queries/units';
 
 import type { SearchScope } from '../scopes';

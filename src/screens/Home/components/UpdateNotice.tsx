@@ -2,11 +2,10 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Notice } from '@/components/Notice';
+import { TextButton } from '@/components/TextButton';
 import { useServices } from '@/contexts/ServicesContext';
 import { useIsUpdateReady } from '@/queries/appUpdates';
-
-import { Notice } from './Notice';
-import { TextButton } from './TextButton';
 
 /** Offers a restart when an update is ready. It belongs on Home, where no form can be open. */
 export function UpdateNotice(): ReactNode {

@@ -1,5 +1,0 @@
-import { FakePushService } from '../../dev/standIns/FakePushService';
-
-export function createFakePush() {
-  return new FakePushService();
-}
