@@ -1,4 +1,4 @@
-"""Holds the alert job's conditions to those of the unit search."""
+"""The alert job and the unit search apply the same filters to different sources of values."""
 
 from datetime import date, timedelta
 from random import Random

@@ -1,6 +1,6 @@
 from datetime import timedelta
 
-from sqlalchemy import func, select, text
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from moftah.alerts.candidates import delete_expired_candidates
@@ -8,7 +8,7 @@ from moftah.alerts.lead_alerts import check_saved_searches
 from moftah.alerts.unit_changes import consume_unit_events
 from moftah.core.clock import get_now
 from moftah.core.jobs import Job, JobContext
-from moftah.notifications.batches import notify_members
+from moftah.notifications.service import notify_members
 
 ACQUIRE_LOCK = select(func.pg_try_advisory_xact_lock(func.hashtext("moftah_unit_alerts")))
 
@@ -21,8 +21,6 @@ async def send_unit_alerts(context: JobContext) -> None:
 
 async def report_unit_changes(session: AsyncSession) -> None:
     """Consume the events and send their alerts in one transaction, so none is lost or repeated."""
-    # PostgreSQL would otherwise compile the match statement, even with no rows to check.
-    await session.execute(text("SET LOCAL jit = off"))
     now = get_now()
     await delete_expired_candidates(session, now=now)
     deliveries = await consume_unit_events(session, now=now)

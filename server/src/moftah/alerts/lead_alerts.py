@@ -5,14 +5,15 @@ from datetime import datetime, time, timedelta
 from sqlalchemy import ColumnElement, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from moftah.alerts.match_counts import select_match_counts
+from moftah.alerts.match_counts import count_matches
 from moftah.alerts.messages import MatchCount, build_matches_notification
 from moftah.alerts.models import MatchCandidate, SavedSearch
 from moftah.core.clock import CAIRO
+from moftah.core.database import fetch_rows
 from moftah.leads.models import OPEN_LEAD_STATUSES, Lead
 from moftah.members.models import Member, MemberStatus
-from moftah.notifications.batches import Delivery
 from moftah.notifications.models import Notification, NotificationKind
+from moftah.notifications.service import Delivery
 
 DEFERRED_ALERT_TIME = time(9)
 
@@ -39,18 +40,22 @@ def build_due_condition(now: datetime) -> ColumnElement[bool]:
 async def check_saved_searches(session: AsyncSession, *, now: datetime) -> list[Delivery]:
     """Mark the due searches as checked, and return the alerts of those that have matches."""
     is_due = build_due_condition(now)
-    counts = select_match_counts(is_due).subquery()
-    rows = await session.execute(
-        select(counts, Lead.name.label("lead_name"))
-        .join(Lead, (Lead.id == counts.c.lead_id) & (Lead.owner_id == counts.c.member_id))
+    searches = await fetch_rows(
+        session,
+        select(SavedSearch, Lead.name.label("lead_name"))
+        .join(Lead, (Lead.id == SavedSearch.lead_id) & (Lead.owner_id == SavedSearch.member_id))
         .join(Lead.owner)
-        .where(Lead.status.in_(OPEN_LEAD_STATUSES), Member.status == MemberStatus.ACTIVE)
+        .where(is_due, Lead.status.in_(OPEN_LEAD_STATUSES), Member.status == MemberStatus.ACTIVE),
     )
     await session.execute(
         update(SavedSearch).where(is_due).values(checked_at=now),
         execution_options={"synchronize_session": False},
     )
-    return [
-        Delivery(row.member_id, build_matches_notification(MatchCount.model_validate(row)))
-        for row in rows
-    ]
+    if not searches:
+        return []
+    deliveries = []
+    for search_index, unit_count, lowest_price_egp in await count_matches(session, searches):
+        search = searches[search_index]
+        matches = MatchCount(search.lead_id, search.lead_name, unit_count, lowest_price_egp)
+        deliveries.append(Delivery(search.member_id, build_matches_notification(matches)))
+    return deliveries

@@ -1,5 +1,6 @@
 """The notifications about matching, repriced and unlisted units."""
 
+from typing import NamedTuple
 from uuid import UUID
 
 from pydantic import BaseModel
@@ -9,7 +10,7 @@ from moftah.notifications.models import NotificationKind
 from moftah.notifications.service import NotificationContent
 
 
-class MatchCount(BaseModel, from_attributes=True):
+class MatchCount(NamedTuple):
     lead_id: UUID
     lead_name: str
     unit_count: int

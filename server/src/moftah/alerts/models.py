@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ForeignKey, Text
+from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from moftah.core.models import Base, EgpColumn, InsertTimeColumn, JsonObject
@@ -16,9 +16,6 @@ class SavedSearch(Base):
     lead_id: Mapped[UUID] = mapped_column(ForeignKey("leads.id"), primary_key=True)
     # Serialized UnitFilters without the unset fields.
     filters: Mapped[JsonObject]
-    # The search keys of filters.city and filters.search_query, which SQL cannot compute.
-    city_keys: Mapped[list[str] | None] = mapped_column(ARRAY(Text))
-    search_terms: Mapped[list[str] | None] = mapped_column(ARRAY(Text))
     # The match candidates found up to this time are already reported, or older than the search.
     checked_at: Mapped[InsertTimeColumn]
 

@@ -43,4 +43,5 @@ async def get_lead_match_summary(
 async def list_lead_matches(
     lead: OwnLead, query: Annotated[LeadMatchQuery, Query()], session: DatabaseSession
 ) -> UnitPage:
+    """`developers` has those of the page's units, on the first page too."""
     return await service.list_matches(session, lead, query)

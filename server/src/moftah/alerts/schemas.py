@@ -30,4 +30,4 @@ class LeadMatchSummary(ApiModel):
     total_count: int = Field(description="10001 stands for more than 10,000.")
     recent_count: int
     units: list[UnitSummary] = Field(description="The first matches: recent ones, then the rest.")
-    developers: list[DeveloperSummary]
+    developers: list[DeveloperSummary] = Field(description="The developers of units.")

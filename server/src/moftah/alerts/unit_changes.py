@@ -12,7 +12,7 @@ from moftah.catalog.models import Project
 from moftah.deals.models import ACTIVE_DEAL_STAGES, Deal
 from moftah.inventory.models import Unit, UnitEvent, UnitEventKind
 from moftah.members.models import Member, MemberStatus
-from moftah.notifications.batches import Delivery
+from moftah.notifications.service import Delivery
 from moftah.quotes.models import Quote
 
 QUOTE_ALERT_DURATION = timedelta(days=30)

@@ -25,10 +25,12 @@ from sqlalchemy import (
 )
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
+from sqlalchemy.types import TypeEngine
 
 from moftah.catalog.models import Project
 from moftah.catalog.search import build_project_term_condition, split_search_terms
 from moftah.core.clock import get_cairo_date
+from moftah.core.columns import Expression
 from moftah.core.database import AnySelect, fetch_rows
 from moftah.core.text import build_search_key
 from moftah.inventory.enums import UnitType
@@ -58,46 +60,56 @@ class UnitCriteria:
     parameters: dict[str, object]
 
 
-def compare_if_set(
-    column: InstrumentedAttribute[Any],
-    compare: Callable[[Any, Any], ColumnElement[bool]],
-    parameter_name: str,
-) -> ColumnElement[bool]:
-    """Return a comparison that PostgreSQL drops from its plan if the parameter is NULL."""
-    parameter = bindparam(parameter_name, type_=column.type)
-    return or_(cast(parameter, column.type).is_(None), compare(column, parameter))
+@dataclass(frozen=True)
+class ColumnFilter:
+    """A comparison of a column with a value of build_filter_parameters, where NULL means unset."""
+
+    column: InstrumentedAttribute[Any]
+    compare: Callable[[Any, Any], ColumnElement[bool]]
+
+    @property
+    def value_type(self) -> TypeEngine[Any]:
+        return ARRAY(self.column.type) if self.compare is match_any else self.column.type
 
 
-def match_any_if_set(
-    column: InstrumentedAttribute[Any], parameter_name: str
-) -> ColumnElement[bool]:
-    parameter = bindparam(parameter_name, type_=ARRAY(column.type))
-    return or_(parameter.is_(None), column == any_(parameter))
+def match_any(column: Expression, values: Expression) -> ColumnElement[bool]:
+    return column == any_(values)
 
 
-MATCHES_UNIT_FILTERS = and_(
-    Unit.is_listed,
-    match_any_if_set(Unit.status, "statuses"),
-    match_any_if_set(Unit.type, "types"),
-    compare_if_set(Unit.project_id, eq, "project_id"),
-    compare_if_set(Unit.price_egp, ge, "price_min"),
-    compare_if_set(Unit.price_egp, le, "price_max"),
-    compare_if_set(Unit.area_m2, ge, "area_min"),
-    compare_if_set(Unit.area_m2, le, "area_max"),
-    compare_if_set(Unit.bedroom_count, eq, "bedroom_count"),
-    compare_if_set(Unit.bedroom_count, ge, "bedroom_count_min"),
-    compare_if_set(Unit.delivery_date, ge, "delivery_date_min"),
-    compare_if_set(Unit.delivery_date, le, "delivery_date_max"),
-    compare_if_set(Unit.delivery_sort_date, le, "ready_date"),
-)
+UNIT_FILTERS = {
+    "price_min": ColumnFilter(Unit.price_egp, ge),
+    "price_max": ColumnFilter(Unit.price_egp, le),
+    "bedroom_count": ColumnFilter(Unit.bedroom_count, eq),
+    "bedroom_count_min": ColumnFilter(Unit.bedroom_count, ge),
+    "area_min": ColumnFilter(Unit.area_m2, ge),
+    "area_max": ColumnFilter(Unit.area_m2, le),
+    "delivery_date_min": ColumnFilter(Unit.delivery_date, ge),
+    "delivery_date_max": ColumnFilter(Unit.delivery_date, le),
+    "ready_date": ColumnFilter(Unit.delivery_sort_date, le),
+    "types": ColumnFilter(Unit.type, match_any),
+    "statuses": ColumnFilter(Unit.status, match_any),
+    "project_id": ColumnFilter(Unit.project_id, eq),
+}
+PROJECT_FILTERS = {
+    "project_id": ColumnFilter(Project.id, eq),
+    "developer_ids": ColumnFilter(Project.developer_id, match_any),
+    "city_keys": ColumnFilter(Project.city_search_key, match_any),
+}
+
+
+def compare_with_parameters(filters: dict[str, ColumnFilter]) -> ColumnElement[bool]:
+    """Return comparisons that PostgreSQL drops from its plan where the parameter is NULL."""
+    conditions = []
+    for name, column_filter in filters.items():
+        parameter = bindparam(name, type_=column_filter.value_type)
+        is_unset = cast(parameter, column_filter.value_type).is_(None)
+        conditions.append(is_unset | column_filter.compare(column_filter.column, parameter))
+    return and_(*conditions)
+
+
+MATCHES_UNIT_FILTERS = Unit.is_listed & compare_with_parameters(UNIT_FILTERS)
 SELECT_FILTERED_PROJECT_IDS = (
-    select(Project.id)
-    .where(
-        compare_if_set(Project.id, eq, "project_id"),
-        match_any_if_set(Project.developer_id, "developer_ids"),
-        match_any_if_set(Project.city_search_key, "city_keys"),
-    )
-    .correlate(None)
+    select(Project.id).where(compare_with_parameters(PROJECT_FILTERS)).correlate(None)
 )
 
 
@@ -151,13 +163,21 @@ def build_filter_parameters(filters: UnitFilters) -> dict[str, object]:
     }
 
 
+def build_unit_term_condition(
+    unit: type[Unit], *, term: Expression, term_type: Expression
+) -> ColumnElement[bool]:
+    """term_type is the entry of term in TYPES_BY_SEARCH_TERM, or NULL."""
+    return (unit.type == term_type) | unit.search_key.contains(term)
+
+
 def build_terms_condition(term_count: int) -> ColumnElement[bool]:
     """Return a condition for the units whose code, project or type matches each search term."""
     term_conditions = (
         or_(
             Unit.project_id == any_(bindparam(f"term_project_ids_{index}", type_=ARRAY(Uuid))),
-            Unit.type == bindparam(f"term_type_{index}"),
-            Unit.search_key.contains(bindparam(f"term_{index}")),
+            build_unit_term_condition(
+                Unit, term=bindparam(f"term_{index}"), term_type=bindparam(f"term_type_{index}")
+            ),
         )
         for index in range(term_count)
     )

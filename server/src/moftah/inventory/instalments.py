@@ -72,12 +72,12 @@ def select_price_ceilings(
 
 
 def build_ceiling_condition(
-    *, early_delivery_egp: Expression, late_delivery_egp: Expression
+    unit: type[Unit] = Unit, *, early_delivery_egp: Expression, late_delivery_egp: Expression
 ) -> ColumnElement[bool]:
-    is_delivered_early = Unit.delivery_sort_date <= bindparam(
+    is_delivered_early = unit.delivery_sort_date <= bindparam(
         None, callable_=get_upfront_end_date, type_=Date
     )
-    return Unit.price_egp <= case((is_delivered_early, early_delivery_egp), else_=late_delivery_egp)
+    return unit.price_egp <= case((is_delivered_early, early_delivery_egp), else_=late_delivery_egp)
 
 
 def bind_array_literal(parameter_name: str, item_type: type[TypeEngine[Any]]) -> Expression:

@@ -7,6 +7,7 @@ from moftah.auth.dependencies import require_member
 from moftah.catalog.service import list_cities, list_developers
 from moftah.core.dependencies import DatabaseSession
 from moftah.inventory import service
+from moftah.inventory.filters import resolve_unit_criteria
 from moftah.inventory.schemas import (
     UnitCount,
     UnitDetail,
@@ -29,7 +30,8 @@ async def list_units(query: Annotated[UnitQuery, Query()], session: DatabaseSess
 async def get_unit_count(
     filters: Annotated[UnitFilters, Query()], session: DatabaseSession
 ) -> UnitCount:
-    return UnitCount(total_count=await count_units(session, filters))
+    criteria = await resolve_unit_criteria(session, filters)
+    return UnitCount(total_count=await count_units(session, criteria))
 
 
 @router.get("/unit-filter-options")

@@ -10,7 +10,6 @@ from sqlalchemy import (
     Integer,
     Select,
     Uuid,
-    and_,
     any_,
     bindparam,
     func,
@@ -23,6 +22,7 @@ from moftah.catalog.models import Developer, Project
 from moftah.catalog.payout import calculate_payout
 from moftah.catalog.search import split_search_terms
 from moftah.core.database import AnySelect, convert_to_dicts, fetch_rows
+from moftah.core.models import JsonObject
 from moftah.core.pagination import (
     Page,
     SortColumn,
@@ -33,6 +33,7 @@ from moftah.core.pagination import (
 )
 from moftah.inventory.badges import BADGE_COLUMNS
 from moftah.inventory.filters import (
+    UnitCriteria,
     build_terms_condition,
     resolve_term_parameters,
     resolve_unit_criteria,
@@ -43,7 +44,6 @@ from moftah.inventory.schemas import (
     AdminUnitQuery,
     AdminUnitSummary,
     UnitFacts,
-    UnitFilters,
     UnitPage,
     UnitQuery,
     UnitSort,
@@ -83,43 +83,41 @@ SELECT_DEVELOPERS_BY_ID = SELECT_DEVELOPERS.where(
 )
 
 
-async def search_units(
-    session: AsyncSession, query: UnitQuery, *extra_conditions: ColumnElement[bool]
-) -> UnitPage:
+async def search_units(session: AsyncSession, query: UnitQuery) -> UnitPage:
     criteria = await resolve_unit_criteria(session, query)
-    condition = (
-        and_(criteria.condition, *extra_conditions) if extra_conditions else criteria.condition
-    )
-    sort_columns = list_sort_columns(query.sort)
+    page = await fetch_unit_page(session, criteria, query)
     is_first_page = query.cursor is None
+    if is_first_page and page.next_cursor is not None:
+        statement = select_matching_developers(criteria.condition)
+        developers = convert_to_dicts(await fetch_rows(session, statement, criteria.parameters))
+        total_count = developers[0]["total_count"] if developers else 0
+    else:
+        developers = await list_unit_developers(session, page.items)
+        total_count = len(page.items) if is_first_page else None
+    return UnitPage(**dict(page), developers=developers, total_count=total_count)
+
+
+async def fetch_unit_page(
+    session: AsyncSession, criteria: UnitCriteria, query: UnitQuery
+) -> Page[UnitSummary]:
+    sort_columns = list_sort_columns(query.sort)
     rows = await fetch_rows(
         session,
-        select_unit_page(condition, query.sort, has_cursor=not is_first_page),
+        select_unit_page(criteria.condition, query.sort, has_cursor=query.cursor is not None),
         criteria.parameters | build_page_parameters(query, sort_columns),
     )
     units = [build_unit_summary(fields) for fields in convert_to_dicts(rows[: query.limit])]
-    next_cursor = build_next_cursor(rows, query, sort_columns)
     await attach_matching_plans(session, units, query)
-
-    if is_first_page and next_cursor is not None:
-        statement = select_matching_developers(condition)
-        developer_rows = await fetch_rows(session, statement, criteria.parameters)
-        total_count = developer_rows[0].total_count if developer_rows else 0
-    else:
-        parameters = {"developer_ids": list({unit.developer_id for unit in units})}
-        developer_rows = await fetch_rows(session, SELECT_DEVELOPERS_BY_ID, parameters)
-        total_count = len(units) if is_first_page else None
-    return UnitPage(
-        items=units,
-        next_cursor=next_cursor,
-        developers=convert_to_dicts(developer_rows),
-        total_count=total_count,
-    )
+    return Page(items=units, next_cursor=build_next_cursor(rows, query, sort_columns))
 
 
-async def count_units(session: AsyncSession, filters: UnitFilters) -> int:
-    """Return the number of units that match filters, or MAX_EXACT_COUNT + 1 if it is greater."""
-    criteria = await resolve_unit_criteria(session, filters)
+async def list_unit_developers(session: AsyncSession, units: list[UnitSummary]) -> list[JsonObject]:
+    parameters = {"developer_ids": list({unit.developer_id for unit in units})}
+    return convert_to_dicts(await fetch_rows(session, SELECT_DEVELOPERS_BY_ID, parameters))
+
+
+async def count_units(session: AsyncSession, criteria: UnitCriteria) -> int:
+    """Return the number of units that meet criteria, or MAX_EXACT_COUNT + 1 if it is greater."""
     result = await session.execute(select_match_count(criteria.condition), criteria.parameters)
     return result.scalar_one()
 

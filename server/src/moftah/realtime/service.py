@@ -3,7 +3,7 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import ARRAY, Text, func, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from moftah.realtime.schemas import (
@@ -25,7 +25,7 @@ async def publish_event(
 ) -> None:
     """Send an event to member_ids. The 8 kB NOTIFY payload holds at most 190 of them."""
     event = RealtimeEvent(type=event_type, ref_id=ref_id)
-    await publish_command(session, DeliveryCommand(event=event, member_ids=list(member_ids)))
+    await publish_commands(session, [DeliveryCommand(event=event, member_ids=list(member_ids))])
 
 
 async def broadcast_event(
@@ -33,15 +33,16 @@ async def broadcast_event(
 ) -> None:
     """Send an event to every connected member."""
     event = RealtimeEvent(type=event_type, ref_id=ref_id)
-    await publish_command(session, DeliveryCommand(event=event, member_ids=None))
+    await publish_commands(session, [DeliveryCommand(event=event, member_ids=None)])
 
 
 async def reauthenticate_sockets(session: AsyncSession, *, member_id: UUID) -> None:
     """Close the sockets of member_id whose session the caller's transaction revokes or suspends."""
-    await publish_command(session, ReauthenticationCommand(member_id=member_id))
+    await publish_commands(session, [ReauthenticationCommand(member_id=member_id)])
 
 
-async def publish_command(
-    session: AsyncSession, command: DeliveryCommand | ReauthenticationCommand
+async def publish_commands(
+    session: AsyncSession, commands: Iterable[DeliveryCommand | ReauthenticationCommand]
 ) -> None:
-    await session.execute(select(func.pg_notify(NOTIFY_CHANNEL, command.model_dump_json())))
+    payloads = literal([command.model_dump_json() for command in commands], ARRAY(Text))
+    await session.execute(select(func.pg_notify(NOTIFY_CHANNEL, func.unnest(payloads))))
