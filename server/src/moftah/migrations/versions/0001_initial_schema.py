@@ -1130,8 +1130,6 @@ def upgrade() -> None:
         sa.Column("member_id", sa.Uuid(), nullable=False),
         sa.Column("lead_id", sa.Uuid(), nullable=False),
         sa.Column("filters", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.Column("city_keys", sa.ARRAY(sa.Text()), nullable=True),
-        sa.Column("search_terms", sa.ARRAY(sa.Text()), nullable=True),
         sa.Column("checked_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["lead_id"], ["leads.id"], name=op.f("fk_saved_searches_lead_id")),
         sa.ForeignKeyConstraint(
