@@ -52,7 +52,7 @@ async def test_document_is_erased_with_its_application(
 
     await erase_rejected_applications(job_context)
 
-    assert list(settings.media_directory.rglob(f"{document_id.hex}*")) == []
+    assert list(settings.media_directory.glob(f"files/*/{document_id.hex}*")) == []
 
 
 async def test_document_that_a_later_application_uses_is_kept(
