@@ -1,7 +1,7 @@
 import { getErrorStatus } from '@moftah/api-client';
 import { QueryClient } from '@tanstack/react-query';
 
-const STALE_TIME_MS = 30_000;
+export const STALE_TIME_MS = 30_000;
 
 function shouldRetry(failureCount: number, error: unknown): boolean {
   const status = getErrorStatus(error);

@@ -1,4 +1,5 @@
 import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useQueryClient } from '@tanstack/react-query';
 import type { LucideIcon } from 'lucide-react-native';
 import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import BuildingComplex from 'lucide-react-native/icons/building-complex';
@@ -13,6 +14,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ClientModeBar } from '@/components/clientMode/ClientModeBar';
 import { Icon } from '@/components/Icon';
 import { useClientMode } from '@/contexts/ClientModeContext';
+import { STALE_TIME_MS } from '@/lib/queryClient';
+import type { RootKey } from '@/queries/rootKeys';
 import { DealsScreen } from '@/screens/Deals/DealsScreen';
 import { HomeScreen } from '@/screens/Home/HomeScreen';
 import { InventoryScreen } from '@/screens/Inventory/InventoryScreen';
@@ -32,17 +35,39 @@ const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
   Network: Handshake,
 };
 
+const TAB_RESOURCES: Record<keyof TabParamList, RootKey[]> = {
+  Home: ['home'],
+  Inventory: ['units', 'projects'],
+  Leads: ['leads'],
+  Deals: ['deals'],
+  Network: ['offers'],
+};
+
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function MemberTabs(): ReactNode {
   const { t } = useTranslation();
   const { isClientMode } = useClientMode();
   const insets = useSafeAreaInsets();
+  const queryClient = useQueryClient();
+
+  /** Tabs stay mounted, and no event announces a sheet sync or another member's offer. */
+  function refetchStaleQueries(tabName: keyof TabParamList): void {
+    for (const resource of TAB_RESOURCES[tabName]) {
+      void queryClient.refetchQueries({
+        queryKey: [resource],
+        type: 'active',
+        predicate: (query) => query.isStaleByTime(STALE_TIME_MS),
+      });
+    }
+  }
+
   return (
     <Tab.Navigator
       tabBar={(tabBarProps) =>
         isClientMode ? <ClientModeBar /> : <BottomTabBar {...tabBarProps} />
       }
+      screenListeners={({ route }) => ({ tabPress: () => refetchStaleQueries(route.name) })}
       screenOptions={({ route }) => ({
         headerShown: false,
         title: t(`tabs.${route.name}`),

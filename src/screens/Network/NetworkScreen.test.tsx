@@ -1,5 +1,5 @@
 import { acceptOfferRequest, getOffer, type LoginResponse } from '@moftah/api-client';
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { fillField, openTab, pressControl, renderApp } from '@test/renderApp';
 import { server } from '@test/server';
@@ -43,6 +43,19 @@ async function acceptRequestForMona() {
   await pressControl('Mona Adel', 'radio');
   await pressControl('Accept and split');
 }
+
+test('a later return to the board shows the offers posted meanwhile', async () => {
+  await openNetwork(await server.createMemberSession());
+  await screen.findByText('No open offers');
+  await openTab('Home');
+  await createOffer();
+
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 60_000);
+  fireEvent.press(screen.getByLabelText('Network'));
+  clock.mockRestore();
+
+  expect(await screen.findByText(SUMMARY)).toBeOnTheScreen();
+});
 
 test('filters the board by kind', async () => {
   await createOffer();
