@@ -25,6 +25,18 @@ test('a member suspended while using the app is signed out at the next request',
   expect(await screen.findByText('Access not active, contact the network team.')).toBeOnTheScreen();
 });
 
+test('a suspended member can contact the network team from Welcome', async () => {
+  const session = await server.createMemberSession();
+  await renderApp({ session });
+  await suspendMember(session.member.id, await server.createAdminRequestOptions());
+
+  await pressControl('Contact the network team');
+
+  expect(
+    await screen.findByRole('heading', { name: 'Contact the network team' }),
+  ).toBeOnTheScreen();
+});
+
 test('an offline member stays signed in across a restart', async () => {
   const { services } = await renderApp({ session: await server.createMemberSession() });
 

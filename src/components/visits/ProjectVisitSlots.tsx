@@ -10,6 +10,7 @@ import { ListRow } from '@/components/ListRow';
 import { QueryFallback } from '@/components/QueryView';
 import { SectionHeader } from '@/components/SectionHeader';
 import { CardListSkeleton } from '@/components/Skeleton';
+import { SupportRow } from '@/components/SupportRow';
 import { formatInCairo, formatTime } from '@/lib/dates';
 import { flattenPages } from '@/lib/paging';
 import { useOpenVisitSlots } from '@/queries/visits';
@@ -56,6 +57,7 @@ export function ProjectVisitSlots({ projectId }: { projectId: string }): ReactNo
               leading={<IconTile icon={CalendarX} />}
             />
           )}
+          {slots.length === 0 && <SupportRow />}
         </RowGroup>
       ) : (
         <QueryFallback query={slotsQuery} skeleton={<CardListSkeleton cardCount={1} />} />

@@ -12,6 +12,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Logo } from '@/components/Logo';
 import { Notice } from '@/components/Notice';
+import { SupportButton } from '@/components/SupportButton';
 import { useSession } from '@/contexts/SessionContext';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { translateErrorCode } from '@/lib/errors';
@@ -53,7 +54,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
               {t('welcome.message')}
             </AppText>
             {terminationCode !== null && (
-              <Notice tone="warning" message={translateErrorCode(terminationCode)} />
+              <Notice tone="warning" message={translateErrorCode(terminationCode)}>
+                {terminationCode === 'access_not_active' && <SupportButton />}
+              </Notice>
             )}
             <Button
               label={t('signIn.title')}
