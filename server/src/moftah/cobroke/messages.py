@@ -41,8 +41,8 @@ async def notify_about_offer(
     project_name = offer.project.name if offer.project else None
     share = format_percent(offer.get_share_pct(member_id))
     body = LocalizedText(
-        en=f"{project_name or 'Any project'} · {share.en} share",
-        ar=f"نسبة {share.ar} في {project_name or 'أي مشروع'}",
+        en=f"Your share: {share.en} in {project_name or 'any project'}",
+        ar=f"نسبتك {share.ar} في {project_name or 'أي مشروع'}",
     )
     content = NotificationContent(
         kind=kind, ref_id=offer.id, title=title or TITLES[kind], body=body
