@@ -3,6 +3,7 @@ import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NoSearchResults } from '@/components/EmptyState';
+import { LeadProjectChips } from '@/components/leads/LeadProjectChips';
 import { PagedList } from '@/components/PagedList';
 import { Thumbnail } from '@/components/Photo';
 import { RadioCard } from '@/components/RadioCard';
@@ -13,12 +14,18 @@ import { joinParts } from '@/lib/text';
 import { useProjects } from '@/queries/projects';
 
 interface ProjectPickerProps {
+  /** The client, if already known, whose projects are offered as searches. */
+  leadId?: string;
   selectedProjectId: string | undefined;
   onSelect: (project: ProjectSummary) => void;
 }
 
 /** The step of a wizard that chooses a project. */
-export function ProjectPicker({ selectedProjectId, onSelect }: ProjectPickerProps): ReactNode {
+export function ProjectPicker({
+  leadId,
+  selectedProjectId,
+  onSelect,
+}: ProjectPickerProps): ReactNode {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const searchQuery = useDebouncedValue(searchText);
@@ -45,6 +52,9 @@ export function ProjectPicker({ selectedProjectId, onSelect }: ProjectPickerProp
           value={searchText}
           onChange={setSearchText}
         />
+        {leadId !== undefined && (
+          <LeadProjectChips leadId={leadId} searchText={searchText} onChange={setSearchText} />
+        )}
       </ListToolbar>
       <PagedList
         scrollResetKey={searchQuery}

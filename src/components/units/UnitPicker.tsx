@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NoSearchResults } from '@/components/EmptyState';
+import { LeadProjectChips } from '@/components/leads/LeadProjectChips';
 import { ListToolbar } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
@@ -11,12 +12,18 @@ import { useUnits } from '@/queries/units';
 import { UnitList } from './UnitList';
 
 interface UnitPickerProps {
+  /** The client, if already known, whose projects are offered as searches. */
+  leadId?: string;
   initialSearchText?: string;
   onSelect: (unit: UnitSummary) => void;
 }
 
 /** The step of a wizard that chooses an available unit. */
-export function UnitPicker({ initialSearchText = '', onSelect }: UnitPickerProps): ReactNode {
+export function UnitPicker({
+  leadId,
+  initialSearchText = '',
+  onSelect,
+}: UnitPickerProps): ReactNode {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState(initialSearchText);
   const searchQuery = useDebouncedValue(searchText);
@@ -30,6 +37,9 @@ export function UnitPicker({ initialSearchText = '', onSelect }: UnitPickerProps
           value={searchText}
           onChange={setSearchText}
         />
+        {leadId !== undefined && (
+          <LeadProjectChips leadId={leadId} searchText={searchText} onChange={setSearchText} />
+        )}
       </ListToolbar>
       <UnitList
         key={searchQuery}

@@ -8,7 +8,7 @@ import { EarningsScreen } from '@/screens/Deals/EarningsScreen';
 import { StartDealScreen } from '@/screens/Deals/StartDealScreen';
 
 export type DealParamList = {
-  StartDeal: { unitId?: string; leadId?: string; projectName?: string };
+  StartDeal: { unitId?: string; leadId?: string; projectName?: string; salePriceEgp?: number };
   DealDetail: { dealId: string };
   ChoosePartner: { dealId: string };
   DealSplit: { dealId: string; partner: MemberReference };

@@ -1,5 +1,9 @@
+import { createQuote } from '@moftah/api-client';
 import { screen } from '@testing-library/react-native';
 
+import { openLeadDetail } from '@test/leads';
+import { createQuoteRecords } from '@test/quoteRecords';
+import { openMyQuotes } from '@test/quotes';
 import { fillField, openTab, pressControl, renderApp } from '@test/renderApp';
 import { server } from '@test/server';
 
@@ -59,4 +63,27 @@ test('blocks a protected client with the reason', async () => {
 
   expect(await screen.findByText('This client is already protected')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
+});
+
+test('a deal started from a quote has the quoted price', async () => {
+  const { session, ids } = await createQuoteRecords(server, { plan: { discountPct: 10 } });
+  await createQuote(ids, session.requestOptions);
+  await openMyQuotes(session);
+  await pressControl(/A-112/);
+
+  await pressControl('More actions');
+  await pressControl('Start deal');
+
+  expect(await screen.findByDisplayValue('3,600,000')).toBeOnTheScreen();
+});
+
+test("converting a lead offers the project of the lead's quote as a search", async () => {
+  const { session, ids } = await createQuoteRecords(server);
+  await createQuote(ids, session.requestOptions);
+  await openLeadDetail(session);
+
+  await pressControl('Convert to deal');
+  await pressControl(/^Lotus Park$/);
+
+  expect(await screen.findByDisplayValue('Lotus Park')).toBeOnTheScreen();
 });

@@ -78,7 +78,11 @@ function CurrentStep({
 
   if (step === 'unit') {
     return (
-      <UnitPicker initialSearchText={projectName} onSelect={({ id }) => draft.selectUnit(id)} />
+      <UnitPicker
+        leadId={draft.leadId}
+        initialSearchText={projectName}
+        onSelect={({ id }) => draft.selectUnit(id)}
+      />
     );
   }
   if (step === 'client') {

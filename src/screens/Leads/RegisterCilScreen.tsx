@@ -75,7 +75,7 @@ export function RegisterCilScreen({ navigation, route }: ScreenProps<'RegisterCi
           </RowGroup>
         </ListToolbar>
       )}
-      <ProjectPicker selectedProjectId={projectId} onSelect={selectProject} />
+      <ProjectPicker leadId={leadId} selectedProjectId={projectId} onSelect={selectProject} />
     </Screen>
   );
 }

@@ -36,7 +36,7 @@ export function describeTimelineEntry(entry: TimelineEntry): TimelineDescription
         title: i18n.t('leadTimeline.quote', {
           number: isolateLeftToRight(formatQuoteNumber(entry)),
         }),
-        subtitle: joinParts([entry.unitCode, formatPlanTerms(entry), day]),
+        subtitle: joinParts([entry.projectName, entry.unitCode, formatPlanTerms(entry), day]),
       };
     case 'visit':
       return {

@@ -42,7 +42,12 @@ export function CreateQuoteScreen({ navigation, route }: ScreenProps<'CreateQuot
       primaryAction={actionsByStep[wizard.step]}
       secondaryAction={sharing.messageAction}
     >
-      {wizard.step === 'unit' && <UnitPicker onSelect={({ id }) => quoteWizard.selectUnit(id)} />}
+      {wizard.step === 'unit' && (
+        <UnitPicker
+          leadId={route.params.leadId}
+          onSelect={({ id }) => quoteWizard.selectUnit(id)}
+        />
+      )}
       {wizard.step === 'plan' && (
         <PlanStep
           unitQuery={quoteWizard.unitQuery}

@@ -25,6 +25,7 @@ export function BookVisitScreen(screenProps: ScreenProps<'BookVisit'>): ReactNod
     >
       {wizard.step === 'project' && (
         <ProjectPicker
+          leadId={leadId}
           selectedProjectId={projectId}
           onSelect={({ id }) => booking.selectProject(id)}
         />

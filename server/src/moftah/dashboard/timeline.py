@@ -51,6 +51,7 @@ def select_quotes() -> AnySelect:
         Quote.created_at,
         kind="quote",
         number=Quote.number,
+        project_name=Quote.snapshot["unit"]["project_name"],
         unit_code=Quote.snapshot["unit"]["code"],
         down_payment_pct=Quote.snapshot["plan"]["down_payment_pct"],
         years=Quote.snapshot["plan"]["years"],

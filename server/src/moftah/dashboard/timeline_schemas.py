@@ -30,6 +30,7 @@ class TimelineNote(TimelineRecord):
 class TimelineQuote(TimelineRecord):
     kind: Literal["quote"]
     number: int
+    project_name: str
     unit_code: str
     down_payment_pct: Percent
     years: int

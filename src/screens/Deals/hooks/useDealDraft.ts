@@ -3,6 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useWizard, type Wizard } from '@/hooks/useWizard';
+import type { DealParamList } from '@/navigation/routes/deals';
 import { type PayoutPreviewQuery, useDealPreview } from '@/queries/payoutPreviews';
 import { useUnit } from '@/queries/units';
 
@@ -21,13 +22,15 @@ export interface DealDraft {
   selectPrice: (priceEgp: number | null) => void;
 }
 
-export function useDealDraft(initialIds: { unitId?: string; leadId?: string }): DealDraft {
-  const [unitId, setUnitId] = useState(initialIds.unitId);
-  const [leadId, setLeadId] = useState(initialIds.leadId);
-  const [price, setPrice] = useState<'listPrice' | number | null>('listPrice');
+export function useDealDraft(params: DealParamList['StartDeal']): DealDraft {
+  const [unitId, setUnitId] = useState(params.unitId);
+  const [leadId, setLeadId] = useState(params.leadId);
+  const [price, setPrice] = useState<'listPrice' | number | null>(
+    params.salePriceEgp ?? 'listPrice',
+  );
   const wizard = useWizard(STEPS, {
-    unit: Boolean(initialIds.unitId),
-    client: Boolean(initialIds.leadId),
+    unit: Boolean(params.unitId),
+    client: Boolean(params.leadId),
   });
   const unitQuery = useUnit(unitId);
 

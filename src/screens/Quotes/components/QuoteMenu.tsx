@@ -1,5 +1,6 @@
 import type { QuoteDetail } from '@moftah/api-client';
 import { useNavigation } from '@react-navigation/native';
+import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import House from 'lucide-react-native/icons/house';
 import Trash from 'lucide-react-native/icons/trash';
 import User from 'lucide-react-native/icons/user';
@@ -17,6 +18,13 @@ export function QuoteMenu({ quote, title }: { quote: QuoteDetail; title: string 
   const toast = useToast();
   const deleteQuote = useDeleteQuote();
   const [isConfirming, setIsConfirming] = useState(false);
+  const isOwnLead = quote.clientPhone !== null;
+
+  function startDeal(): void {
+    const { unitId, leadId, plan, unitChange } = quote;
+    const salePriceEgp = unitChange === 'repriced' ? undefined : plan.totalEgp;
+    navigation.navigate('StartDeal', { unitId, leadId, salePriceEgp });
+  }
 
   function submitDeletion(): void {
     deleteQuote.mutate(quote.id, {
@@ -33,12 +41,18 @@ export function QuoteMenu({ quote, title }: { quote: QuoteDetail; title: string 
       <OverflowMenu
         title={title}
         actions={[
+          isOwnLead &&
+            quote.unitChange !== 'unavailable' && {
+              label: t('startDeal.title'),
+              icon: BriefcaseBusiness,
+              onPress: startDeal,
+            },
           {
             label: t('quote.openUnit'),
             icon: House,
             onPress: () => navigation.navigate('UnitDetail', { unitId: quote.unitId }),
           },
-          quote.clientPhone !== null && {
+          isOwnLead && {
             label: t('quote.openLead'),
             icon: User,
             onPress: () => navigation.navigate('LeadDetail', { leadId: quote.leadId }),
