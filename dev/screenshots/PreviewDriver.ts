@@ -99,6 +99,13 @@ export class PreviewDriver {
     await this.page.screenshot({ path, style: SCREENSHOT_CSS });
   }
 
+  /** Captures the sheet that the control opens, then closes it. */
+  async captureSheet(controlName: string | RegExp, name: string): Promise<void> {
+    await this.pressControl(controlName);
+    await this.captureScreen(name);
+    await this.page.keyboard.press('Escape');
+  }
+
   private async routeRequests(
     path: string | RegExp,
     handleRoute: (route: Route) => unknown,

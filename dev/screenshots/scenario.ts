@@ -3,6 +3,9 @@ import { test } from '@playwright/test';
 
 import { PreviewDriver } from './PreviewDriver';
 
+export const LONG_NAME = 'Abdelrahman Mohamed Abdelmoneim El Sayed Ibrahim El Sharkawy';
+export const LONG_PROJECT_NAME = 'The Residences at Mountain Crest Golf and Country Club Phase 2';
+
 export interface ScenarioOptions {
   language: Language;
 }

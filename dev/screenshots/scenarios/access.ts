@@ -3,9 +3,7 @@ import type { ApplicationProgress } from '@moftah/api-client';
 
 import accounts from '../../accounts.json';
 import type { PreviewDriver } from '../PreviewDriver';
-import { scenario } from '../scenario';
-
-const LONG_NAME = 'Abdelrahman Mohamed Abdelaziz El Sayed Ibrahim El Sharkawy';
+import { LONG_NAME, scenario } from '../scenario';
 
 async function reopenApplication(
   app: PreviewDriver,
@@ -35,6 +33,9 @@ scenario('welcome, sign in and password reset', async ({ app }) => {
   await app.captureScreen('access-support');
   await app.page.keyboard.press('Escape');
 
+  await app.pressControl(app.t('signIn.haveInvitation'));
+  await app.captureScreen('access-invitation');
+  await app.pressControl(app.t('common.back'));
   await app.pressControl(app.t('signIn.forgotPassword'));
   await app.captureScreen('access-reset');
   await app.pressControl(app.t('resetPassword.submit'));

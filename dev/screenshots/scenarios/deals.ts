@@ -1,8 +1,6 @@
 import type { DealDetail, DealSummary, Earnings, PageDealSummary } from '@moftah/api-client';
 
-import { scenario } from '../scenario';
-
-const LONG_NAME = 'Abdelrahman Mohamed Abdelmoneim El Sayed Ibrahim El Sharkawy';
+import { LONG_NAME, scenario } from '../scenario';
 
 function enlargeDeal<Deal extends DealSummary>(deal: Deal): Deal {
   return {
@@ -71,6 +69,11 @@ scenario('deals and earnings', async ({ app }) => {
   await app.captureScreen('deals-earnings');
   await app.pressControl(/Maged Anwar/);
   await app.captureScreen('deals-paid');
+  await app.pressControl(t('common.back'));
+  await app.editResponses<PageDealSummary>('/payouts', () => ({ items: [], nextCursor: null }));
+  await app.pressControl(t('payout.status.invoiced'));
+  await app.scrollDown();
+  await app.captureScreen('deals-earnings-empty');
 });
 
 scenario('start deal', async ({ app }) => {
@@ -82,6 +85,7 @@ scenario('start deal', async ({ app }) => {
   await app.fillField(t('inventory.searchPlaceholder'), 'T2-1407');
   await app.pressControl(/T2-1407/);
   await app.captureScreen('deals-start-client');
+  await app.captureSheet(t('leadPicker.newLead'), 'deals-start-new-lead');
   await app.pressControl(/Mona Adel/, 'radio');
   await app.captureScreen('deals-start-protected');
   await app.pressControl(/T2-1407/);

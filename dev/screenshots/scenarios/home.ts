@@ -1,8 +1,6 @@
 import type { HomeSummary, PageNotificationSummary } from '@moftah/api-client';
 
-import { scenario } from '../scenario';
-
-const LONG_NAME = 'Abdelrahman Mohamed Abdelaziz El-Sharkawy Mahmoud El-Gendawy';
+import { LONG_NAME, LONG_PROJECT_NAME, scenario } from '../scenario';
 
 scenario('home', async ({ app }) => {
   await app.openApp('broker');
@@ -74,7 +72,7 @@ scenario('home with long text', async ({ app }) => {
     ...home,
     hotLaunches: home.hotLaunches.map((launch) => ({
       ...launch,
-      name: LONG_NAME,
+      name: LONG_PROJECT_NAME,
       thumbnailUrl: null,
     })),
     openLeadCount: 12_480,

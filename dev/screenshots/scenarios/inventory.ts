@@ -1,13 +1,12 @@
 import type { PageProjectSummary, ProjectDetail, UnitDetail, UnitPage } from '@moftah/api-client';
 
 import type { PreviewDriver } from '../PreviewDriver';
-import { scenario } from '../scenario';
+import { LONG_PROJECT_NAME, scenario } from '../scenario';
 
 const UNIT_PATH = /^\/units\/[^/]+$/;
 const PROJECT_PATH = /^\/projects\/[^/]+$/;
-const LONG_NAME = 'The Residences at Mountain Crest Golf and Country Club Phase 2';
 const LONG_UNIT_FIELDS = {
-  projectName: LONG_NAME,
+  projectName: LONG_PROJECT_NAME,
   code: 'PH2-CL14-BLD-22-PENTHOUSE-1407',
   priceEgp: 245_750_000,
   estimatedPayoutEgp: 12_287_500,
@@ -58,6 +57,9 @@ scenario('units and filters', async ({ app }) => {
   await app.pressControl(new RegExp(app.t('filters.city')));
   await app.pressControl('New Cairo', 'checkbox');
   await app.captureScreen('inventory-filters-city');
+  await app.pressControl(app.t('common.done'));
+  await app.pressControl(new RegExp(`^${app.t('filters.developer')}`));
+  await app.captureScreen('inventory-filters-developer');
   await app.pressControl(app.t('common.done'));
   await app.page.getByText(app.t('filters.size')).click();
   await app.fillField(app.t('filters.sizeMin'), '60');
@@ -111,11 +113,15 @@ scenario('long text and missing values', async ({ app }) => {
   }));
   await app.editResponses<PageProjectSummary>('/projects', (page) => ({
     ...page,
-    items: page.items.map((project) => ({ ...project, name: LONG_NAME, thumbnailUrl: null })),
+    items: page.items.map((project) => ({
+      ...project,
+      name: LONG_PROJECT_NAME,
+      thumbnailUrl: null,
+    })),
   }));
   await app.editResponses<ProjectDetail>(PROJECT_PATH, (project) => ({
     ...project,
-    name: LONG_NAME,
+    name: LONG_PROJECT_NAME,
     isHotLaunch: true,
     startingPriceEgp: null,
     availableUnitCount: 0,
@@ -124,14 +130,14 @@ scenario('long text and missing values', async ({ app }) => {
   await openInventory(app);
   await searchUnits(app, 'azure bay');
   await app.captureScreen('inventory-long-text');
-  await app.pressControl(new RegExp(LONG_NAME));
+  await app.pressControl(new RegExp(LONG_PROJECT_NAME));
   await app.captureScreen('unit-detail-long-text');
   await app.scrollDown(620);
   await app.captureScreen('unit-detail-plans');
   await app.pressControl(app.t('common.back'));
   await app.pressControl(app.t('inventory.catalog'), 'tab');
   await app.captureScreen('catalog-long-text');
-  await app.pressControl(new RegExp(LONG_NAME));
+  await app.pressControl(new RegExp(LONG_PROJECT_NAME));
   await app.captureScreen('project-detail-without-units');
 });
 
@@ -159,4 +165,7 @@ scenario('empty, error, offline and loading states', async ({ app }) => {
   await app.pressControl(/Azure Bay/);
   await app.captureScreen('project-detail-loading');
   await app.pressControl(app.t('common.back'));
+  await app.editResponses<PageProjectSummary>('/projects', () => ({ items: [], nextCursor: null }));
+  await app.pressControl(app.t('common.clearSearch'));
+  await app.captureScreen('catalog-empty');
 });

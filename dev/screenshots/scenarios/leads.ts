@@ -1,10 +1,10 @@
 import type { LeadDetail, PageCilSummary, PageLeadListItem } from '@moftah/api-client';
 
 import type { PreviewDriver } from '../PreviewDriver';
-import { scenario } from '../scenario';
+import { LONG_NAME, scenario } from '../scenario';
 
 const LONG_FIELDS = {
-  name: 'Abdelrahman Mohamed Abdelmoneim El Sayed Ibrahim El Sharkawy',
+  name: LONG_NAME,
   interest: 'A standalone villa with a private pool and a garden, close to an international school',
   budgetEgp: 185_000_000,
 };
@@ -52,6 +52,7 @@ scenario('lead list and form', async ({ app }) => {
   await app.setOffline(false);
   await app.page.getByText(app.t('leadQueue.rejectedTitle')).waitFor();
   await app.captureScreen('leads-rejected');
+  await app.captureSheet(app.t('leadQueue.discard'), 'leads-discard');
 });
 
 scenario('lead detail', async ({ app }) => {
@@ -68,6 +69,7 @@ scenario('lead detail', async ({ app }) => {
   await app.captureScreen('leads-timeline');
   await app.pressControl(/Prefers a garden view/);
   await app.captureScreen('leads-note');
+  await app.captureSheet(app.t('leadNote.delete'), 'leads-note-delete');
   await goBack(app);
   await app.pressControl(app.t('common.more'));
   await app.pressControl(app.t('lead.edit'));
@@ -97,6 +99,9 @@ scenario('CILs', async ({ app }) => {
   await app.pressControl(app.t('profile.title'));
   await app.pressControl(app.t('myCils.title'));
   await app.captureScreen('cils-active');
+  await app.pressControl(/Khaled Al Mazrouei/);
+  await app.captureScreen('cils-submitted');
+  await goBack(app);
   await app.editResponses<PageCilSummary>('/cils', () => ({ items: [], nextCursor: null }));
   await app.pressControl(app.t('myCils.segments.past'), 'tab');
   await app.captureScreen('cils-empty');

@@ -1,10 +1,9 @@
 import type { LeadMatchSummary } from '@moftah/api-client';
 
 import type { PreviewDriver } from '../PreviewDriver';
-import { scenario } from '../scenario';
+import { LONG_PROJECT_NAME, scenario } from '../scenario';
 
 const SUMMARY_PATH = /\/match-summary$/;
-const LONG_NAME = 'The Residences at Mountain Crest Golf and Country Club Phase 2';
 
 async function openLeadMatches(app: PreviewDriver, leadName: string): Promise<void> {
   await app.page.getByText(leadName, { exact: true }).filter({ visible: true }).last().click();
@@ -25,6 +24,7 @@ scenario('search by instalment and client mode', async ({ app }) => {
   await app.page.getByRole('dialog').getByRole('button').last().click();
   await app.captureScreen('matching-results');
   await app.pressControl(app.t('filters.title'));
+  await app.scrollDown();
   await app.captureScreen('matching-filters');
   await app.page.keyboard.press('Escape');
   await app.pressControl(app.t('savedSearch.saveToLead'));
@@ -71,7 +71,7 @@ scenario('matches for a lead', async ({ app }) => {
     ...summary,
     units: summary.units.with(0, {
       ...summary.units[0]!,
-      projectName: LONG_NAME,
+      projectName: LONG_PROJECT_NAME,
       priceEgp: 245_750_000,
     }),
   }));

@@ -1,6 +1,6 @@
 import type { PageOfferSummary } from '@moftah/api-client';
 
-import { scenario } from '../scenario';
+import { LONG_NAME, scenario } from '../scenario';
 
 scenario('network', async ({ app }) => {
   const { t } = app;
@@ -27,6 +27,8 @@ scenario('network', async ({ app }) => {
   await app.captureScreen('network-mine');
   await app.pressControl(/Investor looking/);
   await app.captureScreen('network-requests');
+  await app.captureSheet(t('offerRequest.decline'), 'network-decline');
+  await app.captureSheet(t('offer.closeOffer.action'), 'network-close');
   await app.pressControl(t('offerRequest.accept'));
   await app.pressControl(t('offer.chooseClient'));
   await app.captureScreen('network-choose-client');
@@ -36,6 +38,7 @@ scenario('network', async ({ app }) => {
   await app.pressControl(t('common.back'));
   await app.pressControl(/Ground-floor retail/);
   await app.captureScreen('network-waiting');
+  await app.captureSheet(t('offer.releaseSplit.action'), 'network-release');
   await app.pressControl(t('common.back'));
   await app.pressControl(/Family needs/);
   await app.captureScreen('network-matched');
@@ -49,6 +52,20 @@ scenario('network', async ({ app }) => {
   await app.pressControl(/Azure Bay/, 'radio');
   await app.pressControl(t('postOffer.submit'));
   await app.captureScreen('network-post-invalid');
+});
+
+scenario('long offer text', async ({ app }) => {
+  await app.editResponses<PageOfferSummary>('/offers', (page) => ({
+    ...page,
+    items: page.items.map((offer) => ({
+      ...offer,
+      summary: `${offer.summary} `.repeat(5),
+      poster: { ...offer.poster, fullName: LONG_NAME, firmName: LONG_NAME },
+    })),
+  }));
+  await app.openApp('broker');
+  await app.pressControl(app.t('tabs.Network'), 'tab');
+  await app.captureScreen('network-long-text');
 });
 
 scenario('network states', async ({ app }) => {

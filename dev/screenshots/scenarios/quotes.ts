@@ -1,8 +1,6 @@
 import type { PageQuoteSummary, QuoteDetail } from '@moftah/api-client';
 
-import { scenario } from '../scenario';
-
-const LONG_NAME = 'Abdelrahman Mohamed Abdelmoneim El Sayed Ibrahim El Sharkawy';
+import { LONG_NAME, scenario } from '../scenario';
 
 scenario('create quote', async ({ app }) => {
   await app.openApp('broker');

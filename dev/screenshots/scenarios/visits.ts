@@ -1,6 +1,6 @@
 import type { PageVisitSummary } from '@moftah/api-client';
 
-import { scenario } from '../scenario';
+import { LONG_NAME, scenario } from '../scenario';
 
 const EMPTY_PAGE = { items: [], nextCursor: null };
 
@@ -38,7 +38,7 @@ scenario('book visit', async ({ app }) => {
 scenario('my visits', async ({ app }) => {
   const changes = {
     isCancellable: false,
-    clientName: 'Abdelrahman Mohamed Abdelmoneim El Sayed Ibrahim El Sharkawy',
+    clientName: LONG_NAME,
     meetingPoint: 'The sales centre behind the clubhouse, through Gate 2 on North Teseen Street',
   };
   await app.editResponses<PageVisitSummary>('/visits', (page) => ({
