@@ -3,7 +3,7 @@ import { PixelRatio, StyleSheet, Text, type TextProps } from 'react-native';
 
 import { isRightToLeft } from '@/i18n';
 import { insertNoBreakSpaces } from '@/lib/lineBreaks';
-import { containsArabic } from '@/lib/text';
+import { containsArabic, getWritingDirection } from '@/lib/text';
 import {
   ARABIC_LINE_HEIGHT_RATIO,
   colors,
@@ -33,8 +33,8 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactNode {
   const { fontSize } = typography[variant];
-  const isString = typeof children === 'string';
-  const isArabic = isRightToLeft() || (isString && containsArabic(children));
+  const text = typeof children === 'string' ? children : '';
+  const isArabic = isRightToLeft() || containsArabic(text);
   return (
     <Text
       maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, MAX_FONT_SIZE / fontSize)}
@@ -42,13 +42,13 @@ export function AppText({
         typography[variant],
         isArabic && { lineHeight: Math.round(fontSize * ARABIC_LINE_HEIGHT_RATIO) },
         styles[align],
-        { color: colors.text[color], writingDirection: isRightToLeft() ? 'rtl' : 'ltr' },
+        { color: colors.text[color], writingDirection: getWritingDirection(text) },
         weight && { fontFamily: fontFamilies[weight] },
         style,
       ]}
       {...textProps}
     >
-      {isString ? insertNoBreakSpaces(children, PixelRatio.getFontScale()) : children}
+      {text ? insertNoBreakSpaces(text, PixelRatio.getFontScale()) : children}
     </Text>
   );
 }

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { useContactLinks } from '@/hooks/useContactLinks';
 import { globalStyles } from '@/theme';
 
-import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
 import { IconButton } from './IconButton';
 
 /** Call and WhatsApp as two labelled buttons that share a row. */
@@ -15,22 +15,22 @@ export function ContactButtons({ phone }: { phone: string }): ReactNode {
   const { t } = useTranslation();
   const { openDialer, openWhatsApp } = useContactLinks();
   return (
-    <View style={globalStyles.row}>
-      <Button
-        label={t('common.call')}
-        icon={Phone}
-        variant="secondary"
-        onPress={() => openDialer(phone)}
-        style={globalStyles.fill}
-      />
-      <Button
-        label={t('common.whatsApp')}
-        icon={MessageCircle}
-        variant="success"
-        onPress={() => openWhatsApp(phone)}
-        style={globalStyles.fill}
-      />
-    </View>
+    <ButtonRow
+      buttons={[
+        {
+          label: t('common.call'),
+          icon: Phone,
+          variant: 'secondary',
+          onPress: () => openDialer(phone),
+        },
+        {
+          label: t('common.whatsApp'),
+          icon: MessageCircle,
+          variant: 'success',
+          onPress: () => openWhatsApp(phone),
+        },
+      ]}
+    />
   );
 }
 

@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -14,13 +15,14 @@ export const FLOATING_BUTTON_INSET = BUTTON_SIZE + spacing.xxl;
 
 interface FloatingButtonProps {
   label: string;
+  icon?: LucideIcon;
   onPress: () => void;
 }
 
-export function FloatingButton({ label, onPress }: FloatingButtonProps): ReactNode {
+export function FloatingButton({ label, icon = Plus, onPress }: FloatingButtonProps): ReactNode {
   return (
     <Touchable aria-label={label} onPress={() => onPress()} style={styles.button}>
-      <Icon icon={Plus} size={26} color={colors.text.inverse} />
+      <Icon icon={icon} size={26} color={colors.text.inverse} />
     </Touchable>
   );
 }

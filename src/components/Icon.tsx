@@ -3,18 +3,14 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import LogOut from 'lucide-react-native/icons/log-out';
 import { createElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { isRightToLeft } from '@/i18n';
 import { colors } from '@/theme';
 
-const MIRRORED_ICONS = new Map<LucideIcon, LucideIcon>([
-  [ArrowLeft, ArrowRight],
-  [ArrowRight, ArrowLeft],
-  [ChevronLeft, ChevronRight],
-  [ChevronRight, ChevronLeft],
-]);
+const DIRECTIONAL_ICONS = new Set([ArrowLeft, ArrowRight, ChevronLeft, ChevronRight, LogOut]);
 
 interface IconProps {
   icon: LucideIcon;
@@ -24,6 +20,14 @@ interface IconProps {
 
 /** A decorative icon. Arrows and chevrons point the other way in Arabic. */
 export function Icon({ icon, size = 20, color = colors.text.secondary }: IconProps): ReactNode {
-  const directionalIcon = (isRightToLeft() && MIRRORED_ICONS.get(icon)) || icon;
-  return <View aria-hidden>{createElement(directionalIcon, { size, color })}</View>;
+  const isMirrored = isRightToLeft() && DIRECTIONAL_ICONS.has(icon);
+  return (
+    <View aria-hidden style={isMirrored && styles.mirrored}>
+      {createElement(icon, { size, color })}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  mirrored: { transform: [{ scaleX: -1 }] },
+});

@@ -22,6 +22,6 @@ export function IconTile({ icon, tone = 'neutral', size = 'regular' }: IconTileP
 
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center' },
-  regular: { width: 40, height: 40, borderRadius: radius.card },
+  regular: { width: 44, height: 44, borderRadius: radius.card },
   large: { width: 64, height: 64, borderRadius: radius.full },
 });

@@ -5,11 +5,12 @@ import { isRightToLeft } from '@/i18n';
 
 import { AppText, type AppTextProps } from './AppText';
 
-/** A small upper-case heading. Letter spacing would disconnect Arabic letters. */
+/** A small upper-case heading. Arabic has no capitals, and letter spacing would disconnect it. */
 export function Overline({ style, ...textProps }: AppTextProps): ReactNode {
   return (
     <AppText
-      variant="label"
+      variant={isRightToLeft() ? 'caption' : 'label'}
+      weight={isRightToLeft() ? 'semibold' : 'bold'}
       color="secondary"
       style={[!isRightToLeft() && styles.latin, style]}
       {...textProps}

@@ -4,7 +4,7 @@ import { Animated, type DimensionValue, StyleSheet, View } from 'react-native';
 
 import { colors, globalStyles, radius, spacing } from '@/theme';
 
-import { Card } from './Card';
+import { Card, RowGroup } from './Card';
 
 const PULSE_DURATION_MS = 700;
 
@@ -57,19 +57,42 @@ export function CardListSkeleton({
       {Array.from({ length: cardCount }, (_, index) => (
         <Card key={index} style={styles.card}>
           {imageSize > 0 && <SkeletonBlock width={imageSize} height={imageSize} />}
-          <View style={styles.lines}>
-            <SkeletonBlock width="55%" />
-            <SkeletonBlock width="85%" />
-            <SkeletonBlock width="40%" />
-          </View>
+          <SkeletonLines />
         </Card>
       ))}
     </Skeleton>
   );
 }
 
+/** The shape of a grouped list of people. */
+export function AvatarListSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <RowGroup>
+        {Array.from({ length: 6 }, (_, index) => (
+          <View key={index} style={styles.card}>
+            <View style={[styles.block, styles.avatar]} />
+            <SkeletonLines />
+          </View>
+        ))}
+      </RowGroup>
+    </Skeleton>
+  );
+}
+
+function SkeletonLines(): ReactNode {
+  return (
+    <View style={styles.lines}>
+      <SkeletonBlock width="55%" />
+      <SkeletonBlock width="85%" />
+      <SkeletonBlock width="40%" />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   block: { borderRadius: radius.thumbnail, backgroundColor: colors.background.track },
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  avatar: { width: 44, height: 44, borderRadius: radius.full },
   lines: { flex: 1, gap: spacing.sm },
 });

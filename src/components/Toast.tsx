@@ -9,8 +9,8 @@ import { colors, globalStyles, radius, shadows, spacing, tones } from '@/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
-// Clears the tab bar and a screen's footer.
-const BOTTOM_OFFSET = 88;
+// Clears a FloatingButton above the tab bar, and a footer of two buttons.
+const BOTTOM_OFFSET = 140;
 
 export interface ToastProps {
   kind: 'success' | 'error';

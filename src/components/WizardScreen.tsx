@@ -7,6 +7,7 @@ import type { Wizard } from '@/hooks/useWizard';
 import { colors, globalStyles, spacing } from '@/theme';
 
 import { Button, type ButtonProps } from './Button';
+import { ButtonRow } from './ButtonRow';
 import { ErrorNotice } from './Notice';
 import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
@@ -19,7 +20,7 @@ interface WizardScreenProps<Step extends string> extends PropsWithChildren {
   getStepLabel: (step: Step) => string;
   /** Omitted on a step that advances as soon as a row is chosen. */
   primaryAction?: ButtonProps;
-  /** Shown above primaryAction. */
+  /** Replaces the footer's Back button. */
   secondaryAction?: ButtonProps;
   error?: unknown;
 }
@@ -40,18 +41,21 @@ export function WizardScreen<Step extends string>({
   const footer = primaryAction && (
     <>
       <ErrorNotice error={error} />
-      {secondaryAction && <Button {...secondaryAction} />}
-      <View style={globalStyles.row}>
-        {wizard.hasPreviousStep && (
-          <Button
-            label={t('common.back')}
-            variant="outline"
-            onPress={wizard.goToPreviousStep}
-            style={globalStyles.fill}
-          />
-        )}
-        <Button style={styles.primaryAction} {...primaryAction} />
-      </View>
+      {secondaryAction ? (
+        <ButtonRow buttons={[secondaryAction, primaryAction]} />
+      ) : (
+        <View style={globalStyles.row}>
+          {wizard.hasPreviousStep && (
+            <Button
+              label={t('common.back')}
+              variant="outline"
+              onPress={wizard.goToPreviousStep}
+              style={globalStyles.fill}
+            />
+          )}
+          <Button style={styles.primaryAction} {...primaryAction} />
+        </View>
+      )}
     </>
   );
 

@@ -21,6 +21,14 @@ export function containsArabic(text: string): boolean {
   return /[\u0600-\u06ff]/.test(text);
 }
 
+/** Text in one script runs in that script's direction, so that truncation removes its end. */
+export function getWritingDirection(text: string): 'ltr' | 'rtl' {
+  const hasLatin = /[a-z]/i.test(text);
+  const isSingleScript = hasLatin !== containsArabic(text);
+  if (isSingleScript && !text.includes(PART_SEPARATOR)) return hasLatin ? 'ltr' : 'rtl';
+  return isRightToLeft() ? 'rtl' : 'ltr';
+}
+
 function isBidirectional(text: string): boolean {
   return isRightToLeft() || containsArabic(text);
 }

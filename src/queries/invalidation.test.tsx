@@ -44,7 +44,7 @@ test("an open quote is sent to its lead's corrected phone", async () => {
   await pressControl('Back');
 
   await waitFor(async () => {
-    await pressControl('Message on WhatsApp');
+    await pressControl('WhatsApp');
     expect(links.openUrl).toHaveBeenLastCalledWith(expect.stringContaining('/201000000009?'));
   });
 });

@@ -49,8 +49,9 @@ export const colors = {
     gold: palette.amber400,
     success: palette.green700,
     danger: palette.red600,
-    partner: palette.purple600,
   },
+  /** One color for each partner in a deal's split. */
+  partners: [palette.purple600, palette.blue800, palette.amber400, palette.slate500],
   background: {
     screen: palette.slate50,
     surface: palette.white,

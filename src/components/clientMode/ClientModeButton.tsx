@@ -4,24 +4,23 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
 import { useClientMode } from '@/contexts/ClientModeContext';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { spacing } from '@/theme';
 
 export function ClientModeButton(): ReactNode {
   const { t } = useTranslation();
   const { setClientMode } = useClientMode();
-  return (
-    <Button
-      label={t('clientMode.title')}
-      icon={Eye}
-      variant="outline"
-      size="compact"
-      onPress={() => setClientMode(true)}
-      style={styles.button}
-    />
+  const isNarrowWindow = useIsNarrowWindow();
+  const action = { label: t('clientMode.title'), icon: Eye, onPress: () => setClientMode(true) };
+  return isNarrowWindow ? (
+    <IconButton {...action} variant="secondary" />
+  ) : (
+    <Button {...action} variant="secondary" size="compact" style={styles.button} />
   );
 }
 
 const styles = StyleSheet.create({
-  button: { maxWidth: '45%', paddingHorizontal: spacing.sm },
+  button: { paddingHorizontal: spacing.md },
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { colors, globalStyles, radius, spacing } from '@/theme';
 
 import { NotificationIcon } from './NotificationIcon';
@@ -22,6 +23,12 @@ export function NotificationRow({ notification, time, onPress }: NotificationRow
   const labelKey = isUnread ? 'notifications.unreadRowLabel' : 'notifications.rowLabel';
   // Without a record to open, this row is the only place that shows the text.
   const maxBodyLines = notification.refId === null ? undefined : 3;
+  const isNarrowWindow = useIsNarrowWindow();
+  const timeText = (
+    <AppText variant="footnote" color={isUnread ? 'brand' : 'secondary'}>
+      {time}
+    </AppText>
+  );
 
   return (
     <Touchable
@@ -39,9 +46,7 @@ export function NotificationRow({ notification, time, onPress }: NotificationRow
           >
             {title}
           </AppText>
-          <AppText variant="footnote" color={isUnread ? 'brand' : 'secondary'}>
-            {time}
-          </AppText>
+          {!isNarrowWindow && timeText}
         </View>
         <View style={globalStyles.row}>
           <AppText
@@ -54,6 +59,7 @@ export function NotificationRow({ notification, time, onPress }: NotificationRow
           </AppText>
           {isUnread && <View style={styles.unreadDot} />}
         </View>
+        {isNarrowWindow && timeText}
       </View>
     </Touchable>
   );

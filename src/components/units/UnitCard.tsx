@@ -13,6 +13,7 @@ import { Card, Divider } from '@/components/Card';
 import { HiddenFromClient } from '@/components/clientMode/HiddenFromClient';
 import { Icon } from '@/components/Icon';
 import { Thumbnail } from '@/components/Photo';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { formatCompactNumber, formatEgp } from '@/lib/numbers';
 import { isolateLeftToRight, joinParts } from '@/lib/text';
 import { formatLabeledDelivery, formatSyncTime, formatUnitLayout, isStale } from '@/lib/units';
@@ -24,6 +25,7 @@ import { UnitChangeBadges } from './UnitChangeBadges';
 import { UnitStatusBadge } from './UnitStatusBadge';
 
 export const UNIT_THUMBNAIL_SIZE = 84;
+const NARROW_THUMBNAIL_SIZE = 60;
 
 interface UnitCardProps {
   unit: UnitSummary;
@@ -36,14 +38,18 @@ export const UnitCard = memo(function UnitCard({
   developer,
   onPress,
 }: UnitCardProps): ReactNode {
+  const isNarrowWindow = useIsNarrowWindow();
   const delivery = formatLabeledDelivery(unit);
 
   return (
     <Card onPress={() => onPress(unit)} style={styles.card}>
       <View style={styles.summary}>
-        <Thumbnail url={unit.thumbnailUrl} size={UNIT_THUMBNAIL_SIZE} />
+        <Thumbnail
+          url={unit.thumbnailUrl}
+          size={isNarrowWindow ? NARROW_THUMBNAIL_SIZE : UNIT_THUMBNAIL_SIZE}
+        />
         <View style={globalStyles.fill}>
-          <View style={globalStyles.rowBetween}>
+          <View style={styles.wrappingRow}>
             <AppText variant="title" numberOfLines={2} style={globalStyles.shrink}>
               {unit.projectName}
             </AppText>
@@ -53,32 +59,41 @@ export const UnitCard = memo(function UnitCard({
             {joinParts([isolateLeftToRight(unit.code), unit.city])}
           </AppText>
           <AppText variant="caption">{formatUnitLayout(unit)}</AppText>
-          <View style={styles.wrappingRow}>
-            <AppText variant="section" color="brand">
-              {formatEgp(unit.priceEgp)}
-            </AppText>
-            {unit.status === 'available' ? (
-              <PayoutBadge payoutEgp={unit.estimatedPayoutEgp} />
-            ) : (
-              <UnitStatusBadge status={unit.status} />
-            )}
-          </View>
-          <UnitChangeBadges unit={unit} />
+          {!isNarrowWindow && <UnitPrice unit={unit} />}
         </View>
       </View>
+      {isNarrowWindow && <UnitPrice unit={unit} />}
       {unit.matchingPlan ? <MatchingPlanSummary plan={unit.matchingPlan} /> : <Divider />}
       <View style={styles.wrappingRow}>
         {delivery !== null && <Footnote icon={KeyRound} text={delivery} />}
         {developer && (
           <Footnote
             icon={RefreshCw}
-            text={joinParts([developer.name, formatSyncTime(developer)])}
+            text={joinParts([!isNarrowWindow && developer.name, formatSyncTime(developer)])}
           />
         )}
       </View>
     </Card>
   );
 });
+
+function UnitPrice({ unit }: { unit: UnitSummary }): ReactNode {
+  return (
+    <View style={styles.price}>
+      <View style={styles.wrappingRow}>
+        <AppText variant="section" color="brand">
+          {formatEgp(unit.priceEgp)}
+        </AppText>
+        {unit.status === 'available' ? (
+          <PayoutBadge payoutEgp={unit.estimatedPayoutEgp} />
+        ) : (
+          <UnitStatusBadge status={unit.status} />
+        )}
+      </View>
+      <UnitChangeBadges unit={unit} />
+    </View>
+  );
+}
 
 /** The title has room for one badge, and a stale price matters more than a launch. */
 function PriorityBadge({ unit, developer }: Omit<UnitCardProps, 'onPress'>): ReactNode {
@@ -115,8 +130,9 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.xs,
-    marginTop: spacing.xxs,
+    columnGap: spacing.xs,
+    rowGap: spacing.xxs,
   },
+  price: { marginTop: spacing.xxs },
   footnote: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -11,10 +11,17 @@ interface UnitListProps {
   query: ReturnType<typeof useUnits>;
   header?: ReactElement;
   emptyState: ReactElement;
+  bottomInset?: number;
   onPressUnit: (unit: UnitSummary) => void;
 }
 
-export function UnitList({ query, header, emptyState, onPressUnit }: UnitListProps): ReactNode {
+export function UnitList({
+  query,
+  header,
+  emptyState,
+  bottomInset,
+  onPressUnit,
+}: UnitListProps): ReactNode {
   const developers = useMemo(
     () => query.data?.pages.flatMap((page) => page.developers) ?? [],
     [query.data],
@@ -35,6 +42,7 @@ export function UnitList({ query, header, emptyState, onPressUnit }: UnitListPro
       query={query}
       header={header}
       emptyState={emptyState}
+      bottomInset={bottomInset}
       skeleton={<CardListSkeleton imageSize={UNIT_THUMBNAIL_SIZE} />}
       renderItem={renderUnit}
     />

@@ -9,6 +9,7 @@ import { PagedList } from '@/components/PagedList';
 import { ListToolbar, Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SearchField } from '@/components/SearchField';
+import { AvatarListSkeleton } from '@/components/Skeleton';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { formatAffiliation } from '@/lib/deals';
 import type { ScreenProps } from '@/navigation/types';
@@ -44,6 +45,7 @@ export function ChoosePartnerScreen({
         scrollResetKey={searchQuery}
         query={partnersQuery}
         layout="grouped"
+        skeleton={<AvatarListSkeleton />}
         emptyState={<NoSearchResults onClear={() => setSearchText('')} />}
         renderItem={renderPartner}
       />

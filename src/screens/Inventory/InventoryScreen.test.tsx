@@ -26,7 +26,7 @@ async function openInventory() {
 }
 
 function listVisibleCodes() {
-  return screen.getAllByText(/^UNIT-/).map((text) => String(text.props.children).split(' ')[0]);
+  return screen.getAllByText(/^UNIT-/).map((text) => String(text.props.children).split(/\s/)[0]);
 }
 
 test.each([

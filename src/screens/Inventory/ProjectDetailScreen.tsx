@@ -2,10 +2,10 @@ import type { ProjectDetail } from '@moftah/api-client';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
+import type { ButtonProps } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { HiddenFromClient } from '@/components/clientMode/HiddenFromClient';
 import { SectionHeader } from '@/components/SectionHeader';
 import { ProjectVisitSlots } from '@/components/visits/ProjectVisitSlots';
@@ -14,7 +14,6 @@ import { formatPercent } from '@/lib/numbers';
 import { isolateDirection } from '@/lib/text';
 import type { ScreenProps } from '@/navigation/types';
 import { useProject } from '@/queries/projects';
-import { globalStyles } from '@/theme';
 
 import { CommissionCard } from './components/CommissionCard';
 import {
@@ -68,23 +67,13 @@ function ProjectActionBar({ project }: { project: ProjectDetail }): ReactNode {
   const isOnline = useIsOnline();
   const openUnits = useOpenProjectUnits(project);
   const hasUnits = project.availableUnitCount > 0;
+  const bookVisit: ButtonProps = {
+    label: t('unitDetail.bookVisit'),
+    variant: hasUnits ? 'secondary' : 'primary',
+    isDisabled: !isOnline,
+    onPress: () => navigation.navigate('BookVisit', { projectId: project.id }),
+  };
+  const viewUnits: ButtonProps = { label: t('projectDetail.viewUnits'), onPress: openUnits };
 
-  return (
-    <View style={globalStyles.row}>
-      <Button
-        label={t('unitDetail.bookVisit')}
-        variant={hasUnits ? 'secondary' : 'primary'}
-        isDisabled={!isOnline}
-        onPress={() => navigation.navigate('BookVisit', { projectId: project.id })}
-        style={globalStyles.fill}
-      />
-      {hasUnits && (
-        <Button
-          label={t('projectDetail.viewUnits')}
-          onPress={openUnits}
-          style={globalStyles.fill}
-        />
-      )}
-    </View>
-  );
+  return <ButtonRow buttons={hasUnits ? [bookVisit, viewUnits] : [bookVisit]} />;
 }

@@ -9,6 +9,7 @@ import { PagedList } from '@/components/PagedList';
 import { QueryFallback } from '@/components/QueryView';
 import { ListToolbar, Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
+import { AvatarListSkeleton } from '@/components/Skeleton';
 import { TabHeader } from '@/components/TabHeader';
 import { useTabState } from '@/hooks/useTabState';
 import type { LeadFilter, ListedLead } from '@/lib/leads';
@@ -65,7 +66,11 @@ export function LeadsScreen({ navigation, route }: TabScreenProps<'Leads'>): Rea
       <EmptyState
         icon={Users}
         title={t(isFollowUpDue ? 'leadList.emptyDueTitle' : 'leadList.emptyStatusTitle')}
-        message={t(isFollowUpDue ? 'leadList.emptyDueMessage' : `lead.statusDescription.${filter}`)}
+        message={
+          isFollowUpDue
+            ? t('leadList.emptyDueMessage')
+            : t('leadList.emptyStatusMessage', { clients: t(`lead.statusDescription.${filter}`) })
+        }
         action={{ label: t('common.clearFilters'), variant: 'outline', onPress: clearFilters }}
       />
     );
@@ -102,6 +107,7 @@ export function LeadsScreen({ navigation, route }: TabScreenProps<'Leads'>): Rea
         items={leads}
         header={hasOnlyQueuedLeads ? <QueryFallback query={query} skeleton={null} /> : undefined}
         layout="grouped"
+        skeleton={<AvatarListSkeleton />}
         bottomInset={FLOATING_BUTTON_INSET}
         onRefresh={refetchList}
         emptyState={renderEmptyState()}

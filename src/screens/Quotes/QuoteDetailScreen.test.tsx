@@ -95,7 +95,7 @@ test('adds a photo that failed to load on a retry', async () => {
 test("opens the client's WhatsApp chat with a summary", async () => {
   const { links } = await openSavedQuote(await createSavedQuote({ plan: { maintenancePct: 8 } }));
 
-  await pressControl('Message on WhatsApp');
+  await pressControl('WhatsApp');
 
   expect(decodeURIComponent(links.openUrl.mock.calls[0]![0]).split('\n')).toEqual([
     'https://wa.me/201000000001?text=Hello Mona Adel, here is your quote for Lotus Park, unit A-112 (145 m²).',

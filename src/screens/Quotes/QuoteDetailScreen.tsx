@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { QueryFallback } from '@/components/QueryView';
 import { Screen, ScreenScrollView } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -31,10 +31,7 @@ export function QuoteDetailScreen({ route }: ScreenProps<'QuoteDetail'>): ReactN
       }
       footer={
         sharing.messageAction && (
-          <>
-            <Button {...sharing.messageAction} />
-            <Button {...sharing.shareAction} />
-          </>
+          <ButtonRow buttons={[sharing.messageAction, sharing.shareAction]} />
         )
       }
     >

@@ -8,6 +8,7 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Overline } from '@/components/Overline';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { PAYOUT_STEPS } from '@/lib/deals';
 import { formatEgp, formatNumber } from '@/lib/numbers';
 import { globalStyles, spacing } from '@/theme';
@@ -20,6 +21,7 @@ interface EarningsTotalsCardProps {
 
 export function EarningsTotalsCard({ earnings, onPress }: EarningsTotalsCardProps): ReactNode {
   const { t } = useTranslation();
+  const isNarrowWindow = useIsNarrowWindow();
   return (
     <Card onPress={onPress} style={[globalStyles.row, styles.card]}>
       <View style={[globalStyles.rowWrap, globalStyles.fill]}>
@@ -35,7 +37,11 @@ export function EarningsTotalsCard({ earnings, onPress }: EarningsTotalsCardProp
               style={styles.total}
             >
               <Overline>{label}</Overline>
-              <AppText variant="section" color={status === 'paid' ? 'success' : 'primary'}>
+              <AppText
+                variant={isNarrowWindow ? 'title' : 'section'}
+                weight="bold"
+                color={status === 'paid' ? 'success' : 'primary'}
+              >
                 {isLoaded ? formatNumber(totalEgp) : '–'}
               </AppText>
               <AppText variant="footnote" color="secondary">

@@ -19,13 +19,20 @@ interface SplitBreakdownProps {
 
 export function SplitBreakdown({ splits, onEditShare }: SplitBreakdownProps): ReactNode {
   const { id: memberId } = useMember();
+  const partnerIds = splits.map(({ member }) => member.id).filter((id) => id !== memberId);
+
+  function getColor({ id }: MemberReference): string | undefined {
+    if (id === memberId) return colors.accent.success;
+    return colors.partners[partnerIds.indexOf(id) % colors.partners.length];
+  }
+
   return (
     <View>
       <View style={styles.bar}>
         {splits.map(({ member, sharePct }) => (
           <View
             key={member.id}
-            style={[styles.segment, member.id === memberId && styles.own, { flex: sharePct }]}
+            style={[styles.segment, { flex: sharePct, backgroundColor: getColor(member) }]}
           />
         ))}
       </View>
@@ -33,6 +40,7 @@ export function SplitBreakdown({ splits, onEditShare }: SplitBreakdownProps): Re
         <ShareRow
           key={split.member.id}
           split={split}
+          color={getColor(split.member)}
           isOwn={split.member.id === memberId}
           onPress={onEditShare && !split.isOwner ? () => onEditShare(split.member) : undefined}
         />
@@ -43,11 +51,12 @@ export function SplitBreakdown({ splits, onEditShare }: SplitBreakdownProps): Re
 
 interface ShareRowProps {
   split: MemberShare;
+  color: string | undefined;
   isOwn: boolean;
   onPress?: () => void;
 }
 
-function ShareRow({ split, isOwn, onPress }: ShareRowProps): ReactNode {
+function ShareRow({ split, color, isOwn, onPress }: ShareRowProps): ReactNode {
   const { t } = useTranslation();
   const name = isOwn ? t('dealSplit.you') : split.member.fullName;
   const label = joinParts([name, formatPercent(split.sharePct)]);
@@ -55,7 +64,7 @@ function ShareRow({ split, isOwn, onPress }: ShareRowProps): ReactNode {
   const accessibleName = `${label}: ${amount}`;
   const content = (
     <>
-      <View style={[styles.segment, styles.dot, isOwn && styles.own]} />
+      <View style={[styles.segment, styles.dot, { backgroundColor: color }]} />
       <View style={[globalStyles.row, globalStyles.fill]}>
         <AppText color="secondary" style={globalStyles.shrink}>
           {label}
@@ -84,9 +93,8 @@ function ShareRow({ split, isOwn, onPress }: ShareRowProps): ReactNode {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', gap: spacing.xxs, paddingTop: spacing.xs },
-  segment: { height: 8, borderRadius: radius.full, backgroundColor: colors.accent.partner },
+  segment: { height: 8, borderRadius: radius.full },
   dot: { width: 8 },
-  own: { backgroundColor: colors.accent.success },
   row: { paddingTop: spacing.sm },
   editableRow: {
     minHeight: sizes.touchTarget,

@@ -84,6 +84,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    gap: spacing.xs,
+    rowGap: spacing.xs,
+    columnGap: spacing.md,
   },
 });

@@ -6,7 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { isolateDirection } from '@/lib/text';
-import { colors, radius, shadows, spacing } from '@/theme';
+import { colors, globalStyles, radius, shadows, spacing } from '@/theme';
 
 const MIN_WINDOW_WIDTH_PER_FACT = 88;
 
@@ -21,20 +21,23 @@ export function HeroCard({ facts, children }: PropsWithChildren<{ facts: Fact[] 
   const { width, fontScale } = useWindowDimensions();
   const knownFacts = facts.filter((fact) => fact.value !== null);
   const hasTwoColumns = width / knownFacts.length < MIN_WINDOW_WIDTH_PER_FACT * fontScale;
+  const align = hasTwoColumns ? 'start' : 'center';
 
   return (
     <Card style={styles.card}>
-      <View>{children}</View>
+      <View style={styles.summary}>{children}</View>
       <View style={styles.facts}>
         {knownFacts.map(({ icon, label, value }) => (
-          <View key={label} accessible style={[styles.fact, hasTwoColumns && styles.halfWidth]}>
+          <View key={label} accessible style={[styles.fact, hasTwoColumns && styles.wideFact]}>
             <Icon icon={icon} size={18} color={colors.text.brand} />
-            <AppText weight="bold" align="center">
-              {isolateDirection(String(value))}
-            </AppText>
-            <AppText variant="footnote" color="secondary" align="center">
-              {label}
-            </AppText>
+            <View style={globalStyles.shrink}>
+              <AppText weight="bold" align={align}>
+                {isolateDirection(String(value))}
+              </AppText>
+              <AppText variant="footnote" color="secondary" align={align}>
+                {label}
+              </AppText>
+            </View>
           </View>
         ))}
       </View>
@@ -44,6 +47,7 @@ export function HeroCard({ facts, children }: PropsWithChildren<{ facts: Fact[] 
 
 const styles = StyleSheet.create({
   card: { borderRadius: radius.hero, ...shadows.raised },
+  summary: { gap: spacing.xxs },
   facts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   fact: {
     flex: 1,
@@ -56,5 +60,10 @@ const styles = StyleSheet.create({
     borderRadius: radius.thumbnail,
     backgroundColor: colors.background.screen,
   },
-  halfWidth: { minWidth: '45%' },
+  wideFact: {
+    minWidth: '45%',
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+  },
 });

@@ -8,17 +8,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { FloatingButton } from '@/components/FloatingButton';
 import { IconButton } from '@/components/IconButton';
 import { LeadPicker } from '@/components/leads/LeadPicker';
 import { Notice } from '@/components/Notice';
 import { PickerModal } from '@/components/PickerModal';
 import { ListToolbar } from '@/components/Screen';
 import { useToast } from '@/contexts/ToastContext';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { getErrorMessage } from '@/lib/errors';
 import { isolateDirection } from '@/lib/text';
 import type { InventoryTabParams } from '@/navigation/routes/inventory';
 import { useSaveLeadSearch } from '@/queries/leadMatches';
-import { colors, globalStyles, spacing } from '@/theme';
+import { colors, globalStyles, radius, shadows, spacing } from '@/theme';
 
 interface SaveSearchBarProps {
   /** The current search, or null if nothing is filtered. */
@@ -33,6 +35,7 @@ export function SaveSearchBar({ filters, lead, onClearLead }: SaveSearchBarProps
   const navigation = useNavigation();
   const toast = useToast();
   const saveMutation = useSaveLeadSearch();
+  const isNarrowWindow = useIsNarrowWindow();
   const [isPicking, setIsPicking] = useState(false);
   if (!filters && !lead) return null;
 
@@ -52,23 +55,40 @@ export function SaveSearchBar({ filters, lead, onClearLead }: SaveSearchBarProps
     );
   }
 
+  if (lead) {
+    return (
+      <View style={[globalStyles.row, styles.bar]}>
+        <IconButton icon={X} label={t('savedSearch.stopSearching')} onPress={onClearLead} />
+        <AppText variant="caption" color="onTint" numberOfLines={2} style={globalStyles.fill}>
+          {t('savedSearch.searchingFor', { name: isolateDirection(lead.name) })}
+        </AppText>
+        <Button
+          label={t('savedSearch.save')}
+          size="compact"
+          isDisabled={!filters}
+          isLoading={saveMutation.isPending}
+          onPress={() => saveSearch(lead.id)}
+        />
+      </View>
+    );
+  }
+  const pickLead = {
+    label: t('savedSearch.saveToLead'),
+    icon: BellPlus,
+    onPress: () => setIsPicking(true),
+  };
   return (
-    <View style={[globalStyles.row, styles.bar]}>
-      {lead && <IconButton icon={X} label={t('savedSearch.stopSearching')} onPress={onClearLead} />}
-      <AppText variant="caption" color="onTint" numberOfLines={2} style={globalStyles.fill}>
-        {lead
-          ? t('savedSearch.searchingFor', { name: isolateDirection(lead.name) })
-          : t('savedSearch.prompt')}
-      </AppText>
-      <Button
-        label={lead ? t('savedSearch.save') : t('savedSearch.saveToLead')}
-        icon={BellPlus}
-        variant={lead ? 'primary' : 'secondary'}
-        size="compact"
-        isDisabled={!filters}
-        isLoading={saveMutation.isPending}
-        onPress={() => (lead ? saveSearch(lead.id) : setIsPicking(true))}
-      />
+    <>
+      {isNarrowWindow ? (
+        <FloatingButton {...pickLead} />
+      ) : (
+        <Button
+          {...pickLead}
+          size="compact"
+          isLoading={saveMutation.isPending}
+          style={styles.pill}
+        />
+      )}
       {isPicking && (
         <PickerModal title={t('savedSearch.saveToLead')} onClose={() => setIsPicking(false)}>
           <ListToolbar>
@@ -77,11 +97,18 @@ export function SaveSearchBar({ filters, lead, onClearLead }: SaveSearchBarProps
           <LeadPicker selectedLeadId={undefined} onSelect={saveSearch} />
         </PickerModal>
       )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  pill: {
+    position: 'absolute',
+    bottom: spacing.md,
+    alignSelf: 'center',
+    borderRadius: radius.full,
+    ...shadows.floating,
+  },
   bar: {
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,

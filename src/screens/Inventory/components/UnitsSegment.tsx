@@ -9,6 +9,7 @@ import { View } from 'react-native';
 
 import { HiddenFromClient } from '@/components/clientMode/HiddenFromClient';
 import { EmptyState, NoSearchResults } from '@/components/EmptyState';
+import { FLOATING_BUTTON_INSET } from '@/components/FloatingButton';
 import { IconButton } from '@/components/IconButton';
 import { ListToolbar } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
@@ -86,6 +87,7 @@ export function UnitsSegment({ state, updateState }: InventoryStore): ReactNode 
             updateState={updateState}
           />
         }
+        bottomInset={FLOATING_BUTTON_INSET}
         onPressUnit={openUnit}
       />
       <HiddenFromClient>

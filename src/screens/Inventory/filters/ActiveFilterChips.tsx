@@ -22,6 +22,13 @@ export function ActiveFilterChips({
   const developers = useUnitFilterOptions().data?.developers ?? [];
   return (
     <ChipRow>
+      {listActiveFilters(filters, developers).map(({ label, removal }, index) => (
+        <RemovableChip
+          key={index}
+          label={label}
+          onRemove={() => onChange(mergeFilters(filters, removal))}
+        />
+      ))}
       {!hasPaymentLimit(filters) && (
         <Chip
           label={t('instalmentSearch.open')}
@@ -30,13 +37,6 @@ export function ActiveFilterChips({
           onPress={onAddPaymentLimits}
         />
       )}
-      {listActiveFilters(filters, developers).map(({ label, removal }, index) => (
-        <RemovableChip
-          key={index}
-          label={label}
-          onRemove={() => onChange(mergeFilters(filters, removal))}
-        />
-      ))}
     </ChipRow>
   );
 }

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
-import { Overline } from '@/components/Overline';
 import { TextButton } from '@/components/TextButton';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { buildUnitParams, mergeFilters, type UnitFilters } from '@/lib/unitFilters';
@@ -18,6 +17,7 @@ import { useUnitCount } from '@/queries/units';
 
 import { BedroomChips, DeliveryChips, UnitTypeChips } from './FilterChips';
 import { FilterRows } from './FilterRows';
+import { FilterSection } from './FilterSection';
 import { PaymentFields } from './PaymentFields';
 import { RangeField } from './RangeField';
 
@@ -87,22 +87,26 @@ function AllFilterControls({ filters, onChange }: FilterControlProps): ReactNode
   const { t } = useTranslation();
   return (
     <>
-      <PaymentFields filters={filters} onChange={onChange} />
-      <Overline>{t('filters.price')}</Overline>
-      <RangeField
-        minLabel={t('filters.priceMin')}
-        maxLabel={t('filters.priceMax')}
-        steps={PRICE_STEPS_EGP}
-        range={getPriceRange(filters)}
-        onChange={({ min, max }) => onChange({ priceMin: min, priceMax: max })}
-      />
-      <Overline>{t('filters.delivery')}</Overline>
-      <DeliveryChips filters={filters} onChange={onChange} />
-      <Overline>{t('filters.type')}</Overline>
-      <UnitTypeChips filters={filters} onChange={onChange} />
-      <Overline>{t('filters.bedrooms')}</Overline>
-      <BedroomChips filters={filters} onChange={onChange} />
+      <FilterSection title={t('filters.price')}>
+        <RangeField
+          minLabel={t('filters.priceMin')}
+          maxLabel={t('filters.priceMax')}
+          steps={PRICE_STEPS_EGP}
+          range={getPriceRange(filters)}
+          onChange={({ min, max }) => onChange({ priceMin: min, priceMax: max })}
+        />
+      </FilterSection>
+      <FilterSection title={t('filters.delivery')}>
+        <DeliveryChips filters={filters} onChange={onChange} />
+      </FilterSection>
+      <FilterSection title={t('filters.type')}>
+        <UnitTypeChips filters={filters} onChange={onChange} />
+      </FilterSection>
+      <FilterSection title={t('filters.bedrooms')}>
+        <BedroomChips filters={filters} onChange={onChange} />
+      </FilterSection>
       <FilterRows filters={filters} onChange={onChange} />
+      <PaymentFields filters={filters} onChange={onChange} />
     </>
   );
 }

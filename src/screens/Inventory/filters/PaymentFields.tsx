@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { IntegerField } from '@/components/IntegerField';
-import { Overline } from '@/components/Overline';
 import type { FilterControlProps } from '@/lib/unitFilterValues';
 import { globalStyles, spacing } from '@/theme';
+
+import { FilterSection } from './FilterSection';
 
 interface PaymentFieldsProps extends FilterControlProps {
   autoFocus?: boolean;
@@ -15,8 +16,7 @@ interface PaymentFieldsProps extends FilterControlProps {
 export function PaymentFields({ filters, onChange, autoFocus }: PaymentFieldsProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <>
-      <Overline>{t('instalmentSearch.section')}</Overline>
+    <FilterSection title={t('instalmentSearch.section')}>
       <View style={styles.fields}>
         <IntegerField
           autoFocus={autoFocus}
@@ -37,7 +37,7 @@ export function PaymentFields({ filters, onChange, autoFocus }: PaymentFieldsPro
       <AppText variant="caption" color="secondary">
         {t('instalmentSearch.hint')}
       </AppText>
-    </>
+    </FilterSection>
   );
 }
 

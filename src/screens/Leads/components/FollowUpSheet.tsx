@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { BottomSheet } from '@/components/BottomSheet';
 import type { ButtonProps } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { Chip, ChipRow } from '@/components/Chip';
 import { Notice } from '@/components/Notice';
 import { useToast } from '@/contexts/ToastContext';
@@ -13,7 +14,6 @@ import { translateErrorCode } from '@/lib/errors';
 import { FOLLOW_UP_PRESETS, getPresetTimes } from '@/lib/followUps';
 import { useUpdateLead } from '@/queries/leads';
 
-import { ButtonRow } from './ButtonRow';
 import { FutureTimeField } from './FutureTimeField';
 
 interface FollowUpSheetProps {

@@ -8,6 +8,7 @@ import { Avatar } from '@/components/Avatar';
 import { Card, Divider } from '@/components/Card';
 import { ContactButtons } from '@/components/ContactButtons';
 import { DetailRow } from '@/components/DetailRow';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { formatEgp } from '@/lib/numbers';
 import { formatPhone } from '@/lib/phone';
 import { isolateDirection } from '@/lib/text';
@@ -24,14 +25,15 @@ export function LeadProfileCard({
   children,
 }: LeadProfileCardProps): ReactNode {
   const { t } = useTranslation();
+  const isNarrowWindow = useIsNarrowWindow();
   const hasDetails = Boolean(lead.interest ?? lead.budgetEgp ?? children);
   return (
     <Card style={globalStyles.stack}>
       <View style={styles.header}>
-        <Avatar name={lead.name} size="large" variant="solid" />
+        <Avatar name={lead.name} size={isNarrowWindow ? 'regular' : 'large'} variant="solid" />
         <View style={[globalStyles.rowBetween, styles.identity]}>
           <View style={globalStyles.shrink}>
-            <AppText role="heading" variant="headline">
+            <AppText role="heading" variant={isNarrowWindow ? 'section' : 'headline'}>
               {lead.name}
             </AppText>
             <AppText selectable variant="caption" color="secondary">

@@ -5,13 +5,13 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ButtonProps } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { Notice } from '@/components/Notice';
 import { Screen, ScreenScrollView } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { translateErrorCode } from '@/lib/errors';
 import type { ListedLead } from '@/lib/leads';
 
-import { ButtonRow } from './ButtonRow';
 import { DiscardLeadsSheet } from './DiscardLeadsSheet';
 import { LeadProfileCard } from './LeadProfileCard';
 

@@ -6,6 +6,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ButtonRow } from '@/components/ButtonRow';
 import { OverflowMenu } from '@/components/OverflowMenu';
 import { Screen, ScreenScrollView } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -16,7 +17,6 @@ import { useLead } from '@/queries/leads';
 import { useLeadTimeline } from '@/queries/leadTimeline';
 
 import { LeadMatchesSection } from '../matches/LeadMatchesSection';
-import { ButtonRow } from './ButtonRow';
 import { FollowUpRow } from './FollowUpRow';
 import { FollowUpSheet } from './FollowUpSheet';
 import { LeadCils } from './LeadCils';

@@ -8,7 +8,6 @@ import { Avatar } from '@/components/Avatar';
 import { useMember } from '@/contexts/SessionContext';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { formatTimeAgo } from '@/lib/dates';
-import { formatAffiliation } from '@/lib/deals';
 import { joinParts } from '@/lib/text';
 import { globalStyles } from '@/theme';
 
@@ -29,9 +28,9 @@ export function MemberLine({ member, timestamp, trailing }: MemberLineProps): Re
         <AppText variant="caption" weight="semibold" numberOfLines={2}>
           {isViewer ? t('dealSplit.you') : member.fullName}
         </AppText>
-        <AppText variant="caption" color="secondary">
+        <AppText variant="caption" color="secondary" numberOfLines={3}>
           {joinParts([
-            !isViewer && formatAffiliation(member),
+            !isViewer && (member.firmName ?? t(`offer.memberType.${member.type}`)),
             timestamp && formatTimeAgo(timestamp),
           ])}
         </AppText>

@@ -1,4 +1,5 @@
 import { OfferKind, type ProjectReference } from '@moftah/api-client';
+import BuildingComplex from 'lucide-react-native/icons/building-complex';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -38,6 +39,7 @@ export function OfferFilterChips({
         {!project && (
           <Chip
             label={t('offer.project')}
+            icon={BuildingComplex}
             isSelected={false}
             onPress={() => setIsPickingProject(true)}
           />

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { DetailRow } from '@/components/DetailRow';
 import { formatEgp } from '@/lib/numbers';
-import { globalStyles } from '@/theme';
+import { globalStyles, spacing } from '@/theme';
 
 import { listOtherPayments } from '../quoteText';
 import { ScheduleChart } from './ScheduleChart';
@@ -16,7 +16,7 @@ export function ScheduleSummary({ schedule }: { schedule: PaymentSchedule }): Re
   const isSinglePayment = schedule.payments.length === 1;
   return (
     <>
-      <View style={globalStyles.rowWrap}>
+      <View style={[globalStyles.rowWrap, styles.amounts]}>
         <Amount
           amountEgp={schedule.downPaymentEgp}
           caption={t(isSinglePayment ? 'schedule.inOnePayment' : 'schedule.downPayment')}
@@ -48,4 +48,4 @@ function Amount({ amountEgp, caption }: { amountEgp: number; caption: string }):
   );
 }
 
-const styles = StyleSheet.create({ amount: { flexGrow: 1 } });
+const styles = StyleSheet.create({ amounts: { columnGap: spacing.lg }, amount: { flexGrow: 1 } });

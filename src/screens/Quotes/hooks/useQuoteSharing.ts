@@ -76,10 +76,9 @@ export function useQuoteSharing(quote: QuoteDetail | undefined): QuoteSharing {
       onPress: sharePdf.mutate,
     },
     messageAction: quote && {
-      label: t('quote.messageOnWhatsApp'),
+      label: t('common.whatsApp'),
       icon: MessageCircle,
       variant: 'success',
-      size: 'compact',
       onPress: () => openWhatsApp(quote.clientPhone, buildQuoteMessage(quote, language)),
     },
     retryAssets,

@@ -4,14 +4,16 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
-import { Photo } from '@/components/Photo';
+import { Photo, Thumbnail } from '@/components/Photo';
 import { QueryView } from '@/components/QueryView';
 import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
 import { TextButton } from '@/components/TextButton';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useProject } from '@/queries/projects';
 
 const PHOTO_HEIGHT = 150;
 const CARD_HEIGHT = 214;
+const NARROW_CARD_HEIGHT = 70;
 
 interface VisitProjectCardProps {
   name: string;
@@ -26,18 +28,24 @@ export function VisitProjectCard({
   photoUrl,
   ...rowProps
 }: VisitProjectCardProps): ReactNode {
+  const isNarrowWindow = useIsNarrowWindow();
   return (
     <Card style={styles.card}>
-      <Photo url={photoUrl} style={styles.photo} />
-      <ListRow title={name} {...rowProps} />
+      {!isNarrowWindow && <Photo url={photoUrl} style={styles.photo} />}
+      <ListRow
+        title={name}
+        leading={isNarrowWindow && <Thumbnail url={photoUrl ?? null} size={44} />}
+        {...rowProps}
+      />
     </Card>
   );
 }
 
 export function VisitProjectSkeleton(): ReactNode {
+  const isNarrowWindow = useIsNarrowWindow();
   return (
     <Skeleton>
-      <SkeletonBlock height={CARD_HEIGHT} />
+      <SkeletonBlock height={isNarrowWindow ? NARROW_CARD_HEIGHT : CARD_HEIGHT} />
     </Skeleton>
   );
 }
