@@ -94,4 +94,7 @@ async def insert_new_units(
         literal(changed_at).label("updated_at"),
         *(staged_changes.c[name] for name in CSV_COLUMN_NAMES),
     ).where(staged_changes.c.unit_id.is_(None))
+    # A search reads the table for each uncommitted row that it meets in an index. In price order,
+    # rows that are adjacent in the search indexes share table pages.
+    new_units = new_units.order_by(staged_changes.c.price_egp)
     await session.execute(insert(Unit).from_select(new_units.selected_columns.keys(), new_units))
