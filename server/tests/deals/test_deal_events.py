@@ -4,9 +4,10 @@ import psycopg
 import pytest
 
 from moftah.realtime.service import NOTIFY_CHANNEL
-from tests.deals.api import list_notification_kinds, put_share
+from tests.deals.api import list_notification_kinds, post_stage, put_share
 from tests.factories.deals import create_deal, create_deal_split
 from tests.factories.members import create_member
+from tests.support.api import get_json
 
 EVENT_TIMEOUT_SECONDS = 10
 CHANGES = [
@@ -77,3 +78,23 @@ async def test_removed_partner_is_notified(admin_client, session, split):
     await admin_client.delete(f"/admin/deals/{split.deal_id}/splits/{split.member_id}")
 
     assert await list_notification_kinds(session, split.member_id) == ["deal_split_changed"]
+
+
+@pytest.mark.parametrize(
+    ("stage", "target_stage", "expected_title"),
+    [
+        ("eoi", "reservation", "Another deal reserved your client's unit"),
+        ("reservation", "cancelled", "The hold on your client's unit was released"),
+    ],
+)
+async def test_change_of_a_hold_notifies_another_member_with_an_eoi_on_the_unit(
+    client, session, sign_in, member, stage, target_stage, expected_title
+):
+    deal = await create_deal(session, owner_id=member.id, stage=stage)
+    other_member = await create_member(session)
+    other_deal = await create_deal(session, owner_id=other_member.id, unit_id=deal.unit_id)
+
+    await post_stage(client, deal.id, target_stage)
+
+    [notification] = (await get_json(await sign_in(other_member), "/notifications"))["items"]
+    assert (notification["title"], notification["refId"]) == (expected_title, str(other_deal.id))

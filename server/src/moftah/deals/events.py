@@ -5,8 +5,9 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from moftah.core.language import LocalizedText
-from moftah.deals.messages import build_change_notification, build_removal_notification
-from moftah.deals.models import Deal
+from moftah.deals.messages import build_brief_notification, build_change_notification
+from moftah.deals.models import Deal, DealStage
+from moftah.deals.records import select_deals
 from moftah.deals.rules import Actor
 from moftah.notifications.models import NotificationKind
 from moftah.notifications.service import notify_member
@@ -31,8 +32,29 @@ async def publish_removal(
 ) -> None:
     """Inform member_id, who no longer has a share in deal."""
     await emit_deal_updated(session, deal, [member_id])
-    content = build_removal_notification(deal, title=title)
+    content = build_brief_notification(
+        deal, kind=NotificationKind.DEAL_SPLIT_CHANGED, title=title, ref_id=None
+    )
     await notify_member(session, member_id=member_id, content=content)
+
+
+async def publish_hold_change(session: AsyncSession, deal: Deal, *, title: LocalizedText) -> None:
+    """Notify the other members with an eoi on the unit that deal has reserved or released."""
+    competing_deals = await session.scalars(
+        select_deals(
+            Deal.unit_id == deal.unit_id,
+            Deal.stage == DealStage.EOI,
+            Deal.owner_id != deal.owner_id,
+        )
+    )
+    for competing_deal in competing_deals.all():
+        content = build_brief_notification(
+            competing_deal,
+            kind=NotificationKind.DEAL_STAGE_CHANGED,
+            title=title,
+            ref_id=competing_deal.id,
+        )
+        await notify_member(session, member_id=competing_deal.owner_id, content=content)
 
 
 async def emit_deal_updated(session: AsyncSession, deal: Deal, member_ids: list[UUID]) -> None:

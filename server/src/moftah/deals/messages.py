@@ -1,5 +1,7 @@
 """The notifications of deals. They name no person, because they outlive an account's deletion."""
 
+from uuid import UUID
+
 from moftah.core.language import LocalizedText
 from moftah.deals.models import Deal, DealSplit, DealStage, PayoutStatus
 from moftah.notifications.models import NotificationKind
@@ -17,6 +19,12 @@ PAYOUT_TITLES = {
     PayoutStatus.INVOICED: LocalizedText(en="Payout invoiced", ar="صدرت فاتورة العمولة"),
     PayoutStatus.PAID: LocalizedText(en="Payout paid", ar="تم صرف العمولة"),
 }
+UNIT_HELD_TITLE = LocalizedText(
+    en="Another deal reserved your client's unit", ar="صفقة أخرى حجزت وحدة عميلك"
+)
+UNIT_RELEASED_TITLE = LocalizedText(
+    en="The hold on your client's unit was released", ar="أُلغي الحجز الآخر على وحدة عميلك"
+)
 PRICE_CHANGED_TITLE = LocalizedText(en="Sale price changed", ar="تغيّر سعر البيع")
 SHARE_ADDED_TITLE = LocalizedText(en="New split on a deal", ar="تقسيم جديد لعمولة صفقة")
 SHARE_CHANGED_TITLE = LocalizedText(en="Deal split changed", ar="تغيّر تقسيم العمولة")
@@ -38,22 +46,20 @@ def build_change_notification(
     deal: Deal, split: DealSplit, *, kind: NotificationKind, title: LocalizedText
 ) -> NotificationContent:
     """Return the notification for the member of split, with that member's amount."""
-    subject = format_deal(deal)
     if deal.stage is DealStage.CANCELLED:
-        body = LocalizedText(en=subject, ar=subject)
-    else:
-        body = LocalizedText(
-            en=f"Your share is EGP {split.amount_egp:,} on {subject}",
-            ar=f"نصيبك {split.amount_egp:,} ج.م في {subject}",
-        )
+        return build_brief_notification(deal, kind=kind, title=title, ref_id=deal.id)
+    subject = format_deal(deal)
+    body = LocalizedText(
+        en=f"Your share is EGP {split.amount_egp:,} on {subject}",
+        ar=f"نصيبك {split.amount_egp:,} ج.م في {subject}",
+    )
     return NotificationContent(kind=kind, ref_id=deal.id, title=title, body=body)
 
 
-def build_removal_notification(deal: Deal, *, title: LocalizedText) -> NotificationContent:
+def build_brief_notification(
+    deal: Deal, *, kind: NotificationKind, title: LocalizedText, ref_id: UUID | None
+) -> NotificationContent:
+    """Return a notification that names deal and no amount."""
     subject = format_deal(deal)
-    return NotificationContent(
-        kind=NotificationKind.DEAL_SPLIT_CHANGED,
-        ref_id=None,
-        title=title,
-        body=LocalizedText(en=subject, ar=subject),
-    )
+    body = LocalizedText(en=subject, ar=subject)
+    return NotificationContent(kind=kind, ref_id=ref_id, title=title, body=body)

@@ -12,7 +12,7 @@ from moftah.deals.errors import (
     StageOrderError,
     UnitHeldError,
 )
-from moftah.deals.events import publish_change
+from moftah.deals.events import publish_change, publish_hold_change
 from moftah.deals.locks import lock_unit
 from moftah.deals.models import Deal, DealStage, PayoutStatus
 from moftah.deals.rules import Actor
@@ -57,6 +57,7 @@ async def reserve_unit(
             "isSheetChangeConfirmed is required"
         )
     unit.hold_status = UnitStatus.RESERVED
+    await publish_hold_change(session, deal, title=messages.UNIT_HELD_TITLE)
     deal.payout_status = PayoutStatus.EXPECTED
     deal.reserved_at = get_now()
 
@@ -70,6 +71,7 @@ async def cancel_deal(
         raise DealPaidError(f"deal_id={deal.id} is paid, so only an admin can cancel it")
     if deal.stage is not DealStage.EOI:
         deal.unit.hold_status = None
+        await publish_hold_change(session, deal, title=messages.UNIT_RELEASED_TITLE)
     if deal.payout_status is not PayoutStatus.PAID:
         deal.payout_status = None
         await transfer_board_splits(session, deal, actor=actor)
