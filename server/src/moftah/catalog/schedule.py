@@ -11,7 +11,14 @@ from moftah.catalog.errors import (
     PlanHasNoBalanceError,
 )
 from moftah.catalog.models import UPFRONT_MONTHS, PaymentFrequency
-from moftah.catalog.schemas import ExtraPayment, Payment, PaymentKind, PaymentSchedule, PlanTerms
+from moftah.catalog.schemas import (
+    ExtraPayment,
+    Payment,
+    PaymentKind,
+    PaymentSchedule,
+    PlanAmounts,
+    PlanTerms,
+)
 from moftah.core.money import calculate_percentage
 
 MONTHS_PER_PERIOD = {
@@ -82,6 +89,18 @@ def get_rounding_order(extra: ExtraPayment) -> int:
     return 0 if extra.after_months <= UPFRONT_MONTHS else 2
 
 
+def calculate_plan_amounts(price_egp: int, terms: PlanTerms) -> PlanAmounts:
+    split = split_price(price_egp, terms)
+    return PlanAmounts(
+        total_egp=split.total_egp,
+        discount_egp=price_egp - split.total_egp,
+        down_payment_egp=split.down_payment_egp,
+        instalment_egp=split.instalment_egp,
+        instalment_count=split.instalment_count,
+        maintenance_egp=calculate_percentage(split.total_egp, terms.maintenance_pct),
+    )
+
+
 def calculate_schedule(
     *,
     price_egp: int,
@@ -117,12 +136,7 @@ def calculate_schedule(
     payments[-1].amount_egp += split.remainder_egp
 
     return PaymentSchedule(
-        total_egp=split.total_egp,
-        discount_egp=price_egp - split.total_egp,
-        down_payment_egp=split.down_payment_egp,
-        instalment_egp=split.instalment_egp,
-        instalment_count=split.instalment_count,
-        maintenance_egp=calculate_percentage(split.total_egp, terms.maintenance_pct),
+        **dict(calculate_plan_amounts(price_egp, terms)),
         payments=sorted(
             (payment for payment in payments if payment.amount_egp > 0),
             key=lambda payment: payment.due_date or date.max,

@@ -36,15 +36,12 @@ class ProjectReference(ApiModel):
     thumbnail_url: str | None
 
 
-class ProjectFacts(ProjectReference):
+class ProjectSummary(ProjectReference):
     district: str
     developer: DeveloperSummary
     commission_rate: Percent
     is_hot_launch: bool
     launched_at: datetime | None
-
-
-class ProjectSummary(ProjectFacts):
     starting_price_egp: int | None = Field(
         description="The lowest price of an available unit, or else the launch price."
     )

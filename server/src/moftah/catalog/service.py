@@ -9,14 +9,20 @@ from moftah.catalog.errors import ProjectInUseError, ProjectNameTakenError
 from moftah.catalog.models import Developer, PaymentPlan, Project
 from moftah.catalog.schedule import validate_plan_terms
 from moftah.catalog.schemas import DeveloperSummary, PlanSummary
+from moftah.core.columns import list_schema_columns
 from moftah.core.constraints import flush_changes
+from moftah.core.database import convert_to_dicts, fetch_rows
 from moftah.core.records import get_record
 from moftah.core.text import build_search_key
 
+SELECT_DEVELOPERS = select(*list_schema_columns(DeveloperSummary, Developer)).order_by(
+    Developer.search_key
+)
+
 
 async def list_developers(session: AsyncSession) -> list[DeveloperSummary]:
-    developers = await session.scalars(select(Developer).order_by(Developer.search_key))
-    return [DeveloperSummary.model_validate(developer) for developer in developers]
+    rows = await fetch_rows(session, SELECT_DEVELOPERS)
+    return [DeveloperSummary.model_validate(fields) for fields in convert_to_dicts(rows)]
 
 
 async def list_cities(session: AsyncSession) -> list[str]:

@@ -1,8 +1,18 @@
 """The work that waits for an admin, for the console's Overview."""
 
 from datetime import datetime
+from functools import cache
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, func, literal, select, union_all
+from sqlalchemy import (
+    ColumnElement,
+    CompoundSelect,
+    SQLColumnExpression,
+    bindparam,
+    func,
+    literal,
+    select,
+    union_all,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from moftah.applications.models import REVIEW_PERIOD, Application, ApplicationStatus
@@ -24,9 +34,10 @@ PROBLEM_HEALTH_VALUES = [
 QueueDefinition = tuple[SQLColumnExpression[datetime | None], ColumnElement[bool]]
 
 
-async def get_queues(session: AsyncSession) -> AdminQueues:
+@cache
+def select_queues() -> CompoundSelect[str, int, datetime | None]:
     is_pending = Application.status == ApplicationStatus.PENDING
-    is_overdue = Application.submitted_at < get_now() - REVIEW_PERIOD
+    is_overdue = Application.submitted_at < bindparam("overdue_time")
     sources = select_sources().subquery().c
     definitions: dict[str, QueueDefinition] = {
         "applications": (Application.submitted_at, is_pending),
@@ -48,7 +59,11 @@ async def get_queues(session: AsyncSession) -> AdminQueues:
         ).where(condition)
         for name, (time_column, condition) in definitions.items()
     ]
-    rows = await session.execute(union_all(*statements))
+    return union_all(*statements)
+
+
+async def get_queues(session: AsyncSession) -> AdminQueues:
+    rows = await session.execute(select_queues(), {"overdue_time": get_now() - REVIEW_PERIOD})
     return AdminQueues.model_validate({row.name: row for row in rows})
 
 

@@ -38,6 +38,7 @@ class Unit(Entity):
     __table_args__ = (
         UniqueConstraint("project_id", "code"),
         CheckConstraint("price_egp > 0 AND area_m2 > 0", name="positive_price_and_area"),
+        Index(None, "source_id", "is_listed"),
         build_search_index("ix_units_price", "price_egp", "id"),
         build_search_index("ix_units_area", "area_m2", "id"),
         build_search_index("ix_units_price_per_m2", "price_per_m2_egp", "id"),
@@ -54,7 +55,7 @@ class Unit(Entity):
 
     project_id: Mapped[UUID] = mapped_column(ForeignKey("projects.id"))
     # The sheet source that listed the unit last.
-    source_id: Mapped[UUID | None] = mapped_column(ForeignKey("sheet_sources.id"), index=True)
+    source_id: Mapped[UUID | None] = mapped_column(ForeignKey("sheet_sources.id"))
     code: Mapped[str]
     search_key: Mapped[str]
     type: Mapped[UnitType | None]

@@ -21,6 +21,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from moftah.catalog.models import Developer, Project
 from moftah.catalog.payout import calculate_payout
 from moftah.catalog.search import split_search_terms
+from moftah.catalog.service import SELECT_DEVELOPERS
 from moftah.core.database import AnySelect, convert_to_dicts, fetch_rows
 from moftah.core.models import JsonObject
 from moftah.core.pagination import (
@@ -75,9 +76,6 @@ SELECT_UNIT_SUMMARIES = select(
     Project.commission_rate,
     Project.photo_ids[1].label("cover_photo_id"),
 ).join(Unit.project)
-SELECT_DEVELOPERS = select(Developer.id, Developer.name, Developer.last_synced_at).order_by(
-    Developer.search_key
-)
 SELECT_DEVELOPERS_BY_ID = SELECT_DEVELOPERS.where(
     Developer.id == any_(bindparam("developer_ids", type_=ARRAY(Uuid)))
 )

@@ -6,7 +6,7 @@ from sqlalchemy.orm import joinedload
 
 from moftah.catalog.models import Project
 from moftah.catalog.payout import calculate_payout
-from moftah.catalog.schedule import calculate_schedule
+from moftah.catalog.schedule import calculate_plan_amounts, calculate_schedule
 from moftah.catalog.schemas import DeveloperSummary, PaymentSchedule, PlanTerms, PricedPlan
 from moftah.catalog.service import list_plans
 from moftah.core.clock import get_cairo_date
@@ -76,7 +76,8 @@ async def get_unit_detail(session: AsyncSession, *, unit_id: UUID) -> UnitDetail
             sale_price_egp=unit.price_egp, commission_rate=project.commission_rate
         ),
         payment_plans=[
-            PricedPlan(**dict(plan), **dict(calculate_unit_schedule(unit, plan))) for plan in plans
+            PricedPlan(**dict(plan), **dict(calculate_plan_amounts(unit.price_egp, plan)))
+            for plan in plans
         ],
     )
 

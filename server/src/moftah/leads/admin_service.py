@@ -4,14 +4,14 @@ has_active_records is a condition, correlated to Lead, for an active CIL, deal o
 builds it, because those records belong to higher domains.
 """
 
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, and_, select
+from sqlalchemy import ColumnElement, and_, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import contains_eager
 
 from moftah.core.clock import get_now
+from moftah.core.columns import select_reference
+from moftah.core.database import AnyRow, AnySelect
 from moftah.core.pagination import Page, fetch_page
 from moftah.core.records import get_record
 from moftah.leads.admin_schemas import (
@@ -28,29 +28,26 @@ from moftah.leads.errors import (
 )
 from moftah.leads.messages import build_assignment_notification, build_unassignment_notification
 from moftah.leads.models import Lead, LeadSource, LeadStatus
-from moftah.leads.schemas import LeadSummary
-from moftah.leads.service import build_filter_conditions, insert_lead
+from moftah.leads.service import SUMMARY_COLUMNS, build_filter_conditions, insert_lead
+from moftah.members.models import Member
 from moftah.members.schemas import MemberReference
 from moftah.members.service import lock_active_member
 from moftah.notifications.service import notify_member
 
+LEAD_COLUMNS = [
+    *SUMMARY_COLUMNS,
+    Lead.received_at,
+    select_reference(MemberReference, Member, Lead.owner_id).label("owner"),
+]
 
-def select_leads(has_active_records: ColumnElement[bool]) -> Select[Lead, bool]:
+
+def select_leads(has_active_records: ColumnElement[bool]) -> AnySelect:
     can_reassign = and_(Lead.source == LeadSource.ASSIGNED, ~has_active_records)
-    return (
-        select(Lead, can_reassign.label("can_reassign"))
-        .join(Lead.owner)
-        .options(contains_eager(Lead.owner))
-    )
+    return select(*LEAD_COLUMNS, can_reassign.label("can_reassign"))
 
 
-def build_summary(row: Row[*tuple[Any, ...]]) -> AdminLeadSummary:
-    return AdminLeadSummary(
-        **dict(LeadSummary.model_validate(row.Lead)),
-        owner=MemberReference.model_validate(row.Lead.owner),
-        received_at=row.Lead.received_at,
-        can_reassign=row.can_reassign,
-    )
+def build_summary(row: AnyRow) -> AdminLeadSummary:
+    return AdminLeadSummary.model_validate(row._asdict())
 
 
 async def get_lead_summary(

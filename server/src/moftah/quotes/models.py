@@ -5,7 +5,6 @@ from sqlalchemy import ForeignKey, Identity, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from moftah.core.models import Entity, InsertTimeColumn, JsonObject
-from moftah.media.urls import build_media_url
 
 
 class Quote(Entity):
@@ -35,7 +34,3 @@ class Quote(Entity):
         ForeignKey("media_files.id", ondelete="SET NULL"), index=True
     )
     created_at: Mapped[InsertTimeColumn]
-
-    @property
-    def pdf_url(self) -> str | None:
-        return build_media_url(self.pdf_id) if self.pdf_id else None

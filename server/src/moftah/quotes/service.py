@@ -1,26 +1,27 @@
 from hashlib import sha256
-from typing import Any
 from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import Row, Select, func, or_, select
+from sqlalchemy import BigInteger, case, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import defer, load_only
 
+from moftah.catalog.columns import THUMBNAIL_URL
 from moftah.catalog.models import PaymentPlan, Project
-from moftah.catalog.schemas import PaymentSchedule, PlanSummary, PricedPlan
+from moftah.catalog.schemas import PlanSummary, PricedPlan
+from moftah.core.database import AnyRow
 from moftah.core.errors import RecordNotFoundError
 from moftah.core.pagination import Page, fetch_page
 from moftah.core.records import get_record
 from moftah.core.text import build_search_key
-from moftah.inventory.enums import UnitStatus
 from moftah.inventory.models import Unit
+from moftah.inventory.projects import IS_AVAILABLE
 from moftah.inventory.schemas import UnitFacts
 from moftah.inventory.service import calculate_unit_schedule, get_unit, require_available_unit
 from moftah.leads.models import Lead
 from moftah.leads.service import get_own_lead
 from moftah.media.models import MediaPurpose
 from moftah.media.service import require_upload
+from moftah.media.urls import build_media_url
 from moftah.quotes.models import Quote
 from moftah.quotes.schemas import (
     QuoteCreate,
@@ -30,6 +31,28 @@ from moftah.quotes.schemas import (
     QuoteQuery,
     QuoteSnapshot,
     QuoteSummary,
+)
+
+QUOTED_PRICE = Quote.snapshot["unit"]["price_egp"].as_string().cast(BigInteger)
+UNIT_CHANGE = case(
+    (~IS_AVAILABLE, QuotedUnitChange.UNAVAILABLE.value),
+    (Unit.price_egp != QUOTED_PRICE, QuotedUnitChange.REPRICED.value),
+)
+SELECT_QUOTES = (
+    select(
+        Quote.id,
+        Quote.number,
+        Quote.lead_id,
+        Quote.unit_id,
+        Quote.plan_id,
+        Quote.pdf_id,
+        Quote.snapshot,
+        Quote.created_at,
+        THUMBNAIL_URL.label("thumbnail_url"),
+        UNIT_CHANGE.label("unit_change"),
+    )
+    .join(Unit, Unit.id == Quote.unit_id)
+    .join(Unit.project)
 )
 
 
@@ -110,22 +133,10 @@ async def delete_own_quote(session: AsyncSession, *, quote_id: UUID, member_id: 
     await session.delete(await lock_own_quote(session, quote_id=quote_id, member_id=member_id))
 
 
-def select_own_quotes(member_id: UUID) -> Select[Quote, Unit, Project]:
-    return (
-        select(Quote, Unit, Project)
-        .join(Unit, Unit.id == Quote.unit_id)
-        .join(Project, Project.id == Unit.project_id)
-        .where(Quote.member_id == member_id)
-        .options(
-            load_only(Unit.price_egp, Unit.status, Unit.is_listed), load_only(Project.photo_ids)
-        )
-    )
-
-
 async def list_own_quotes(
     session: AsyncSession, *, member_id: UUID, query: QuoteQuery
 ) -> Page[QuoteSummary]:
-    statement = select_own_quotes(member_id).options(defer(Quote.schedule))
+    statement = SELECT_QUOTES.where(Quote.member_id == member_id)
     if search_key := build_search_key(query.search_query or ""):
         reference_key = func.concat("q", Quote.number)
         statement = statement.where(
@@ -143,43 +154,30 @@ async def list_own_quotes(
 
 async def get_own_quote(session: AsyncSession, *, quote_id: UUID, member_id: UUID) -> QuoteDetail:
     result = await session.execute(
-        select_own_quotes(member_id)
-        .add_columns(Lead.phone)
+        SELECT_QUOTES.add_columns(
+            Quote.schedule,
+            Quote.synced_at,
+            Project.photo_ids[1].label("cover_photo_id"),
+            Lead.phone,
+        )
         .outerjoin(Lead, (Lead.id == Quote.lead_id) & (Lead.owner_id == member_id))
-        .where(Quote.id == quote_id)
+        .where(Quote.id == quote_id, Quote.member_id == member_id)
     )
     row = result.one_or_none()
     if row is None:
         raise RecordNotFoundError(Quote, quote_id)
     return QuoteDetail(
         **dict(build_quote_summary(row)),
-        schedule=PaymentSchedule.model_validate(row.Quote.schedule),
-        synced_at=row.Quote.synced_at,
-        photo_url=next(iter(row.Project.photos), None),
+        schedule=row.schedule,
+        synced_at=row.synced_at,
+        photo_url=build_media_url(row.cover_photo_id) if row.cover_photo_id else None,
         client_phone=row.phone,
     )
 
 
-def build_quote_summary(row: Row[*tuple[Any, ...]]) -> QuoteSummary:
-    quote: Quote = row.Quote
-    snapshot = QuoteSnapshot.model_validate(quote.snapshot)
+def build_quote_summary(row: AnyRow) -> QuoteSummary:
     return QuoteSummary(
-        **dict(snapshot),
-        id=quote.id,
-        number=quote.number,
-        lead_id=quote.lead_id,
-        unit_id=quote.unit_id,
-        plan_id=quote.plan_id,
-        pdf_url=quote.pdf_url,
-        thumbnail_url=row.Project.thumbnail_url,
-        unit_change=detect_unit_change(quoted_unit=snapshot.unit, live_unit=row.Unit),
-        created_at=quote.created_at,
+        **row._asdict(),
+        **row.snapshot,
+        pdf_url=build_media_url(row.pdf_id) if row.pdf_id else None,
     )
-
-
-def detect_unit_change(*, quoted_unit: QuotedUnit, live_unit: Unit) -> QuotedUnitChange | None:
-    if not live_unit.is_listed or live_unit.status is not UnitStatus.AVAILABLE:
-        return QuotedUnitChange.UNAVAILABLE
-    if live_unit.price_egp != quoted_unit.price_egp:
-        return QuotedUnitChange.REPRICED
-    return None

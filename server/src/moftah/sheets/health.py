@@ -1,10 +1,11 @@
 """Sources as the console lists them, with their health and latest run."""
 
 from datetime import timedelta
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, case, func, select
+from sqlalchemy import DateTime, Select, bindparam, case, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -23,6 +24,7 @@ from moftah.sheets.schemas import (
 )
 
 STALE_AGE = timedelta(hours=24)
+STALE_TIME = bindparam(None, callable_=lambda: get_now() - STALE_AGE, type_=DateTime(timezone=True))
 ATTENTION_HEALTH_VALUES = (
     SheetSourceHealth.NEEDS_REVIEW,
     SheetSourceHealth.NEEDS_MAPPING,
@@ -31,6 +33,7 @@ ATTENTION_HEALTH_VALUES = (
 LATEST_RUN = aliased(SheetRun, name="latest_run")
 
 
+@cache
 def select_sources() -> Select[*tuple[Any, ...]]:
     """Return a query whose columns are the fields of SheetSourceSummary."""
     latest_run_id = (
@@ -51,7 +54,7 @@ def select_sources() -> Select[*tuple[Any, ...]]:
             (LATEST_RUN.status == SheetRunStatus.APPLIED) & (LATEST_RUN.unknown_value_count > 0),
             SheetSourceHealth.NEEDS_MAPPING.value,
         ),
-        (SheetSource.last_synced_at < get_now() - STALE_AGE, SheetSourceHealth.STALE.value),
+        (SheetSource.last_synced_at < STALE_TIME, SheetSourceHealth.STALE.value),
         else_=SheetSourceHealth.HEALTHY.value,
     )
     return (
