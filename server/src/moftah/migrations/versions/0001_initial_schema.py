@@ -868,7 +868,9 @@ def upgrade() -> None:
         postgresql_using="gin",
         postgresql_ops={"search_key": "gin_trgm_ops"},
     )
-    op.create_index(op.f("ix_units_source_id"), "units", ["source_id"], unique=False)
+    op.create_index(
+        op.f("ix_units_source_id_is_listed"), "units", ["source_id", "is_listed"], unique=False
+    )
     op.create_index(
         "ix_units_type",
         "units",
