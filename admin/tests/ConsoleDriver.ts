@@ -25,6 +25,11 @@ export class ConsoleDriver {
     await this.page.goto(`${this.serverUrl}/console${path}`);
   }
 
+  /** Makes the page reload its data, as it does when an admin returns to the tab. */
+  async refocusWindow(): Promise<void> {
+    await this.page.evaluate(() => window.dispatchEvent(new Event('visibilitychange')));
+  }
+
   getRow(text: string): Locator {
     return this.page.getByRole('row').filter({ hasText: text });
   }

@@ -61,7 +61,23 @@ test('a deactivated admin is signed out at the next request', async ({ admin, ot
 
   await admin.chooseAction('Test Admin', 'Deactivate');
   await admin.submitDialog('Deactivate');
-  await otherAdmin.page.evaluate(() => window.dispatchEvent(new Event('visibilitychange')));
+  await otherAdmin.refocusWindow();
 
   await expect(otherAdmin.page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+});
+
+test('a changed password signs in', async ({ admin, page, context }) => {
+  await admin.openPage('/');
+  await admin.chooseAction('your account', 'Change password');
+  await admin.submitDialog('Change password', {
+    'Current password': PASSWORD,
+    'New password': 'another-password',
+  });
+  await context.clearCookies();
+  await page.reload();
+
+  await admin.fillFields({ Email: ADMIN_EMAIL, Password: 'another-password' }, admin.main);
+  await admin.pressButton('Sign in');
+
+  await expect(page.getByRole('heading', { name: 'Overview' })).toBeVisible();
 });

@@ -92,15 +92,18 @@ test('a failed sync appears on Overview with its cause', async ({ admin, sheetHo
   await expect(admin.getRow('Orbit')).toContainText(/Failing.*404/);
 });
 
-test('a new file previews its price changes', async ({ admin }) => {
+test('a new file previews its price changes first', async ({ admin }) => {
   await uploadSheet(admin, [UNIT_ROW]);
   await applyImport(admin);
   await admin.followLink('Orbit');
 
   await admin.pressButton('New file');
-  await submitFile(admin, ['Lotus Park,B-204,145,5000000,Available']);
+  await submitFile(admin, [
+    'Lotus Park,A-101,90,3000000,Available',
+    'Lotus Park,B-204,145,5000000,Available',
+  ]);
 
-  await expect(admin.getRow('B-204').getByRole('cell')).toHaveText([
+  await expect(admin.getRow('Lotus Park').first().getByRole('cell')).toHaveText([
     'B-204',
     'Lotus Park',
     '+4.2%',
@@ -144,4 +147,28 @@ test('maps an unknown status', async ({ admin, server }) => {
   expect((await listUnits({}, requestOptions)).items).toMatchObject([
     { code: 'B-204', status: 'available' },
   ]);
+});
+
+test('renaming a sheet keeps its link', async ({ admin, sheetHost, page }) => {
+  await addLink(admin, sheetHost.url);
+  await admin.getRow('B-204').waitFor();
+  await admin.followLink('Orbit');
+
+  await admin.chooseAction('Availability', 'Edit sheet');
+  await admin.submitDialog('Save', { 'Sheet name': 'Phase 2' });
+
+  await page.getByRole('heading', { name: 'Phase 2' }).waitFor();
+  await expect(admin.main).toContainText(sheetHost.url);
+});
+
+test('retiring a sheet unlists its units', async ({ admin, server, sheetHost }) => {
+  const { requestOptions } = await server.createMemberSession();
+  await addLink(admin, sheetHost.url);
+  await admin.main.getByText('Applied 1 unit').waitFor();
+  await admin.followLink('Orbit');
+
+  await admin.chooseAction('Availability', 'Retire sheet');
+  await admin.submitDialog('Retire sheet');
+
+  expect((await listUnits({}, requestOptions)).items).toEqual([]);
 });

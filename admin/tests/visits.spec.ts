@@ -42,3 +42,22 @@ test('records the attendance of a past visit', async ({ admin, server }) => {
 
   await expect(admin.getRow('Test Client')).toContainText('Attended');
 });
+
+test('the slot form repeats its date in words', async ({ admin }) => {
+  await admin.openPage('/visits');
+  await admin.pressButton('Add slots');
+
+  await admin.fillFields({ Date: '2030-03-04' });
+
+  await expect(admin.dialog.getByLabel('Date')).toHaveAccessibleDescription('Monday 4 March 2030');
+});
+
+test('changes the seats of a slot', async ({ admin, server }) => {
+  const slot = await server.callFactory('visits/create_visit_slot');
+  await admin.openPage(`/visits/${slot.id}`);
+
+  await admin.pressButton('Edit slot');
+  await admin.submitDialog('Save', { Seats: '12' });
+
+  await expect(admin.main).toContainText('0 of 12 seats booked');
+});

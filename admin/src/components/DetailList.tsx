@@ -10,7 +10,10 @@ export function DetailList({ details }: { details: Record<string, ReactNode> }):
         .map(([label, value]) => (
           <DataList.Item key={label}>
             <DataList.ItemLabel>{label}</DataList.ItemLabel>
-            <DataList.ItemValue fw={500} style={{ overflowWrap: 'anywhere' }}>
+            <DataList.ItemValue
+              fw={500}
+              style={{ overflowWrap: 'anywhere', whiteSpace: 'pre-line' }}
+            >
               <bdi>{value}</bdi>
             </DataList.ItemValue>
           </DataList.Item>

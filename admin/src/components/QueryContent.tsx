@@ -1,4 +1,4 @@
-import { Button, SimpleGrid, Skeleton, Stack } from '@mantine/core';
+import { Alert, Button, SimpleGrid, Skeleton, Stack } from '@mantine/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { CloudAlert } from 'lucide-react';
 import type { ReactElement, ReactNode } from 'react';
@@ -18,7 +18,18 @@ export function QueryContent<Data>({
   skeleton = <PageSkeleton />,
   children,
 }: QueryContentProps<Data>): ReactNode {
-  if (query.data !== undefined) return children(query.data);
+  if (query.data !== undefined) {
+    return (
+      <>
+        {query.isRefetchError && (
+          <Alert color="yellow" radius={0} mb="sm">
+            This may be out of date. {getErrorMessage(query.error)}
+          </Alert>
+        )}
+        {children(query.data)}
+      </>
+    );
+  }
   if (!query.isError) {
     return (
       <div role="status" aria-label="Loading">

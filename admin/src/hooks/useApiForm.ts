@@ -12,6 +12,11 @@ export type Draft<Body> = { [Field in keyof Body]: Body[Field] | null };
 interface ApiFormOptions<Body, Result> {
   initialValues: Draft<NoInfer<Body>>;
   sendRequest: (body: Body) => Promise<Result>;
+  /**
+   * Reloads the record under edit. A request replaces the whole record, so the unedited fields are
+   * sent with their current values, which another admin may have changed since the page loaded.
+   */
+  fetchRecord?: () => Promise<Partial<Draft<NoInfer<Body>>>>;
   /** Checks what the server cannot, such as a file before its upload. */
   validate?: (values: Draft<NoInfer<Body>>) => FormErrors;
   successMessage?: string;
@@ -22,7 +27,8 @@ interface ApiFormOptions<Body, Result> {
 
 export interface FormSubmission {
   submitForm: () => void;
-  isPending: boolean;
+  /** Stays true after a success, so that a closing dialog cannot be submitted again. */
+  isSubmitting: boolean;
   /** The message of a failure that belongs to no field. */
   errorMessage: string | null;
 }
@@ -40,12 +46,14 @@ export function buildRequestBody<Body>(values: object): Body {
 export function useApiForm<Body extends object, Result>({
   initialValues,
   sendRequest,
+  fetchRecord,
   validate,
   successMessage,
   onSuccess,
   conflictFields = {},
 }: ApiFormOptions<Body, Result>): ApiForm<Body> {
   const form = useForm<Draft<Body>>({ initialValues, validate });
+  const [isSubmitting, setIsSubmitting] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   function listFieldErrors(error: Error): FieldError[] {
@@ -54,28 +62,35 @@ export function useApiForm<Body extends object, Result>({
     return field ? [{ field, code, detail: error.message }] : getFieldErrors(error);
   }
 
-  const { mutate, isPending } = useMutation({
-    mutationFn: (values: Draft<Body>) => sendRequest(buildRequestBody(values)),
-    onMutate: () => setErrorMessage(null),
-    onSuccess: (result, values) => {
-      form.clearErrors();
-      form.resetDirty(values);
+  async function sendValues(values: Draft<Body>): Promise<Result> {
+    if (!fetchRecord) return sendRequest(buildRequestBody(values));
+    const edits = Object.entries(values).filter(([field]) => form.isDirty(field));
+    const record = await fetchRecord();
+    return sendRequest(buildRequestBody({ ...record, ...Object.fromEntries(edits) }));
+  }
+
+  const { mutate } = useMutation({
+    mutationFn: sendValues,
+    onSuccess: (result) => {
       if (successMessage) showSuccess(successMessage);
       onSuccess?.(result);
     },
     onError: (error) => {
+      setIsSubmitting(false);
       const fieldErrors = listFieldErrors(error).filter(({ field }) => form.getInputNode(field));
       form.setErrors(
         Object.fromEntries(fieldErrors.map((item) => [item.field, getFieldErrorMessage(item)])),
       );
-      if (fieldErrors[0]) form.getInputNode(fieldErrors[0].field)?.focus();
-      else setErrorMessage(getErrorMessage(error));
+      if (fieldErrors.length === 0) setErrorMessage(getErrorMessage(error));
     },
   });
 
   function submitForm(): void {
-    if (!isPending && !form.validate().hasErrors) mutate(form.getValues());
+    if (isSubmitting || form.validate().hasErrors) return;
+    setIsSubmitting(true);
+    setErrorMessage(null);
+    mutate(form.getValues());
   }
 
-  return { ...form, submitForm, isPending, errorMessage };
+  return { ...form, submitForm, isSubmitting, errorMessage };
 }

@@ -6,17 +6,18 @@ import {
 } from '@tanstack/react-query';
 import { useLocation, useSearchParams } from 'react-router';
 
-const PAGE_SIZE = 25;
-const REFETCH_INTERVAL_MS = 30_000;
+import { REFETCH_INTERVAL_MS } from '../lib/queryClient';
 
-export interface Page<Item> {
+const PAGE_SIZE = 25;
+
+interface ListPage<Item> {
   items: Item[];
   nextCursor: string | null;
 }
 
 interface PagedListOptions<Item, Params> {
   queryKey: QueryKey;
-  fetchPage: (params: Params) => Promise<Page<Item>>;
+  fetchPage: (params: Params) => Promise<ListPage<Item>>;
   /** Applied where the URL does not name the filter. An empty value in the URL removes one. */
   defaultFilters?: Record<string, string>;
   getRefetchInterval?: (items: Item[]) => number | undefined;
@@ -37,7 +38,7 @@ export interface ListPaging {
 }
 
 export interface PagedList<Item, Params> extends ListFilters<Params>, ListPaging {
-  query: UseQueryResult<Page<Item>>;
+  query: UseQueryResult<ListPage<Item>>;
 }
 
 /**
@@ -83,7 +84,7 @@ export function usePagedList<Item, Params>({
   return {
     query,
     filters,
-    hasCustomFilters: Boolean(cursor) || Object.values(urlFilters).some(Boolean),
+    hasCustomFilters: Object.values(urlFilters).some(Boolean),
     setFilter,
     clearFilters: () => setSearchParams({}),
     pageNumber: visitedCursors[0] === '' ? visitedCursors.length : null,

@@ -1,6 +1,8 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useParams } from 'react-router';
 
+import { REFETCH_INTERVAL_MS } from '../lib/queryClient';
+
 /** Loads the record that the route's `:id` names. */
 export function useRouteRecord<Data>(
   resourceName: string,
@@ -11,6 +13,7 @@ export function useRouteRecord<Data>(
   return useQuery<Data>({
     queryKey: [resourceName, id],
     queryFn: () => fetchRecord(id),
-    refetchInterval: ({ state }) => (state.data ? getRefetchInterval?.(state.data) : undefined),
+    refetchInterval: ({ state }) =>
+      (state.data && getRefetchInterval?.(state.data)) ?? REFETCH_INTERVAL_MS,
   });
 }

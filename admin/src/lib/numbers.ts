@@ -31,7 +31,7 @@ export function formatCount(count: number, noun: string): string {
 export function parseNumber(text: string): number | undefined {
   const normalizedText = text
     .replace(/[٠-٩۰-۹]/g, (digit) => String(ARABIC_DIGITS.indexOf(digit) % 10))
-    .replace(/[٬،]/g, ',')
+    .replace(/[٬،]|(?<=\d)\s(?=\d)/g, ',')
     .replace('٫', '.')
     .replace(/EGP|[%٪\s\p{Cf}]/giu, '');
   return NUMBER_PATTERN.test(normalizedText)

@@ -2,6 +2,8 @@ import { getErrorCode, getErrorStatus } from '@moftah/api-client';
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 
 export const SESSION_QUERY_KEY = ['session'];
+/** How often an open list or record picks up the changes of members and other admins. */
+export const REFETCH_INTERVAL_MS = 30_000;
 
 const MAX_RETRY_COUNT = 1;
 

@@ -14,6 +14,7 @@ import type { OptionSource } from '../components/forms/RemoteSelect';
 import { getUnitStatusLabel, MEMBER_TYPE_LABELS } from '../lib/labels';
 import { formatEgp } from '../lib/numbers';
 import { formatPhone } from '../lib/phone';
+import { joinPhrases } from '../lib/text';
 
 export const developerOptions: OptionSource = {
   queryKey: ['developers'],
@@ -32,7 +33,7 @@ export function buildProjectOptions(developerId?: string | null): OptionSource {
       return items.map(({ id, name, developer, city }) => ({
         value: id,
         label: name,
-        description: `${developer.name} · ${city}`,
+        description: joinPhrases(developer.name, city),
       }));
     },
     getLabel: async (id) => (await getAdminProject(id)).name,
@@ -81,7 +82,7 @@ export function buildUnitOptions(projectId: string | null): OptionSource {
       return items.map((unit) => ({
         value: unit.id,
         label: unit.code,
-        description: `${formatEgp(unit.priceEgp)} · ${getUnitStatusLabel(unit).text}`,
+        description: joinPhrases(formatEgp(unit.priceEgp), getUnitStatusLabel(unit).text),
       }));
     },
   };

@@ -22,7 +22,13 @@ export function Shell({ admin }: { admin: AdminProfile }): ReactElement {
       </Button>
       <AppShell.Header hiddenFrom="md">
         <Group h="100%" px="sm">
-          <Burger size="sm" aria-label="Menu" opened={isMenuOpen} onClick={menu.toggle} />
+          <Burger
+            size="sm"
+            aria-label="Menu"
+            aria-expanded={isMenuOpen}
+            opened={isMenuOpen}
+            onClick={menu.toggle}
+          />
           <Brand />
         </Group>
       </AppShell.Header>

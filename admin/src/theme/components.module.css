@@ -18,6 +18,10 @@
   overflow: visible;
 }
 
+.input:focus-within {
+  box-shadow: 0 0 0 3px color-mix(in srgb, var(--input-bd) 20%, transparent);
+}
+
 .inputLabel {
   margin-bottom: 0.25rem;
   font-weight: 500;

@@ -40,6 +40,7 @@ export const theme = createTheme({
     Alert: { classNames: { root: classes.alert } },
     Anchor: { defaultProps: { size: 'sm' } },
     Badge: { classNames: { root: classes.badge, label: classes.badgeLabel } },
+    Input: { classNames: { input: classes.input } },
     InputWrapper: {
       defaultProps: { inputWrapperOrder: ['label', 'input', 'description', 'error'] },
       classNames: { label: classes.inputLabel },

@@ -13,6 +13,9 @@ class ScreenshotDriver extends ConsoleDriver {
       isLoading ? 1 : 0,
       { timeout: 30_000 },
     );
+    await this.page.waitForFunction(() =>
+      [...document.images].every((image) => image.complete || image.y > innerHeight),
+    );
     await this.page.waitForTimeout(ANIMATION_TIMEOUT_MS);
     await this.page.screenshot({ path: `screenshots/console/${name}.png` });
   }
@@ -29,6 +32,13 @@ class ScreenshotDriver extends ConsoleDriver {
 
   async captureDialog(buttonName: string, name: string): Promise<void> {
     await this.pressButton(buttonName);
+    await this.captureScreen(name);
+    await this.pressButton('Close', this.dialog);
+  }
+
+  async captureMenuDialog(actionName: string, name: string, scope = this.main): Promise<void> {
+    await scope.getByRole('button', { name: 'Actions for' }).first().click();
+    await this.page.getByRole('menuitem', { name: actionName }).click();
     await this.captureScreen(name);
     await this.pressButton('Close', this.dialog);
   }
@@ -52,6 +62,7 @@ scenario('queues', async ({ admin }) => {
   await admin.captureFirstRecord('application');
   await admin.captureDialog('Reject', 'application-rejection');
   await admin.captureSection('CILs');
+  await admin.captureDialog('Approve', 'cil-approval');
   await admin.captureSection('Payouts');
   await admin.captureDialog('Mark paid', 'payout-payment');
 });
@@ -62,15 +73,18 @@ scenario('sheets', async ({ admin }) => {
   await admin.captureDialog('Upload file', 'sheet-upload');
   await admin.openSection('Overview');
   await admin.captureFirstRecord('sheet');
+  await admin.captureMenuDialog('Edit sheet', 'sheet-form');
   await admin.openSection('Overview');
   await admin.followLink(/^Review$/, admin.getRow('Needs review'));
   await admin.captureScreen('sheet-import');
+  await admin.captureDialog('Create', 'sheet-project-form');
   await admin.main.getByText('Saved choices').scrollIntoViewIfNeeded();
   await admin.captureScreen('sheet-import-row-errors');
 });
 
 scenario('catalog', async ({ admin, page }) => {
   await admin.captureSection('Developers');
+  await admin.captureMenuDialog('Edit', 'developer-form');
   await admin.captureSection('Projects');
   await admin.captureFirstRecord('project');
   await admin.captureDialog('Edit details', 'project-form');
@@ -86,6 +100,8 @@ scenario('catalog', async ({ admin, page }) => {
   await admin.captureSection('Visits');
   await admin.captureDialog('Add slots', 'visit-slot-form');
   await admin.captureFirstRecord('visit-slot', '3 of 5');
+  await admin.captureDialog('Edit slot', 'visit-slot-edit');
+  await admin.captureDialog('Cancel slot', 'visit-slot-cancellation');
 });
 
 scenario('network', async ({ admin }) => {
@@ -93,11 +109,15 @@ scenario('network', async ({ admin }) => {
   await admin.captureFirstRecord('member', 'Nour Salem');
   await admin.captureSection('Leads');
   await admin.captureDialog('Assign a lead', 'lead-form');
+  await admin.captureDialog('Reassign', 'lead-reassignment');
   await admin.captureSection('Deals');
   await admin.captureDialog('Create deal', 'deal-form');
   await admin.captureFirstRecord('deal', 'Invoiced');
   await admin.captureSection('Co-broke board');
+  await admin.followLink('Open deal');
+  await admin.captureMenuDialog('Correct share', 'deal-share-form', admin.getRow('partner'));
   await admin.captureSection('Admins');
+  await admin.captureDialog('Add admin', 'admin-form');
   await admin.captureSection('Audit log');
 });
 
@@ -111,6 +131,10 @@ scenario('states', async ({ admin, page, context }) => {
   await admin.captureScreen('state-field-errors');
   await admin.pressButton('Cancel', admin.dialog);
 
+  await page.route('**/admin/members*', (route) => route.abort());
+  await admin.refocusWindow();
+  await admin.main.getByText('out of date').waitFor();
+  await admin.captureScreen('state-out-of-date');
   await page.route('**/admin/leads*', () => {});
   await admin.openSection('Leads');
   await admin.captureScreen('state-loading', { isLoading: true });

@@ -1,7 +1,7 @@
 import { Button, Group, type ModalProps } from '@mantine/core';
 import { randomId, useWindowEvent } from '@mantine/hooks';
 import { modals } from '@mantine/modals';
-import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { Fragment, type ReactElement, type ReactNode, useEffect } from 'react';
 
 import type { FormSubmission } from '../../hooks/useApiForm';
 import { Form } from './Form';
@@ -43,22 +43,31 @@ export function DialogForm({
   isDestructive,
   children,
 }: DialogFormProps): ReactElement {
-  // Escape must not discard typed text, hide a request's outcome, or do more than close a dropdown.
+  const { isSubmitting } = form;
+  const hasUnsavedChanges = (): boolean => isSubmitting || form.isDirty();
+
+  // Closing would not cancel the request, and its response would then close the next dialog.
+  useEffect(() => {
+    modals.updateModal({ modalId: DIALOG_ID, withCloseButton: !isSubmitting });
+  }, [isSubmitting]);
+  useWindowEvent('beforeunload', (event) => {
+    if (hasUnsavedChanges()) event.preventDefault();
+  });
   useWindowEvent(
     'keydown',
     ({ key }) => {
       const isDropdownOpen = document.activeElement?.matches('input[aria-expanded=true]');
-      if (key === 'Escape' && !isDropdownOpen && !form.isDirty() && !form.isPending) closeDialog();
+      if (key === 'Escape' && !isDropdownOpen && !hasUnsavedChanges()) closeDialog();
     },
     { capture: true },
   );
 
   const footer = (
     <Group gap="xs" mt="xs" justify="flex-end">
-      <Button variant="default" onClick={closeDialog}>
+      <Button variant="default" disabled={isSubmitting} onClick={closeDialog}>
         {isDestructive ? 'Go back' : 'Cancel'}
       </Button>
-      <Button type="submit" color={isDestructive ? 'red' : undefined} loading={form.isPending}>
+      <Button type="submit" color={isDestructive ? 'red' : undefined} loading={isSubmitting}>
         {submitLabel}
       </Button>
     </Group>

@@ -1,8 +1,11 @@
 import { Alert, Stack } from '@mantine/core';
 import { CircleAlert } from 'lucide-react';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 
 import type { FormSubmission } from '../../hooks/useApiForm';
+
+// PasswordInput sets data-invalid in place of aria-invalid.
+const INVALID_INPUT_SELECTOR = ':is([aria-invalid=true], [data-invalid]):enabled';
 
 interface FormProps {
   form: FormSubmission;
@@ -11,8 +14,15 @@ interface FormProps {
 }
 
 export function Form({ form, footer, children }: FormProps): ReactElement {
+  const formRef = useRef<HTMLFormElement>(null);
+  useEffect(() => {
+    if (form.isSubmitting) return;
+    formRef.current?.querySelector<HTMLElement>(INVALID_INPUT_SELECTOR)?.focus();
+  }, [form.isSubmitting]);
+
   return (
     <form
+      ref={formRef}
       noValidate
       onSubmit={(event) => {
         event.preventDefault();

@@ -62,6 +62,7 @@ export function RemoteSelect({
       placeholder="Search"
       {...selectProps}
       searchable
+      openOnFocus={false}
       value={value ?? null}
       data={value && label && !findOption(value) ? [...options, { value, label }] : options}
       filter={(input) => input.options}

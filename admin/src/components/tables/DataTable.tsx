@@ -47,7 +47,7 @@ export function DataTable<Row extends object>({
                 <Table.Td
                   key={column.header}
                   ta={getAlignment(column)}
-                  style={{ whiteSpace: column.kind && 'nowrap' }}
+                  style={{ whiteSpace: column.kind && 'nowrap', unicodeBidi: 'plaintext' }}
                 >
                   {column.renderCell(row) ?? (column.kind !== 'actions' && '–')}
                 </Table.Td>

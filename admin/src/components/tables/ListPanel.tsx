@@ -1,13 +1,18 @@
-import { Alert, Box, Button, Divider, Group, Paper, Text } from '@mantine/core';
-import { ChevronLeft, ChevronRight, SearchX } from 'lucide-react';
+import { Box, Button, Divider, Group, Paper, Text } from '@mantine/core';
+import { ChevronLeft, ChevronRight, ListEnd, SearchX } from 'lucide-react';
 import type { ReactElement, ReactNode } from 'react';
 
 import type { ListPaging, PagedList } from '../../hooks/usePagedList';
-import { getErrorMessage } from '../../lib/errors';
 import { QueryContent } from '../QueryContent';
 import { StateMessage, type StateMessageProps } from '../StateMessage';
 import { type Column, DataTable, TableSkeleton } from './DataTable';
 
+const EMPTY_PAGE: StateMessageProps = {
+  icon: ListEnd,
+  tone: 'gray',
+  title: 'Nothing left on this page',
+  description: 'Go back to the previous page.',
+};
 const NO_RESULTS: StateMessageProps = {
   icon: SearchX,
   tone: 'gray',
@@ -32,6 +37,7 @@ export function ListPanel<Item extends object, Params>({
   children,
 }: ListPanelProps<Item, Params>): ReactElement {
   const { query } = list;
+  const firstPageMessage = list.hasCustomFilters ? NO_RESULTS : emptyState;
   return (
     <Paper withBorder style={{ overflow: 'hidden' }}>
       <Group gap="xs" px="md" py="sm">
@@ -42,18 +48,13 @@ export function ListPanel<Item extends object, Params>({
           </Button>
         )}
       </Group>
-      {query.isRefetchError && (
-        <Alert color="yellow" radius={0}>
-          This list may be out of date. {getErrorMessage(query.error)}
-        </Alert>
-      )}
       <QueryContent query={query} skeleton={<TableSkeleton />}>
         {({ items }) => (
           <Box aria-busy={query.isPlaceholderData} opacity={query.isPlaceholderData ? 0.5 : 1}>
             {items.length > 0 ? (
               <DataTable label={label} columns={columns} rows={items} />
             ) : (
-              <StateMessage {...(list.hasCustomFilters ? NO_RESULTS : emptyState)} />
+              <StateMessage {...(list.showPreviousPage ? EMPTY_PAGE : firstPageMessage)} />
             )}
           </Box>
         )}

@@ -9,6 +9,7 @@ import { formatNumber } from '../../lib/numbers';
 import { StatusBadge } from '../StatusBadge';
 import type { Column } from './DataTable';
 import { RecordCell } from './RecordCell';
+import { joinPhrases } from '../../lib/text';
 
 export const SHEET_COLUMNS: Column<SheetSourceSummary>[] = [
   {
@@ -17,7 +18,7 @@ export const SHEET_COLUMNS: Column<SheetSourceSummary>[] = [
       <RecordCell
         isPrimary
         title={developerName}
-        caption={`${name} · ${url ? 'Link' : 'Upload'}`}
+        caption={joinPhrases(name, url ? 'Link' : 'Upload')}
         path={`/sheets/${id}`}
       />
     ),

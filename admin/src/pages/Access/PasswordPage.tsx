@@ -38,7 +38,7 @@ export function PasswordPage(): ReactElement {
       <Form
         form={form}
         footer={
-          <Button type="submit" size="md" loading={form.isPending}>
+          <Button type="submit" size="md" loading={form.isSubmitting}>
             Save and sign in
           </Button>
         }

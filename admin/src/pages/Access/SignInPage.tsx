@@ -19,7 +19,7 @@ export function SignInPage(): ReactElement {
       <Form
         form={form}
         footer={
-          <Button type="submit" size="md" loading={form.isPending}>
+          <Button type="submit" size="md" loading={form.isSubmitting}>
             Sign in
           </Button>
         }

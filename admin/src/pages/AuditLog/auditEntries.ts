@@ -25,6 +25,8 @@ export const TARGET_TYPES: Record<string, Label & { path?: string }> = {
   visit_slot: { text: 'Visit slot', path: '/visits' },
 };
 
+const HIDDEN_DETAILS = ['projects', 'extraPayments'];
+
 /** Formats `deal.share_removed` as "Deal share removed". */
 export function describeAction({ action }: AuditEntry): string {
   const [targetType = '', verb = ''] = action.split('.');
@@ -37,29 +39,33 @@ export function getTargetPath({ action, targetId }: AuditEntry): string | undefi
   return path && `${path}/${targetId}`;
 }
 
+/** Formats `salePriceEgp` as "sale price". */
+function formatFieldName(name: string): string {
+  return name.replace(/Egp$|Pct/, '').replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`);
+}
+
+/** Returns an empty string for a value that is absent, an identifier or in HIDDEN_DETAILS. */
 function formatDetailValue(key: string, value: unknown): string {
+  if (value === null || key.endsWith('Id') || HIDDEN_DETAILS.includes(key)) return '';
   if (key.endsWith('Egp')) return formatEgp(Number(value));
   if (/(Pct|Rate)$/.test(key)) return formatPercent(Number(value));
   if (key.endsWith('At')) return formatDateTime(String(value));
-  if (Array.isArray(value)) return value.map((item) => formatFieldName(String(item))).join(', ');
-  return String(value);
+  if (typeof value !== 'object') return String(value);
+  return Object.entries(value)
+    .map(([name, item]) => formatDetailItem(key, name, item))
+    .join(', ');
 }
 
-/** Formats `salePriceEgp` as "sale price". */
-function formatFieldName(name: string): string {
-  return name.replace(/(Egp|Pct)$/, '').replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`);
-}
-
-function isReadable(key: string, value: unknown): boolean {
-  const values = [value].flat();
-  return (
-    !/Ids?$/.test(key) && values.length > 0 && values.every((item) => typeof item !== 'object')
-  );
+function formatDetailItem(key: string, name: string, item: unknown): string {
+  if (key === 'sharePcts') return formatPercent(Number(item));
+  if (key === 'fields') return formatFieldName(String(item));
+  return key === 'ignoredTabs' ? String(item) : `${name} = ${item ?? 'none'}`;
 }
 
 export function describeDetails({ details }: AuditEntry): string {
   return Object.entries(details)
-    .filter(([key, value]) => isReadable(key, value))
-    .map(([key, value]) => `${formatFieldName(key)}: ${formatDetailValue(key, value)}`)
+    .map(([key, value]) => ({ name: formatFieldName(key), text: formatDetailValue(key, value) }))
+    .filter(({ text }) => text)
+    .map(({ name, text }) => `${name}: ${text}`)
     .join(' · ');
 }

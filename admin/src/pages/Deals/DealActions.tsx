@@ -18,6 +18,7 @@ import { getCairoDate } from '../../lib/dates';
 import { formatEgp } from '../../lib/numbers';
 import { formatDealName } from './columns';
 import { ShareList } from './ShareList';
+import { DateField } from '../../components/forms/DateField';
 
 export function DealActions({
   deal,
@@ -88,12 +89,7 @@ function PaymentForm({ deal }: { deal: AdminDeal }): ReactElement {
           data-autofocus
           {...form.getInputProps('reference')}
         />
-        <TextInput
-          label="Paid on"
-          type="date"
-          max={getCairoDate()}
-          {...form.getInputProps('paidOn')}
-        />
+        <DateField label="Paid on" max={getCairoDate()} {...form.getInputProps('paidOn')} />
       </SimpleGrid>
       <Text c="dimmed">Each member is notified. This cannot be undone.</Text>
     </DialogForm>

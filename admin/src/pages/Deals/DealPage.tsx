@@ -12,12 +12,13 @@ import { StatCard } from '../../components/StatCard';
 import { StatusBadge } from '../../components/StatusBadge';
 import { useRouteRecord } from '../../hooks/useRouteRecord';
 import { formatDate } from '../../lib/dates';
-import { DEAL_STAGE_LABELS, PAYOUT_STATUS_LABELS } from '../../lib/labels';
+import { DEAL_STAGE_LABELS } from '../../lib/labels';
 import { formatEgp, formatNumber, formatPercent } from '../../lib/numbers';
-import { formatDealName } from './columns';
+import { formatDealName, getPayoutLabel } from './columns';
 import { DealActions } from './DealActions';
 import { HistoryPanel } from './HistoryPanel';
 import { SharesPanel } from './SharesPanel';
+import { joinPhrases } from '../../lib/text';
 
 export function DealPage(): ReactElement {
   return (
@@ -44,7 +45,7 @@ export function DealPage(): ReactElement {
               label="Payout"
               value={formatEgp(deal.payoutEgp)}
               tone={deal.payoutStatus ? 'green' : 'gray'}
-              caption={describePayout(deal)}
+              caption={getPayoutLabel(deal)?.text ?? 'Tracked from reservation'}
             />
           </SimpleGrid>
           <SplitLayout
@@ -62,11 +63,6 @@ export function DealPage(): ReactElement {
   );
 }
 
-function describePayout({ payoutStatus, stage }: AdminDeal): string {
-  if (payoutStatus) return PAYOUT_STATUS_LABELS[payoutStatus].text;
-  return stage === 'cancelled' ? 'Voided' : 'Tracked from reservation';
-}
-
 function DetailsPanel({ deal }: { deal: AdminDeal }): ReactElement {
   const { project, code, areaM2 } = deal.unit;
   return (
@@ -79,7 +75,7 @@ function DetailsPanel({ deal }: { deal: AdminDeal }): ReactElement {
               {project.name}
             </Anchor>
           ),
-          Unit: `${code} · ${formatNumber(areaM2)} m²`,
+          Unit: joinPhrases(code, `${formatNumber(areaM2)} m²`),
           'Invoiced on': deal.invoicedAt && formatDate(deal.invoicedAt),
           'Paid on': deal.paidAt && formatDate(deal.paidAt),
           'Payment reference': deal.paymentReference,

@@ -14,9 +14,9 @@ import { ListPanel } from '../../components/tables/ListPanel';
 import { RecordCell } from '../../components/tables/RecordCell';
 import { usePagedList } from '../../hooks/usePagedList';
 import { formatDate } from '../../lib/dates';
-import { DEAL_STAGE_LABELS, PAYOUT_STATUS_LABELS } from '../../lib/labels';
+import { DEAL_STAGE_LABELS } from '../../lib/labels';
 import { memberOptions } from '../../queries/options';
-import { DEAL_COLUMN, PAYOUT_COLUMN, SALE_PRICE_COLUMN } from './columns';
+import { DEAL_COLUMN, getPayoutLabel, PAYOUT_COLUMN, SALE_PRICE_COLUMN } from './columns';
 import { NewDealForm } from './NewDealForm';
 
 const COLUMNS: Column<AdminDeal>[] = [
@@ -36,8 +36,10 @@ const COLUMNS: Column<AdminDeal>[] = [
   PAYOUT_COLUMN,
   {
     header: 'Payout status',
-    renderCell: ({ payoutStatus }) =>
-      payoutStatus && <StatusBadge {...PAYOUT_STATUS_LABELS[payoutStatus]} />,
+    renderCell: (deal) => {
+      const label = getPayoutLabel(deal);
+      return label && <StatusBadge {...label} />;
+    },
   },
 ];
 

@@ -47,6 +47,7 @@ export function NewDealForm(): ReactElement {
       <SimpleGrid cols={2}>
         <RemoteSelect
           label="Member"
+          data-autofocus
           source={activeMemberOptions}
           {...form.getInputProps('memberId')}
           onChange={selectMember}

@@ -103,7 +103,7 @@ function ShareForm({ deal, share }: ShareProps): ReactElement {
   const { data: preview } = useQuery({
     queryKey: ['deals', deal.id, 'sharePreview', memberId, sharePct],
     queryFn: sharePct ? () => previewMemberShare(deal.id, memberId, { sharePct }) : skipToken,
-    placeholderData: keepPreviousData,
+    placeholderData: sharePct ? keepPreviousData : undefined,
   });
 
   return (

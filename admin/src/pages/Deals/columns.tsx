@@ -3,9 +3,17 @@ import type { AdminDeal } from '@moftah/api-client';
 import type { Column } from '../../components/tables/DataTable';
 import { RecordCell } from '../../components/tables/RecordCell';
 import { formatNumber, formatPercent } from '../../lib/numbers';
+import { type Label, PAYOUT_STATUS_LABELS } from '../../lib/labels';
+import { joinPhrases } from '../../lib/text';
 
 export function formatDealName({ unit }: AdminDeal): string {
-  return `${unit.project.name} · ${unit.code}`;
+  return joinPhrases(unit.project.name, unit.code);
+}
+
+/** Returns null before reservation, where payout tracking starts. */
+export function getPayoutLabel({ payoutStatus, stage }: AdminDeal): Label | null {
+  if (payoutStatus) return PAYOUT_STATUS_LABELS[payoutStatus];
+  return stage === 'cancelled' ? { text: 'Voided' } : null;
 }
 
 export const DEAL_COLUMN: Column<AdminDeal> = {
@@ -14,7 +22,7 @@ export const DEAL_COLUMN: Column<AdminDeal> = {
     <RecordCell
       isPrimary
       title={formatDealName(deal)}
-      caption={`D-${deal.number} · ${deal.lead.name}`}
+      caption={joinPhrases(`D-${deal.number}`, deal.lead.name)}
       path={`/deals/${deal.id}`}
     />
   ),

@@ -3,6 +3,7 @@ import {
   type AdminDeveloper,
   createDeveloper,
   type DeveloperInput,
+  getDeveloper,
   updateDeveloper,
 } from '@moftah/api-client';
 import type { ReactElement } from 'react';
@@ -22,6 +23,7 @@ function DeveloperForm({ developer }: { developer?: AdminDeveloper }): ReactElem
     initialValues: { name: developer?.name ?? '', cilEmail: developer?.cilEmail ?? '' },
     sendRequest: (fields: DeveloperInput) =>
       developer ? updateDeveloper(developer.id, fields) : createDeveloper(fields),
+    fetchRecord: developer && (() => getDeveloper(developer.id)),
     conflictFields: { developer_name_taken: 'name' },
     successMessage: 'Developer saved',
     onSuccess: closeDialog,

@@ -82,6 +82,7 @@ function ReassignmentForm({ lead }: { lead: AdminLeadSummary }): ReactElement {
       <Text>{lead.owner.fullName} will no longer see this lead.</Text>
       <RemoteSelect
         label="New member"
+        data-autofocus
         source={activeMemberOptions}
         {...form.getInputProps('ownerId')}
       />

@@ -2,6 +2,7 @@ import { Select, SimpleGrid, TextInput } from '@mantine/core';
 import {
   type AdminMember,
   createMember,
+  getMember,
   type MemberCreate,
   updateMember,
 } from '@moftah/api-client';
@@ -30,6 +31,7 @@ function MemberForm({ member }: { member?: AdminMember }): ReactElement {
     initialValues: member ? { ...member, firmName: member.firmName ?? '' } : NEW_MEMBER,
     sendRequest: (fields: MemberCreate) =>
       member ? updateMember(member.id, fields) : createMember(fields),
+    fetchRecord: member && (() => getMember(member.id)),
     conflictFields: { email_in_use: 'email' },
     successMessage: member ? 'Member saved' : 'Member added and invitation sent',
     onSuccess: closeDialog,

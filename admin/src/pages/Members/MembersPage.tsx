@@ -38,7 +38,7 @@ const COLUMNS: Column<AdminMember>[] = [
     ),
   },
   { header: 'Mobile', renderCell: ({ phone }) => formatPhone(phone) },
-  { header: 'License', renderCell: ({ licenseNo }) => licenseNo },
+  { header: 'Licence', renderCell: ({ licenseNo }) => licenseNo },
   { header: 'Joined', kind: 'date', renderCell: ({ createdAt }) => formatDate(createdAt) },
   { header: 'Status', renderCell: (member) => <MemberBadges member={member} /> },
   { header: 'Actions', kind: 'actions', renderCell: (member) => <MemberMenu member={member} /> },

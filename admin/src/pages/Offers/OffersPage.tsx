@@ -29,6 +29,7 @@ import { usePagedList } from '../../hooks/usePagedList';
 import { formatDate } from '../../lib/dates';
 import type { Labels } from '../../lib/labels';
 import { formatPercent } from '../../lib/numbers';
+import { joinPhrases } from '../../lib/text';
 
 const KIND_LABELS: Labels<OfferKind> = {
   have_client: { text: 'Has a client' },
@@ -51,7 +52,7 @@ const COLUMNS: Column<AdminOffer>[] = [
     renderCell: ({ kind, project, summary }) => (
       <RecordCell
         isPrimary
-        title={`${KIND_LABELS[kind].text} · ${project?.name ?? 'Any project'}`}
+        title={joinPhrases(KIND_LABELS[kind].text, project?.name ?? 'Any project')}
         caption={summary}
       />
     ),

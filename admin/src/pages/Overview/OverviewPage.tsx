@@ -11,10 +11,15 @@ import { PayoutChart } from './PayoutChart';
 import { PipelinePanel } from './PipelinePanel';
 import { QueueCards } from './QueueCards';
 import { SheetProblemsPanel } from './SheetProblemsPanel';
+import { REFETCH_INTERVAL_MS } from '../../lib/queryClient';
 
 export function OverviewPage(): ReactElement {
   const queuesQuery = useQueues();
-  const totalsQuery = useQuery({ queryKey: ['totals'], queryFn: () => getNetworkTotals() });
+  const totalsQuery = useQuery({
+    queryKey: ['totals'],
+    queryFn: () => getNetworkTotals(),
+    refetchInterval: REFETCH_INTERVAL_MS,
+  });
   return (
     <Page
       title="Overview"
@@ -22,14 +27,12 @@ export function OverviewPage(): ReactElement {
     >
       <QueryContent query={queuesQuery} skeleton={<Skeleton h={100} />}>
         {(queues) => (
-          <>
-            <SimpleGrid cols={{ base: 2, sm: 3, lg: 5 }} spacing="sm">
-              <QueueCards queues={queues} />
-            </SimpleGrid>
-            <SheetProblemsPanel problemCount={queues.sheets.itemCount} />
-          </>
+          <SimpleGrid cols={{ base: 2, sm: 3, lg: 5 }} spacing="sm">
+            <QueueCards queues={queues} />
+          </SimpleGrid>
         )}
       </QueryContent>
+      <SheetProblemsPanel />
       <QueryContent query={totalsQuery} skeleton={<Skeleton h={320} />}>
         {({ pipeline, monthlyPayouts }) => (
           <SplitLayout

@@ -8,6 +8,7 @@ import { Panel } from '../../components/Panel';
 import { QueryContent } from '../../components/QueryContent';
 import { type Column, DataTable, TableSkeleton } from '../../components/tables/DataTable';
 import { needsReview, ReviewButton, SHEET_COLUMNS } from '../../components/tables/sheetColumns';
+import { REFETCH_INTERVAL_MS } from '../../lib/queryClient';
 
 const COLUMNS: Column<SheetSourceSummary>[] = [
   ...SHEET_COLUMNS,
@@ -18,10 +19,11 @@ const COLUMNS: Column<SheetSourceSummary>[] = [
   },
 ];
 
-export function SheetProblemsPanel({ problemCount }: { problemCount: number }): ReactElement {
+export function SheetProblemsPanel(): ReactElement {
   const query = useQuery({
-    queryKey: ['sheetProblems', problemCount],
+    queryKey: ['sheetProblems'],
     queryFn: () => listSheetProblems(),
+    refetchInterval: REFETCH_INTERVAL_MS,
   });
   return (
     <Panel

@@ -12,6 +12,7 @@ import { StateMessage } from '../../components/StateMessage';
 import { formatDateTime } from '../../lib/dates';
 import { formatEgp, formatNumber, formatPercent } from '../../lib/numbers';
 import { formatLocation } from './projects';
+import { joinPhrases } from '../../lib/text';
 
 export function DetailsTab({ project }: { project: AdminProjectDetail }): ReactElement {
   const { developer, startingPriceEgp, launchPriceEgp, launchedAt } = project;
@@ -36,7 +37,7 @@ export function DetailsTab({ project }: { project: AdminProjectDetail }): ReactE
                 Launched: launchedAt && formatDateTime(launchedAt),
                 'Last synced': developer.lastSyncedAt && formatDateTime(developer.lastSyncedAt),
                 'Payment plans':
-                  project.paymentPlans.map(({ name }) => name).join(' · ') || 'None yet',
+                  joinPhrases(...project.paymentPlans.map(({ name }) => name)) || 'None yet',
                 Description: project.description,
               }}
             />

@@ -2,6 +2,7 @@ import { Button, CloseButton, Group, Select, SimpleGrid, Stack, TextInput } from
 import {
   type AdminProjectDetail,
   createPaymentPlan,
+  getAdminProject,
   type PaymentFrequency,
   type PaymentPlanInput,
   type PlanSummary,
@@ -43,11 +44,18 @@ export function openPlanForm(props: PlanFormProps): void {
   openDialog(props.plan ? 'Edit payment plan' : 'Add payment plan', <PlanForm {...props} />, 940);
 }
 
+/** Returns plan itself if it has been deleted, which its update then reports. */
+async function reloadPlan(projectId: string, plan: PlanSummary): Promise<PlanSummary> {
+  const { paymentPlans } = await getAdminProject(projectId);
+  return paymentPlans.find(({ id }) => id === plan.id) ?? plan;
+}
+
 function PlanForm({ project, plan }: PlanFormProps): ReactElement {
   const form = useApiForm({
     initialValues: plan ?? NEW_PLAN,
     sendRequest: (fields: PaymentPlanInput) =>
       plan ? updatePaymentPlan(plan.id, fields) : createPaymentPlan(project.id, fields),
+    fetchRecord: plan && (() => reloadPlan(project.id, plan)),
     successMessage: 'Plan saved',
     onSuccess: closeDialog,
   });

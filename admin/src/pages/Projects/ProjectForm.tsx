@@ -2,6 +2,7 @@ import { SimpleGrid, Textarea, TextInput } from '@mantine/core';
 import {
   type AdminProjectDetail,
   createProject,
+  getAdminProject,
   type ProjectCreation,
   updateProject,
 } from '@moftah/api-client';
@@ -41,6 +42,7 @@ function ProjectForm({ project, developerId }: ProjectFormProps): ReactElement {
     },
     sendRequest: (fields: ProjectCreation) =>
       project ? updateProject(project.id, fields) : createProject(fields),
+    fetchRecord: project && (() => getAdminProject(project.id)),
     conflictFields: { project_name_taken: 'name' },
     successMessage: 'Project saved',
     onSuccess: ({ id }) => {

@@ -3,9 +3,8 @@ import { type SheetSourceSummary, syncSheetSource } from '@moftah/api-client';
 import { RefreshCw, Upload } from 'lucide-react';
 import type { ReactElement } from 'react';
 
-import { openDialog } from '../../components/forms/DialogForm';
 import { useAction } from '../../hooks/useAction';
-import { UploadForm } from './sourceForms';
+import { openUploadForm } from './sourceForms';
 
 /** Gets a source's newest data: by fetching its link, or by asking for a file. */
 export function RefreshButton({
@@ -30,9 +29,7 @@ export function RefreshButton({
     <Button
       {...buttonProps}
       leftSection={<Upload size={14} />}
-      onClick={() =>
-        openDialog(`New file for ${source.developerName}`, <UploadForm source={source} />)
-      }
+      onClick={() => openUploadForm({ source })}
     >
       New file
     </Button>

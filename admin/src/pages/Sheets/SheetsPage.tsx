@@ -3,7 +3,6 @@ import { listSheetSources, type SheetSourceSummary } from '@moftah/api-client';
 import { Link2, Sheet, Upload } from 'lucide-react';
 import type { ReactElement } from 'react';
 
-import { openDialog } from '../../components/forms/DialogForm';
 import { Page } from '../../components/Page';
 import type { Column } from '../../components/tables/DataTable';
 import { RemoteFilter, SearchFilter, SelectFilter } from '../../components/tables/filters';
@@ -14,9 +13,7 @@ import { SHEET_HEALTH_LABELS } from '../../lib/labels';
 import { developerOptions } from '../../queries/options';
 import { RefreshButton } from './RefreshButton';
 import { PROGRESS_POLL_INTERVAL_MS } from './runs';
-import { SourceForm, UploadForm } from './sourceForms';
-
-const DIALOG_WIDTH = 560;
+import { openSourceForm, openUploadForm } from './sourceForms';
 
 const COLUMNS: Column<SheetSourceSummary>[] = [
   ...SHEET_COLUMNS,
@@ -49,25 +46,13 @@ export function SheetsPage(): ReactElement {
           <Button
             variant="default"
             leftSection={<Link2 size={16} />}
-            onClick={() =>
-              openDialog(
-                'Add a sheet by link',
-                <SourceForm developerId={developerId} />,
-                DIALOG_WIDTH,
-              )
-            }
+            onClick={() => openSourceForm({ developerId })}
           >
             Add link
           </Button>
           <Button
             leftSection={<Upload size={16} />}
-            onClick={() =>
-              openDialog(
-                'Add a sheet by upload',
-                <UploadForm developerId={developerId} />,
-                DIALOG_WIDTH,
-              )
-            }
+            onClick={() => openUploadForm({ developerId })}
           >
             Upload file
           </Button>

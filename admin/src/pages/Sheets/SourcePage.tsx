@@ -6,7 +6,6 @@ import type { ReactElement } from 'react';
 
 import { ActionMenu } from '../../components/ActionMenu';
 import { confirmAction } from '../../components/forms/confirmations';
-import { openDialog } from '../../components/forms/DialogForm';
 import { Page } from '../../components/Page';
 import { QueryContent } from '../../components/QueryContent';
 import { StatCard } from '../../components/StatCard';
@@ -20,7 +19,8 @@ import { RefreshButton } from './RefreshButton';
 import { RunHistory } from './RunHistory';
 import { PROGRESS_POLL_INTERVAL_MS } from './runs';
 import { SavedChoicesPanel } from './SavedChoicesPanel';
-import { SourceForm } from './sourceForms';
+import { openSourceForm } from './sourceForms';
+import { joinPhrases } from '../../lib/text';
 
 export function SourcePage(): ReactElement {
   const query = useRouteRecord('sheetSources', getSheetSource, ({ health }) =>
@@ -30,7 +30,7 @@ export function SourcePage(): ReactElement {
     <QueryContent query={query}>
       {(source) => (
         <Page
-          title={`${source.developerName}: ${source.name}`}
+          title={joinPhrases(source.developerName, source.name)}
           description={
             source.url ? (
               <Anchor href={source.url} target="_blank" rel="noreferrer" lineClamp={1}>
@@ -99,7 +99,7 @@ function SourceActions({ source }: { source: SheetSourceDetail }): ReactElement 
           {
             label: 'Edit sheet',
             icon: Pencil,
-            onClick: () => openDialog('Edit sheet', <SourceForm source={source} />, 560),
+            onClick: () => openSourceForm({ source }),
           },
           { label: 'Retire sheet', icon: Archive, isDestructive: true, onClick: confirmRetirement },
         ]}

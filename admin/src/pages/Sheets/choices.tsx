@@ -1,20 +1,13 @@
-import { Button, Group, Select, SimpleGrid, TextInput } from '@mantine/core';
-import {
-  createSheetProject,
-  type SheetProjectCreate,
-  type SheetSourceDetail,
-} from '@moftah/api-client';
+import { Button, Group, Select } from '@mantine/core';
+import type { SheetSourceDetail } from '@moftah/api-client';
 import type { ReactElement, ReactNode } from 'react';
-import { useNavigate } from 'react-router';
 
-import { closeDialog, DialogForm, openDialog } from '../../components/forms/DialogForm';
-import { NumberField } from '../../components/forms/NumberField';
+import { openDialog } from '../../components/forms/DialogForm';
 import { RemoteSelect } from '../../components/forms/RemoteSelect';
 import { RecordCell } from '../../components/tables/RecordCell';
-import { useApiForm } from '../../hooks/useApiForm';
 import { listOptions, UNIT_STATUS_LABELS, UNIT_TYPE_LABELS } from '../../lib/labels';
 import { buildProjectOptions } from '../../queries/options';
-import { getRunPath } from './runs';
+import { SheetProjectForm } from './SheetProjectForm';
 import { useMappingUpdate } from './useMappingUpdate';
 
 const VALUE_LABELS = { types: UNIT_TYPE_LABELS, statuses: UNIT_STATUS_LABELS };
@@ -94,38 +87,5 @@ export function ValueChoice({
         onChange={(value) => saveChoices({ [kind]: { [sheetValue]: value } })}
       />
     </ChoiceRow>
-  );
-}
-
-function SheetProjectForm({ source, sheetValue }: Omit<ChoiceProps, 'caption'>): ReactElement {
-  const navigate = useNavigate();
-  const form = useApiForm({
-    initialValues: { name: sheetValue, city: '', commissionRate: null },
-    sendRequest: (fields: Omit<SheetProjectCreate, 'sheetValue'>) =>
-      createSheetProject(source.id, { ...fields, sheetValue }),
-    conflictFields: { project_name_taken: 'name' },
-    successMessage: 'Project created',
-    onSuccess: (run) => {
-      closeDialog();
-      navigate(getRunPath(run), { replace: true, preventScrollReset: true });
-    },
-  });
-  return (
-    <DialogForm form={form} submitLabel="Create project">
-      <TextInput
-        label="Name"
-        description={`A project of ${source.developerName}. Add its photos and payment plans under Projects.`}
-        {...form.getInputProps('name')}
-      />
-      <SimpleGrid cols={2}>
-        <TextInput
-          label="City"
-          placeholder="New Cairo"
-          data-autofocus
-          {...form.getInputProps('city')}
-        />
-        <NumberField label="Commission rate" unit="%" {...form.getInputProps('commissionRate')} />
-      </SimpleGrid>
-    </DialogForm>
   );
 }

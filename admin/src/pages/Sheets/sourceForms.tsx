@@ -8,6 +8,7 @@ import {
 } from '@mantine/core';
 import {
   createSheetSource,
+  getSheetSource,
   type SheetRunSummary,
   type SheetSourceCreate,
   type SheetSourceSummary,
@@ -18,13 +19,14 @@ import { FileSpreadsheet } from 'lucide-react';
 import { type ReactElement, useState } from 'react';
 import { useNavigate } from 'react-router';
 
-import { closeDialog, DialogForm } from '../../components/forms/DialogForm';
+import { closeDialog, DialogForm, openDialog } from '../../components/forms/DialogForm';
 import { RemoteSelect } from '../../components/forms/RemoteSelect';
 import { type ApiForm, useApiForm } from '../../hooks/useApiForm';
 import { useUploadProgress } from '../../hooks/useUploadProgress';
 import { buildProjectOptions, developerOptions } from '../../queries/options';
 import { getRunPath, isRunActive } from './runs';
 
+const DIALOG_WIDTH = 560;
 const MAX_FILE_BYTES = 50 * 1024 * 1024;
 
 type SourceBody = SheetSourceCreate & { file: File };
@@ -33,6 +35,18 @@ interface SourceFormProps {
   /** The source to change. Without it, the form creates one. */
   source?: SheetSourceSummary;
   developerId?: string;
+}
+
+export function openSourceForm(props: SourceFormProps): void {
+  const title = props.source ? 'Edit sheet' : 'Add a sheet by link';
+  openDialog(title, <SourceForm {...props} />, DIALOG_WIDTH);
+}
+
+export function openUploadForm(props: SourceFormProps): void {
+  const title = props.source
+    ? `New file for ${props.source.developerName}`
+    : 'Add a sheet by upload';
+  openDialog(title, <UploadForm {...props} />, DIALOG_WIDTH);
 }
 
 function getInitialValues({ source, developerId }: SourceFormProps): ApiForm<SourceBody>['values'] {
@@ -55,7 +69,7 @@ function useOpenRun(): (run: SheetRunSummary | null) => void {
 }
 
 /** Adds a link, or edits any source. */
-export function SourceForm(props: SourceFormProps): ReactElement {
+function SourceForm(props: SourceFormProps): ReactElement {
   const { source } = props;
   const openRun = useOpenRun();
   const form = useApiForm({
@@ -63,6 +77,7 @@ export function SourceForm(props: SourceFormProps): ReactElement {
     validate: ({ url }) => ({ url: source || url?.trim() ? null : 'Paste the link of the sheet.' }),
     sendRequest: (fields: SourceBody) =>
       source ? updateSheetSource(source.id, fields) : createSheetSource(fields),
+    fetchRecord: source && (() => getSheetSource(source.id)),
     successMessage: 'Sheet saved',
     onSuccess: ({ latestRun }) => openRun(latestRun),
   });
@@ -80,7 +95,7 @@ export function SourceForm(props: SourceFormProps): ReactElement {
   );
 }
 
-export function UploadForm(props: SourceFormProps): ReactElement {
+function UploadForm(props: SourceFormProps): ReactElement {
   // Remembering a new source lets a failed upload be retried without creating a second one.
   const [sourceId, setSourceId] = useState(props.source?.id);
   const { uploadedPercent, requestOptions } = useUploadProgress();
@@ -105,7 +120,7 @@ export function UploadForm(props: SourceFormProps): ReactElement {
         leftSection={<FileSpreadsheet size={16} />}
         {...form.getInputProps('file')}
       />
-      {form.isPending ? (
+      {form.isSubmitting ? (
         <Progress aria-label="Upload progress" value={uploadedPercent} animated />
       ) : (
         <Text c="dimmed">Members see no change until you apply the import.</Text>
@@ -133,6 +148,7 @@ function SourceFields({
         <RemoteSelect
           label="Developer"
           source={developerOptions}
+          data-autofocus
           readOnly={isDeveloperFixed}
           variant={isDeveloperFixed ? 'filled' : 'default'}
           {...form.getInputProps('developerId')}
@@ -141,6 +157,7 @@ function SourceFields({
         <TextInput label="Sheet name" {...form.getInputProps('name')} />
       </SimpleGrid>
       <RemoteSelect
+        key={developerId}
         label="Project (optional)"
         description="For a sheet that has no project column."
         clearable

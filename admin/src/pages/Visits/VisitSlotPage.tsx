@@ -31,6 +31,7 @@ import {
   isSlotEditable,
   openSlotEditor,
 } from './slots';
+import { joinPhrases } from '../../lib/text';
 
 const VISIT_STATUS_LABELS: Labels<VisitStatus> = {
   booked: { text: 'Booked', tone: 'blue' },
@@ -80,7 +81,10 @@ export function VisitSlotPage(): ReactElement {
       {(slot) => (
         <Page
           title={formatSlotTime(slot)}
-          description={`${slot.meetingPoint} · ${slot.booked} of ${slot.capacity} seats booked`}
+          description={joinPhrases(
+            slot.meetingPoint,
+            `${slot.booked} of ${slot.capacity} seats booked`,
+          )}
           breadcrumbs={[
             { label: 'Visits', path: '/visits' },
             { label: slot.project.name, path: `/visits?projectId=${slot.projectId}` },

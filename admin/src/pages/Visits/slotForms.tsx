@@ -2,6 +2,7 @@ import { SimpleGrid, TextInput } from '@mantine/core';
 import {
   type AdminVisitSlot,
   createVisitSlots,
+  getVisitSlot,
   updateVisitSlot,
   type VisitSlotUpdate,
 } from '@moftah/api-client';
@@ -14,6 +15,7 @@ import { useApiForm } from '../../hooks/useApiForm';
 import { formatCount } from '../../lib/numbers';
 import { showSuccess } from '../../lib/toasts';
 import { projectOptions } from '../../queries/options';
+import { DateField } from '../../components/forms/DateField';
 
 export function NewSlotForm({ projectId }: { projectId: string | null }): ReactElement {
   const form = useApiForm({
@@ -34,9 +36,14 @@ export function NewSlotForm({ projectId }: { projectId: string | null }): ReactE
   });
   return (
     <DialogForm form={form} submitLabel="Add slots">
-      <RemoteSelect label="Project" source={projectOptions} {...form.getInputProps('projectId')} />
+      <RemoteSelect
+        label="Project"
+        data-autofocus
+        source={projectOptions}
+        {...form.getInputProps('projectId')}
+      />
       <SimpleGrid cols={2}>
-        <TextInput label="Date" type="date" {...form.getInputProps('startDate')} />
+        <DateField label="Date" {...form.getInputProps('startDate')} />
         <TextInput label="Time in Cairo" type="time" {...form.getInputProps('startTime')} />
         <NumberField label="Seats" {...form.getInputProps('capacity')} />
         <NumberField label="Repeat weekly for" unit="weeks" {...form.getInputProps('weekCount')} />
@@ -54,6 +61,7 @@ export function EditSlotForm({ slot }: { slot: AdminVisitSlot }): ReactElement {
   const form = useApiForm({
     initialValues: { capacity: slot.capacity, meetingPoint: slot.meetingPoint },
     sendRequest: (fields: VisitSlotUpdate) => updateVisitSlot(slot.id, fields),
+    fetchRecord: () => getVisitSlot(slot.id),
     successMessage: 'Slot saved',
     onSuccess: closeDialog,
   });

@@ -12,11 +12,12 @@ import { type Label, type Labels, listOptions, UNLISTED_LABEL } from '../../../l
 import { formatNumber } from '../../../lib/numbers';
 import { ReportTable } from './ReportTable';
 
+// In display order: the changes that reveal a wrong column or an incomplete file come first.
 const KIND_LABELS: Labels<SheetChangeKind> = {
-  new: { text: 'New', tone: 'green' },
   repriced: { text: 'Repriced' },
-  updated: { text: 'Details changed', tone: 'grape' },
   unlisted: UNLISTED_LABEL,
+  new: { text: 'New', tone: 'green' },
+  updated: { text: 'Details changed', tone: 'grape' },
 };
 
 const COLUMNS: Column<SheetChange>[] = [
@@ -45,7 +46,9 @@ function getChangeLabel({ kind, priceChangePct }: SheetChange): Label {
 
 export function ChangesPanel({ run }: { run: SheetRunDetail }): ReactElement {
   const [kind, setKind] = useState<SheetChangeKind | null>(null);
-  const changes = run.report.changes.filter((change) => !kind || change.kind === kind);
+  const changes = (kind ? [kind] : Object.keys(KIND_LABELS)).flatMap((shownKind) =>
+    run.report.changes.filter((change) => change.kind === shownKind),
+  );
   const totalCount = kind
     ? run[`${kind}Count`]
     : run.newCount + run.repricedCount + run.updatedCount + run.unlistedCount;

@@ -12,6 +12,7 @@ import { isRunActive, RUN_STATUS_LABELS } from '../runs';
 import { ImportReport } from './ImportReport';
 import { RunNotice } from './RunNotice';
 import { useImport } from './useImport';
+import { isolateText } from '../../../lib/text';
 
 export function ImportPage(): ReactElement {
   const { query, reportRun } = useImport();
@@ -22,7 +23,7 @@ export function ImportPage(): ReactElement {
         const isUnderReview = run.status === 'needs_review' || isBusy;
         return (
           <Page
-            title={`${isUnderReview ? 'Review import' : 'Import'}: ${run.fileName || source.name}`}
+            title={`${isUnderReview ? 'Review import' : 'Import'}: ${isolateText(run.fileName || source.name)}`}
             breadcrumbs={[
               { label: 'Sheets', path: '/sheets' },
               { label: source.developerName, path: `/sheets/${source.id}` },
@@ -67,7 +68,7 @@ function DecisionButtons({ run, isBusy }: { run: SheetRunDetail; isBusy: boolean
     });
   }
 
-  function confirmApplication(): void {
+  function confirmImport(): void {
     confirmAction({
       title: 'Apply this import?',
       message: `Members see it at once: ${formatNumber(run.newCount)} new, ${formatNumber(run.repricedCount)} repriced and ${formatNumber(run.unlistedCount)} no longer listed.`,
@@ -82,7 +83,7 @@ function DecisionButtons({ run, isBusy }: { run: SheetRunDetail; isBusy: boolean
       <Button variant="default" disabled={isBusy} onClick={confirmDiscard}>
         Discard
       </Button>
-      <Button disabled={!canApply} onClick={confirmApplication}>
+      <Button disabled={!canApply} onClick={confirmImport}>
         {canApply ? `Apply ${formatCount(run.unitCount, 'unit')}` : 'Apply'}
       </Button>
     </>

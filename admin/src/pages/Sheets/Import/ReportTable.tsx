@@ -33,7 +33,7 @@ export function ReportTable<Row extends object>({
       {pageCount > 1 && (
         <Group justify="space-between" px="md" py="sm">
           <Text size="xs" c="dimmed">
-            {rows.length < totalCount && `The first ${formatNumber(rows.length)} of `}
+            {rows.length < totalCount && `${formatNumber(rows.length)} of `}
             {formatNumber(totalCount)} rows
           </Text>
           <Pagination

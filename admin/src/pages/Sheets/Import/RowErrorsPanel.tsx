@@ -16,7 +16,7 @@ export function RowErrorsPanel({ run }: { run: SheetRunDetail }): ReactElement {
       ),
     },
     { header: 'Value', renderCell: ({ value }) => value || '(blank)' },
-    { header: 'Problem', renderCell: ({ message }) => message },
+    { header: 'Problem', renderCell: ({ message }) => <span dir="ltr">{message}</span> },
   ];
   return (
     <Panel

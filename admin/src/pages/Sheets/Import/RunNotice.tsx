@@ -60,14 +60,13 @@ export function RunNotice({ run, source }: SheetImport): ReactNode {
 }
 
 function RunProgress({ run }: { run: SheetRunDetail }): ReactElement {
-  const isQueued = run.status === 'queued';
   const task = run.confirmedAt ? 'Applying the changes' : 'Reading the sheet';
   return (
     <Paper role="status" withBorder px="md" py="sm">
       <Text fw={600} mb={6}>
-        {isQueued ? `${task}: waiting to start…` : `${task}…`}
+        {run.status === 'queued' ? `${task}: waiting to start…` : `${task}…`}
       </Text>
-      <Progress aria-hidden value={isQueued ? 25 : 70} animated transitionDuration={400} />
+      <Progress aria-hidden value={100} animated />
     </Paper>
   );
 }
