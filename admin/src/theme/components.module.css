@@ -34,7 +34,7 @@
 .modalTitle {
   font-size: 1.125rem;
   font-weight: 700;
-  line-height: 1.5rem;
+  line-height: 1.75rem;
 }
 
 .tableHeader {

@@ -53,6 +53,7 @@ export function DialogForm({
   useWindowEvent('beforeunload', (event) => {
     if (hasUnsavedChanges()) event.preventDefault();
   });
+  // Mantine's own Escape handling would discard unsaved changes.
   useWindowEvent(
     'keydown',
     ({ key }) => {

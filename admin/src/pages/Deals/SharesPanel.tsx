@@ -100,18 +100,18 @@ function ShareForm({ deal, share }: ShareProps): ReactElement {
     onSuccess: closeDialog,
   });
   const { sharePct } = form.values;
-  const { data: preview } = useQuery({
+  const { data: preview, isError } = useQuery({
     queryKey: ['deals', deal.id, 'sharePreview', memberId, sharePct],
     queryFn: sharePct ? () => previewMemberShare(deal.id, memberId, { sharePct }) : skipToken,
-    placeholderData: sharePct ? keepPreviousData : undefined,
+    placeholderData: keepPreviousData,
   });
 
   return (
     <DialogForm form={form} submitLabel="Save share">
       <NumberField label="Share" unit="%" data-autofocus {...form.getInputProps('sharePct')} />
-      {preview && (
+      {Boolean(sharePct) && !isError && (
         <Paper bg="gray.0" p="md">
-          <ShareList splits={preview.splits} />
+          <ShareList splits={(preview ?? deal).splits} />
         </Paper>
       )}
     </DialogForm>

@@ -18,6 +18,8 @@ import { getErrorMessage } from '../../lib/errors';
 import { formatCount, formatEgp, formatNumber } from '../../lib/numbers';
 
 const DEBOUNCE_MS = 300;
+// Reserved from the start, so that the dialog's buttons do not move while the schedule changes.
+const FULL_HEIGHT = 500;
 const PAYMENT_NAMES: Record<PaymentKind, string> = {
   down_payment: 'Down payment',
   extra: 'Extra payment',
@@ -54,7 +56,7 @@ export function SampleSchedule({ terms, initialPriceEgp }: SampleScheduleProps):
   });
 
   return (
-    <Paper bg="gray.0" p="md">
+    <Paper bg="gray.0" p="md" mih={FULL_HEIGHT}>
       <Stack gap="sm">
         <NumberField
           label="Sample schedule for a price of"

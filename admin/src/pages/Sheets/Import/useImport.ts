@@ -8,6 +8,7 @@ import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react
 import { useState } from 'react';
 import { useParams } from 'react-router';
 
+import { REFETCH_INTERVAL_MS } from '../../../lib/queryClient';
 import { isRunActive, PROGRESS_POLL_INTERVAL_MS } from '../runs';
 
 export interface SheetImport {
@@ -26,7 +27,7 @@ async function fetchImport(runId: string): Promise<SheetImport> {
   return { run, source: await getSheetSource(run.sourceId) };
 }
 
-/** Loads the run that the route names, and polls it until the worker has finished. */
+/** Loads the run that the route names, and polls it frequently until the worker has finished. */
 export function useImport(): ImportState {
   const { id = '' } = useParams();
   const query = useQuery({
@@ -34,7 +35,7 @@ export function useImport(): ImportState {
     queryFn: () => fetchImport(id),
     placeholderData: keepPreviousData,
     refetchInterval: ({ state }) =>
-      state.data && isRunActive(state.data.run) && PROGRESS_POLL_INTERVAL_MS,
+      state.data && isRunActive(state.data.run) ? PROGRESS_POLL_INTERVAL_MS : REFETCH_INTERVAL_MS,
   });
 
   const [reportRun, setReportRun] = useState<SheetRunDetail | null>(null);
