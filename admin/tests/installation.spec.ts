@@ -14,11 +14,11 @@ const test = baseTest.extend<{ installation: { url: string; readMailedCode: () =
     async ({}, provideFixture, testInfo) => {
       const mailPath = testInfo.outputPath('mail.txt');
       writeFileSync(mailPath, '');
-      process.env.MOFTAH_CONSOLE_DIRECTORY = CONSOLE_DIRECTORY;
       const { url, stop } = await startServerModule('tests.support.installation', [
         ADMIN_EMAIL,
         PASSWORD,
         mailPath,
+        CONSOLE_DIRECTORY,
       ]);
       await provideFixture({
         url,

@@ -1,7 +1,8 @@
 """A first installation on an empty database, made with the `moftah` command as an operator does.
 
-`python -m tests.support.installation ADMIN_EMAIL ADMIN_PASSWORD MAIL_PATH` prints the server's URL
-and serves until standard input closes. The text of the latest mail is written to MAIL_PATH.
+`python -m tests.support.installation ADMIN_EMAIL ADMIN_PASSWORD MAIL_PATH CONSOLE_DIRECTORY` prints
+the server's URL and serves until standard input closes. The text of the latest mail is written to
+MAIL_PATH.
 """
 
 import subprocess
@@ -24,7 +25,7 @@ COMMAND_PATH = Path(sys.executable).with_name("moftah")
 CONNECTION_RETRY_COUNT = 8
 
 
-def main(admin_email, admin_password, mail_path):
+def main(admin_email, admin_password, mail_path, console_directory):
     def write_mail(message):
         Path(mail_path).write_text(message.get_body("plain").get_content(), encoding="utf-8")
 
@@ -40,6 +41,7 @@ def main(admin_email, admin_password, mail_path):
         )
         environment = get_inherited_environment() | build_environment(settings)
         environment["MOFTAH_ADMIN_PASSWORD"] = admin_password
+        environment["MOFTAH_CONSOLE_DIRECTORY"] = console_directory
         options = {"env": environment, "stdin": subprocess.DEVNULL, "stdout": subprocess.DEVNULL}
 
         admin_options = [f"--email={admin_email}", "--full-name=Test Admin"]
