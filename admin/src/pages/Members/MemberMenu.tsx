@@ -18,7 +18,7 @@ export function confirmDeletion({ id, fullName }: AdminMember): void {
   confirmAction({
     title: `Delete the account of ${fullName}?`,
     message:
-      'Their personal data is erased, and their open CILs, offers and visits are closed. Deals and payouts stay as financial records. This cannot be undone.',
+      'Their personal data is erased, and their open CILs, offers and visits are closed. Deals and payouts stay, but without their name, so pay any pending payouts first. This cannot be undone.',
     submitLabel: 'Delete account',
     successMessage: 'Account deleted',
     isDestructive: true,
