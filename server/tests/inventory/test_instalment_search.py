@@ -153,7 +153,10 @@ def find_boundary_price(is_affordable):
 
 
 @pytest.mark.parametrize("seed", range(4))
-async def test_filter_agrees_with_the_quote_schedule_to_the_pound(client, session, seed):
+async def test_filter_agrees_with_the_quote_schedule_to_the_pound(
+    client, session, seed, time_machine
+):
+    time_machine.move_to("2026-11-30T10:00:00Z")
     random = Random(seed)
     for _ in range(20):
         actual, expected = await search_around_boundary(client, session, random)

@@ -57,6 +57,7 @@ def test_doubtful_column_stops_the_import(header, expected_message):
         ["Code,Area,Price", ",m2,USD", "A1,120,95000"],
         ["All prices in US dollars", "Code,Area,Price", "A1,120,95000"],
         ["Code,Area,Price", "A1,120,95000", "All prices in US dollars"],
+        ["Code,Area,Price,Cash Price", "A1,120,95000,90000", "All prices in US dollars"],
         ["Code,Area,Price", "A1,120,5000000", "Villas in USD", "Code,Area,Price", "V1,300,950000"],
     ],
 )

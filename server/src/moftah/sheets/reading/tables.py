@@ -48,7 +48,6 @@ class Table:
             column.field: indexes_by_header[column.header] if column.header else EMPTY_CELL_INDEX
             for column in self.layout.columns
         }
-        self.is_resolved = not self.layout.has_problem()
         self.width = len(header_row.cells)
         self.select_cells = itemgetter(*(self.indexes[field] for field in SheetField))
 
@@ -124,7 +123,8 @@ class TableCollector:
         """
         tables, note_rows = [table], []
         for row in rows:
-            if not table.is_resolved:
+            # Without an area, a unit cannot be told from a note. An admin has to choose it first.
+            if not table.has_column(SheetField.AREA):
                 break
             record = table.build_record(row)
             if parse_area(record.area) is None:
