@@ -3,15 +3,12 @@
 A NULL limit means no limit. It propagates through the arithmetic, and LEAST ignores it.
 """
 
-from typing import Any
-
-from sqlalchemy import BigInteger, ColumnElement, SQLColumnExpression, case, func, type_coerce
+from sqlalchemy import BigInteger, ColumnElement, case, func, type_coerce
 
 from moftah.catalog.models import PaymentPlan
 from moftah.catalog.schedule import MONTHS_PER_PERIOD
+from moftah.core.columns import Expression
 from moftah.core.schemas import MAX_AMOUNT_EGP
-
-Expression = SQLColumnExpression[Any]
 
 BASIS_POINTS = 10_000
 HALF_POUND = BASIS_POINTS // 2

@@ -30,10 +30,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.types import NullType, TypeEngine
 
 from moftah.catalog.models import UPFRONT_MONTHS, PaymentPlan
-from moftah.catalog.price_ceilings import Expression, build_price_ceiling
+from moftah.catalog.price_ceilings import build_price_ceiling
 from moftah.catalog.schedule import MONTHS_PER_PERIOD, split_price
 from moftah.catalog.schemas import ExtraPayment, PlanSummary
 from moftah.core.clock import get_cairo_date
+from moftah.core.columns import Expression
 from moftah.core.database import AnySelect, convert_to_dicts, fetch_rows
 from moftah.inventory.models import Unit
 from moftah.inventory.schemas import MatchingPlan, UnitFacts, UnitFilters, UnitSummary
