@@ -58,6 +58,8 @@ def test_doubtful_column_stops_the_import(header, expected_message):
         ["All prices in US dollars", "Code,Area,Price", "A1,120,95000"],
         ["Code,Area,Price", "A1,120,95000", "All prices in US dollars"],
         ["Code,Area,Price,Cash Price", "A1,120,95000,90000", "All prices in US dollars"],
+        ["Code,Net Area,Gross Area,Old Price", "A1,110,120,95000", "All prices in US dollars"],
+        ["Ref,Sq,Amt", "A1,120,95000", "All prices in US dollars"],
         ["Code,Area,Price", "A1,120,5000000", "Villas in USD", "Code,Area,Price", "V1,300,950000"],
     ],
 )
@@ -66,7 +68,28 @@ def test_foreign_currency_stops_the_import(lines):
         read_lines(*lines)
 
 
-@pytest.mark.parametrize("header", ["Price USD", "Price per m2"])
+@pytest.mark.parametrize(
+    "lines",
+    [
+        ["Prices in thousands", "Code,Area,Price", "A1,900,65000"],
+        ["Amounts in EGP '000", "Code,Area,Price EGP", "A1,900,65000"],
+        ["Code,Area,Price", "A1,900,65000", "الأسعار بالألف جنيه"],
+        ["Code,Area,Price (000)", "A1,900,65000"],
+        ["Code,Area,السعر بالآلاف", "A1,900,65000"],
+    ],
+)
+def test_prices_in_thousands_stop_the_import(lines):
+    with pytest.raises(UnresolvedColumnsError, match="in thousands"):
+        read_lines(*lines)
+
+
+def test_amount_in_a_note_is_not_a_scale():
+    sheet = read_lines("Code,Area,Price", "A1,120,5000000", "Deposit 50'000 or EGP 1 million")
+
+    assert list_prices(sheet) == [5_000_000]
+
+
+@pytest.mark.parametrize("header", ["Price USD", "Price per m2", "Price in thousands"])
 def test_choice_cannot_select_another_kind_of_price(header):
     with pytest.raises(UnresolvedColumnsError, match=header):
         read_lines(f"Code,Area,{header}", "A1,120,95000", columns={"price": [header]})

@@ -1,9 +1,10 @@
 """Maps each field to a column, or states the problem that an admin has to resolve."""
 
 from collections.abc import Iterable
+from typing import NamedTuple
 
 from moftah.sheets.reading.headers import KEYWORD_RANK, HeaderMatch, has_area_unit
-from moftah.sheets.reading.numbers import EGP_MARKER, find_foreign_currency
+from moftah.sheets.reading.numbers import EGP_MARKER, PRICE_SCALE, find_foreign_currency
 from moftah.sheets.reading.schemas import (
     REQUIRED_FIELDS,
     SheetColumn,
@@ -19,10 +20,18 @@ CRITICAL_FIELDS = REQUIRED_FIELDS | {SheetField.STATUS}
 HeaderMatches = dict[str, HeaderMatch | None]
 
 
+class PriceWarning(NamedTuple):
+    """A reason why a tab's prices may not be whole amounts in EGP."""
+
+    message: str
+    # A header that names EGP settles a doubt about the currency, but not one about the scale.
+    is_about_currency: bool
+
+
 def map_columns(
-    matches: HeaderMatches, *, currency_warning: str | None, mapping: SheetMapping
+    matches: HeaderMatches, *, price_warning: PriceWarning | None, mapping: SheetMapping
 ) -> list[SheetColumn]:
-    """Return one column per field. currency_warning makes an admin confirm the price."""
+    """Return one column per field. price_warning makes an admin confirm the price."""
     chosen_headers = {
         field: header
         for field, choices in mapping.columns.items()
@@ -46,7 +55,7 @@ def map_columns(
         is_disabled = mapping.columns.get(field) == []
         if column.header is None and not is_disabled:
             column.problem = (
-                find_price_problem(ranks, currency_warning)
+                find_price_problem(ranks, price_warning)
                 if field is SheetField.PRICE
                 else find_candidate_problem(field, ranks)
             )
@@ -76,28 +85,39 @@ def find_candidate_problem(field: SheetField, ranks: dict[str, int]) -> str | No
     return None
 
 
-def find_price_problem(ranks: dict[str, int], currency_warning: str | None) -> str | None:
-    """Every request to choose a column includes currency_warning, because a choice overrides it."""
+def find_price_problem(ranks: dict[str, int], price_warning: PriceWarning | None) -> str | None:
+    """Every request to choose a column includes price_warning, because a choice overrides it."""
     problem = find_candidate_problem(SheetField.PRICE, ranks)
     if problem is None:
         [(header, rank)] = ranks.items()
-        if rank != KEYWORD_RANK and (currency_warning is None or EGP_MARKER.search(header)):
+        is_settled = price_warning is None or (
+            price_warning.is_about_currency and EGP_MARKER.search(header)
+        )
+        if rank != KEYWORD_RANK and is_settled:
             return None
         request = f'Choose "{header}" as the price column if it is the full price in EGP.'
         problem = find_price_header_problem(header) or request
-    return f"{currency_warning} {problem}" if currency_warning else problem
+    return f"{price_warning.message} {problem}" if price_warning else problem
 
 
-def build_currency_warning(*, notes: str, format_currency: str | None) -> str | None:
-    """Return why prices may not be in EGP. notes is the text of a tab's titles and footers."""
+def build_price_warning(*, notes: str, format_currency: str | None) -> PriceWarning | None:
+    """notes is the text of a tab's titles and footers."""
+    if PRICE_SCALE.search(notes):
+        message = "A title or note states amounts in thousands or millions."
+        return PriceWarning(message, is_about_currency=False)
     if note_currency := find_foreign_currency(notes):
-        return f"A title or note mentions {note_currency}."
-    return f"Some cells are formatted as {format_currency}." if format_currency else None
+        return PriceWarning(f"A title or note mentions {note_currency}.", is_about_currency=True)
+    if format_currency:
+        message = f"Some cells are formatted as {format_currency}."
+        return PriceWarning(message, is_about_currency=True)
+    return None
 
 
 def find_price_header_problem(header: str) -> str | None:
     if currency := find_foreign_currency(header):
         return f'The price column "{header}" is in {currency}. Only EGP prices are imported.'
+    if PRICE_SCALE.search(header):
+        return f'"{header}" is in thousands or millions. Only full prices are imported.'
     if has_area_unit(header):
         return f'"{header}" is a price per m², not the price of the unit.'
     return None

@@ -27,6 +27,11 @@ PRICE_PARTS = re.compile(
     r"(?P<number>.*?) ?(?:(?P<millions>m|mn|millions?|مليون)|(?P<thousands>k|[اأ]لف))?",
     re.IGNORECASE,
 )
+PRICE_SCALE = re.compile(
+    r"\b(?:in|egp) (?:thousand|million)s?\b|\((?:thousand|million)s?\)|(?<![\d,.])['’(]000|\b000s\b"
+    r"|بال(?:[اأآ]لا?ف|مليون|ملايين)",
+    re.IGNORECASE,
+)
 DECIMAL_POINT_NUMBER = re.compile(
     r"-?(?:\d+|[1-9]\d{0,2}(?:[, ']\d{3})+)(?:\.\d+)?(?:[eE][+-]?\d{1,2})?", re.ASCII
 )

@@ -11,7 +11,7 @@ from xlsxwriter.utility import xl_col_to_name
 from moftah.sheets.failures import SheetTooLargeError
 from moftah.sheets.limits import MAX_ROW_COUNT
 from moftah.sheets.reading.cells import Row, Tab
-from moftah.sheets.reading.columns import build_currency_warning, map_columns
+from moftah.sheets.reading.columns import build_price_warning, map_columns
 from moftah.sheets.reading.header_rows import has_amount, split_at_header
 from moftah.sheets.reading.headers import (
     HEADER_SEARCH_ROW_COUNT,
@@ -42,7 +42,7 @@ class Table:
             sheet_name=tab.name,
             header_row_number=header_row.number,
             headers=list(indexes_by_header),
-            columns=map_columns(self.matches, currency_warning=None, mapping=mapping),
+            columns=map_columns(self.matches, price_warning=None, mapping=mapping),
         )
         self.indexes = {
             column.field: indexes_by_header[column.header] if column.header else EMPTY_CELL_INDEX
@@ -83,6 +83,11 @@ def build_header_keys(row: Row) -> dict[int, str]:
     return {index: build_phrase_key(label) for index, label in labels if label}
 
 
+def list_text_rows(rows: Iterator[Row]) -> list[Row]:
+    """Return the rows that may be notes, where no column is known to tell them from units."""
+    return [row for row in islice(rows, MAX_ROW_COUNT) if not has_amount(row)]
+
+
 class TableCollector:
     """Collects the tables of a file's tabs, up to MAX_ROW_COUNT rows in total."""
 
@@ -106,12 +111,13 @@ class TableCollector:
         is_mapped = sum(map(table.has_column, REQUIRED_FIELDS)) >= 2
         if is_mapped or any(score_header(row.cells).is_header for row in rows):
             tables, note_rows = self.collect_tables(tab, table, chain(body_rows, tab.rows))
-            self.apply_currency_warning(tab, tables, title_rows + note_rows)
+            self.apply_price_warning(tab, tables, title_rows + note_rows)
             self.tables += tables
             return
         self.skipped_tab_names.append(tab.name)
         if len(table.layout.headers) >= len(REQUIRED_FIELDS):
-            self.apply_currency_warning(tab, [table], title_rows)
+            note_rows = list_text_rows(chain(body_rows, tab.rows))
+            self.apply_price_warning(tab, [table], title_rows + note_rows)
             self.unrecognized_layouts.append(table.layout)
 
     def collect_tables(
@@ -125,6 +131,7 @@ class TableCollector:
         for row in rows:
             # Without an area, a unit cannot be told from a note. An admin has to choose it first.
             if not table.has_column(SheetField.AREA):
+                note_rows += list_text_rows(chain([row], rows))
                 break
             record = table.build_record(row)
             if parse_area(record.area) is None:
@@ -144,11 +151,11 @@ class TableCollector:
                 raise SheetTooLargeError(f"The sheet exceeds the limit of {MAX_ROW_COUNT:,} rows.")
         return tables, note_rows
 
-    def apply_currency_warning(self, tab: Tab, tables: list[Table], note_rows: list[Row]) -> None:
-        """Make an admin confirm each price column if the tab hints at another currency."""
+    def apply_price_warning(self, tab: Tab, tables: list[Table], note_rows: list[Row]) -> None:
+        """Make an admin confirm each price column if the tab hints at another currency or scale."""
         notes = " ".join(format_cell(cell) for row in note_rows for cell in row.cells)
-        if warning := build_currency_warning(notes=notes, format_currency=tab.format_currency):
+        if warning := build_price_warning(notes=notes, format_currency=tab.format_currency):
             for table in tables:
                 table.layout.columns = map_columns(
-                    table.matches, currency_warning=warning, mapping=self.mapping
+                    table.matches, price_warning=warning, mapping=self.mapping
                 )
