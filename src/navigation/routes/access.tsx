@@ -13,7 +13,8 @@ export type AccessParamList = {
   SignIn: undefined;
   ResetPassword: { email: string };
   SetPassword: { email: string; purpose: 'invitation' | 'reset' };
-  Apply: undefined;
+  /** The params prefill the form after a rejection. */
+  Apply: Pick<ApplicationReceipt, 'type' | 'fullName' | 'email'> | undefined;
   ApplicationStatus: { application: ApplicationReceipt };
 };
 

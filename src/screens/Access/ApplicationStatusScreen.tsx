@@ -36,9 +36,8 @@ export function ApplicationStatusScreen({
   const { t } = useTranslation();
   const progressQuery = useApplicationProgress(route.params.application);
   const application = progressQuery.data ?? route.params.application;
-  const { status, email, rejectionReason } = application;
+  const { status, type, fullName, email, rejectionReason } = application;
   const { icon, tone } = STATUS_APPEARANCES[status];
-  const openApplyScreen = (): void => navigation.navigate('Apply');
 
   const footers = {
     pending: null,
@@ -48,7 +47,12 @@ export function ApplicationStatusScreen({
         onPress={() => navigation.navigate('SetPassword', { email, purpose: 'invitation' })}
       />
     ),
-    rejected: <Button label={t('application.applyAgain')} onPress={openApplyScreen} />,
+    rejected: (
+      <Button
+        label={t('application.applyAgain')}
+        onPress={() => navigation.navigate('Apply', { type, fullName, email })}
+      />
+    ),
   };
 
   return (
@@ -79,7 +83,7 @@ export function ApplicationStatusScreen({
             <MenuRow
               icon={UserRoundPlus}
               title={t('application.useAnotherEmail')}
-              onPress={openApplyScreen}
+              onPress={() => navigation.navigate('Apply')}
             />
           )}
         </RowGroup>

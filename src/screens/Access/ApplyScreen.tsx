@@ -18,12 +18,12 @@ import { applicationSchema, EMPTY_APPLICATION } from './applicationSchema';
 import { ContactFields, LicenseFields } from './components/ApplicationFields';
 import { MemberTypeField } from './components/MemberTypeField';
 
-export function ApplyScreen({ navigation }: ScreenProps<'Apply'>): ReactNode {
+export function ApplyScreen({ navigation, route }: ScreenProps<'Apply'>): ReactNode {
   const { t } = useTranslation();
   const submission = useSubmitApplication();
   const form = useForm({
     resolver: zodResolver(applicationSchema),
-    defaultValues: EMPTY_APPLICATION,
+    defaultValues: { ...EMPTY_APPLICATION, ...route.params },
   });
   const submitForm = form.handleSubmit((fields) =>
     submission.mutate(fields, {

@@ -33,6 +33,17 @@ test('a rejected application shows the reason after a restart', async () => {
   expect(await screen.findByText('The licence has expired.')).toBeOnTheScreen();
 });
 
+test('applying again starts with the name of the rejected application', async () => {
+  const { services } = await renderApp();
+  const { applicationId, adminOptions } = await submitApplicationForm();
+  await rejectApplication(applicationId, { reason: 'The licence has expired.' }, adminOptions);
+  await restartApp(services);
+
+  await pressControl('Apply again');
+
+  expect(await screen.findByDisplayValue('Yasmin Khaled')).toBeOnTheScreen();
+});
+
 test('the status survives an offline restart', async () => {
   const { services } = await renderApp();
   await submitApplicationForm();
