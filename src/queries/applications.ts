@@ -34,8 +34,9 @@ export function useApplicationProgress({
   const storeApplication = useStoreApplication();
   return useQuery({
     queryKey: ['application', 'progress', id],
-    queryFn: async () => {
-      const progress = await getApplicationProgress(buildBearerOptions(statusToken));
+    // The signal keeps a late response from storing an application that was deleted or replaced.
+    queryFn: async ({ signal }) => {
+      const progress = await getApplicationProgress({ ...buildBearerOptions(statusToken), signal });
       return storeApplication({ ...progress, statusToken });
     },
     staleTime: 0,
