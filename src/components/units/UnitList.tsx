@@ -11,6 +11,7 @@ interface UnitListProps {
   query: ReturnType<typeof useUnits>;
   header?: ReactElement;
   emptyState: ReactElement;
+  scrollResetKey: string;
   bottomInset?: number;
   onPressUnit: (unit: UnitSummary) => void;
 }
@@ -19,6 +20,7 @@ export function UnitList({
   query,
   header,
   emptyState,
+  scrollResetKey,
   bottomInset,
   onPressUnit,
 }: UnitListProps): ReactNode {
@@ -42,6 +44,7 @@ export function UnitList({
       query={query}
       header={header}
       emptyState={emptyState}
+      scrollResetKey={scrollResetKey}
       bottomInset={bottomInset}
       skeleton={<CardListSkeleton imageSize={UNIT_THUMBNAIL_SIZE} />}
       renderItem={renderUnit}

@@ -42,7 +42,7 @@ export function UnitPicker({
         )}
       </ListToolbar>
       <UnitList
-        key={searchQuery}
+        scrollResetKey={searchQuery}
         query={unitsQuery}
         emptyState={<NoSearchResults onClear={() => setSearchText('')} />}
         onPressUnit={onSelect}

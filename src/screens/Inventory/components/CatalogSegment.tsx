@@ -56,8 +56,7 @@ export function CatalogSegment({ state, updateState }: InventoryStore): ReactNod
         <CatalogChips state={state} updateState={updateState} />
       </ListToolbar>
       <PagedList
-        // A new search starts at the top of the list.
-        key={JSON.stringify(params)}
+        scrollResetKey={JSON.stringify(params)}
         query={projectsQuery}
         emptyState={emptyState}
         skeleton={<ProjectListSkeleton />}

@@ -63,8 +63,7 @@ export function UnitsSegment({ state, updateState }: InventoryStore): ReactNode 
         </View>
       </ListToolbar>
       <UnitList
-        // A new search starts at the top of the list.
-        key={JSON.stringify(params)}
+        scrollResetKey={JSON.stringify(params)}
         query={unitsQuery}
         header={
           <>
