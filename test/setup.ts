@@ -1,4 +1,6 @@
 import { globalAgent } from 'node:http';
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
 
 import '@shopify/flash-list/jestSetup';
 
@@ -11,6 +13,8 @@ import { WebSocket } from 'ws';
 import { i18n } from '@/i18n';
 
 import { server } from './server';
+
+const MAX_TIMER_DELAY_MS = 120_000;
 
 jest.dontMock('@shopify/flash-list');
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -27,9 +31,10 @@ jest.mock('expo-crypto', () => ({
 Object.assign(globalThis, { WebSocket });
 configure({ asyncUtilTimeout: 20_000 });
 
-// The cache's garbage collection timers would keep Node running after the last test.
+// No test lasts until the cache's garbage collection. Its timers would retain the file's modules.
 timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  setTimeout: (callback, delay) =>
+    delay < MAX_TIMER_DELAY_MS ? setTimeout(callback, delay).unref() : 0,
   setInterval: (callback, delay) => setInterval(callback, delay).unref(),
   clearTimeout: (timer) => clearTimeout(timer),
   clearInterval: (timer) => clearInterval(timer),
@@ -49,3 +54,10 @@ beforeEach(async () => {
 
 // Test files share Node's pool of sockets, and each file's copy of axios adds listeners to them.
 afterAll(() => globalAgent.destroy());
+
+// V8 lets the modules of earlier files grow to gigabytes, and such a worker takes longer to exit
+// than the 500 ms after which Jest kills it with a warning.
+afterAll(() => {
+  setFlagsFromString('--expose-gc');
+  runInNewContext('gc()');
+});
