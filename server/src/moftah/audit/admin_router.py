@@ -11,6 +11,7 @@ from moftah.audit.schemas import AuditEntry, AuditQuery
 from moftah.catalog.models import Developer, PaymentPlan, Project
 from moftah.cils.models import Cil
 from moftah.cobroke.models import CoBrokeOffer
+from moftah.core.columns import list_schema_columns
 from moftah.core.dependencies import DatabaseSession
 from moftah.core.models import Entity
 from moftah.core.pagination import Page, fetch_page
@@ -44,7 +45,12 @@ TARGET_NAME = func.coalesce(
         for model, query in NAME_QUERIES.items()
     )
 )
-SEARCH_COLUMNS = (AuditRecord.action, Admin.full_name, TARGET_NAME)
+# With a join instead, a search would read the whole log and not stop at the end of the page.
+ADMIN_NAME = select(Admin.full_name).where(Admin.id == AuditRecord.admin_id).scalar_subquery()
+SEARCH_COLUMNS = (AuditRecord.action, ADMIN_NAME, TARGET_NAME)
+SELECT_ENTRIES = select(
+    *list_schema_columns(AuditEntry, AuditRecord, admin_name=ADMIN_NAME, target_name=TARGET_NAME)
+)
 
 router = APIRouter(tags=["admin-audit"])
 
@@ -53,11 +59,7 @@ router = APIRouter(tags=["admin-audit"])
 async def list_audit_records(
     query: Annotated[AuditQuery, Query()], session: DatabaseSession
 ) -> Page[AuditEntry]:
-    statement = select(
-        *AuditRecord.__table__.columns,
-        Admin.full_name.label("admin_name"),
-        TARGET_NAME.label("target_name"),
-    ).join_from(AuditRecord, Admin)
+    statement = SELECT_ENTRIES
     if search_query := query.search_query:
         statement = statement.where(build_substring_condition(search_query, *SEARCH_COLUMNS))
     if query.admin_id:
@@ -74,5 +76,5 @@ async def list_audit_records(
         query=query,
         sort_columns=[AuditRecord.created_at, AuditRecord.id],
         is_descending=True,
-        build_item=AuditEntry.model_validate,
+        build_item=lambda row: AuditEntry.model_validate(row._asdict()),
     )
