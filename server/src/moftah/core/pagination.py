@@ -55,20 +55,6 @@ async def fetch_page(
     statement = limit_to_page(
         statement, sort_columns, is_descending=is_descending, has_cursor=query.cursor is not None
     )
-    return await load_page(
-        session, statement, query=query, sort_columns=sort_columns, build_item=build_item
-    )
-
-
-async def load_page(
-    session: AsyncSession,
-    statement: AnySelect,
-    *,
-    query: PageQuery,
-    sort_columns: Sequence[SortColumn],
-    build_item: Callable[[AnyRow], ItemT],
-) -> Page[ItemT]:
-    """Run a statement that limit_to_page or join_to_page returned."""
     rows = (await session.execute(statement, build_page_parameters(query, sort_columns))).all()
     return Page(
         items=[build_item(row) for row in rows[: query.limit]],
