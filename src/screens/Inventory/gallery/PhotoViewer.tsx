@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/IconButton';
 import { ModalWindow } from '@/components/ModalWindow';
-import { colors, spacing } from '@/theme';
+import { colors, radius, spacing } from '@/theme';
 
 import { PhotoPager } from './PhotoPager';
 import { ZoomablePhoto } from './ZoomablePhoto';
@@ -51,5 +51,11 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
 
 const styles = StyleSheet.create({
   viewer: { flex: 1, backgroundColor: colors.background.inverse },
-  closeButton: { position: 'absolute', start: spacing.lg },
+  // The backing keeps the button visible over a zoomed photo.
+  closeButton: {
+    position: 'absolute',
+    start: spacing.lg,
+    borderRadius: radius.card,
+    backgroundColor: colors.overlay.strong,
+  },
 });
