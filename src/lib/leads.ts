@@ -51,8 +51,8 @@ export function omitDeliveredLeads(
 }
 
 export function matchesFilter({ status, followUpAt }: ListedLead, filter: LeadFilter): boolean {
-  if (filter === 'followUpDue') return followUpAt !== null && countDaysFromToday(followUpAt) <= 0;
-  return filter === 'all' || filter === status;
+  if (filter !== 'followUpDue') return filter === 'all' || filter === status;
+  return status !== 'lost' && followUpAt !== null && countDaysFromToday(followUpAt) <= 0;
 }
 
 function buildNameKey(text: string): string {

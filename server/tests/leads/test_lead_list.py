@@ -85,7 +85,7 @@ async def test_counts_cover_only_the_members_leads(client, session):
 
 @pytest.fixture
 async def leads_with_follow_ups(session, member):
-    midnight = datetime(2027, 1, 11, tzinfo=CAIRO)
+    midnight = datetime(2026, 3, 10, tzinfo=CAIRO)
     for name, follow_up_at in [
         ("Overdue", midnight - timedelta(days=3)),
         ("Tonight", midnight - timedelta(seconds=1)),

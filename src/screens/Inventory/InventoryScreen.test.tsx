@@ -96,6 +96,18 @@ test('Clear filters restores the list after a search without results', async () 
   expect(await screen.findByText(/UNIT-1/)).toBeOnTheScreen();
 });
 
+test('a search keeps a matching row mounted, so that a press on it is not lost', async () => {
+  await createUnit({ code: 'UNIT-MATCH', priceEgp: 1_000_000 });
+  await createUnit({ code: 'UNIT-OTHER', priceEgp: 2_000_000 });
+  await openInventory();
+  const row = await screen.findByText(/^UNIT-MATCH/);
+
+  await fillField('Project, developer or unit', 'match');
+
+  await screen.findByText('1 unit');
+  expect(row).toBeOnTheScreen();
+});
+
 test('sorting by highest price brings the most expensive unit to the first page', async () => {
   await server.callFactory('inventory/create_units', { unitCount: 31 });
   await openInventory();
