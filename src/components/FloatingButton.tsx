@@ -36,6 +36,9 @@ const styles = StyleSheet.create({
     height: BUTTON_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
+    // Separates the button from one of the same color that scrolls under it.
+    borderWidth: 1.5,
+    borderColor: colors.background.surface,
     borderRadius: radius.hero,
     backgroundColor: colors.primary.default,
     ...shadows.floating,

@@ -11,5 +11,5 @@ test('claims no saved content on a screen that has none', async () => {
   await renderApp({ session: await server.createMemberSession(), services });
 
   await screen.findByText('This will load when you reconnect.');
-  expect(screen.getByText("You're offline. This updates when you reconnect.")).toBeOnTheScreen();
+  expect(screen.getByText("You're offline. Reconnect to update.")).toBeOnTheScreen();
 });

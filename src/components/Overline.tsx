@@ -10,7 +10,7 @@ export function Overline({ style, ...textProps }: AppTextProps): ReactNode {
   return (
     <AppText
       variant={isRightToLeft() ? 'caption' : 'label'}
-      weight={isRightToLeft() ? 'semibold' : 'bold'}
+      weight="bold"
       color="secondary"
       style={[!isRightToLeft() && styles.latin, style]}
       {...textProps}

@@ -10,6 +10,9 @@ import { colors, globalStyles, sizes, spacing } from '@/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
+// The title has one line, which larger text would truncate.
+const MAX_TITLE_FONT_SCALE = 1.2;
+
 interface ScreenHeaderProps {
   title: string;
   /** Replaces the back button. */
@@ -27,7 +30,13 @@ export function ScreenHeader({
     <View style={[styles.header, { paddingTop: insets.top }]}>
       <View style={[globalStyles.row, styles.bar]}>
         {leading}
-        <AppText role="heading" variant="header" numberOfLines={1} style={globalStyles.fill}>
+        <AppText
+          role="heading"
+          variant="header"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          style={globalStyles.fill}
+        >
           {title}
         </AppText>
         {trailing}

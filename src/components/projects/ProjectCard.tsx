@@ -69,7 +69,7 @@ export function ProjectListSkeleton(): ReactNode {
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, overflow: 'hidden' },
   photo: { aspectRatio: 2 },
-  badges: { flexDirection: 'row', padding: spacing.md },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, padding: spacing.md },
   summary: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   line: {
     flexDirection: 'row',

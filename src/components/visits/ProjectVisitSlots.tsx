@@ -11,6 +11,7 @@ import { QueryFallback } from '@/components/QueryView';
 import { SectionHeader } from '@/components/SectionHeader';
 import { CardListSkeleton } from '@/components/Skeleton';
 import { SupportRow } from '@/components/SupportRow';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { formatInCairo, formatTime } from '@/lib/dates';
 import { flattenPages } from '@/lib/paging';
 import { useOpenVisitSlots } from '@/queries/visits';
@@ -20,11 +21,13 @@ import { DateTile } from './DateTile';
 import { FreeSeatCount } from './FreeSeatCount';
 
 const MAX_SLOT_COUNT = 3;
+const MIN_WIDTH_FOR_DATE_TILE = 250;
 
 /** A titled section with the project's next open slots, each of which starts a booking. */
 export function ProjectVisitSlots({ projectId }: { projectId: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const hasDateTile = !useIsNarrowWindow(MIN_WIDTH_FOR_DATE_TILE);
   const slotsQuery = useOpenVisitSlots(projectId);
   const slots = flattenPages(slotsQuery.data);
   const seeAllAction = {
@@ -44,8 +47,8 @@ export function ProjectVisitSlots({ projectId }: { projectId: string }): ReactNo
             <ListRow
               key={slot.id}
               title={formatTime(slot.startsAt)}
-              subtitle={formatInCairo(slot.startsAt, 'EEEE')}
-              leading={<DateTile timestamp={slot.startsAt} />}
+              subtitle={formatInCairo(slot.startsAt, hasDateTile ? 'EEEE' : 'EEE d MMM')}
+              leading={hasDateTile && <DateTile timestamp={slot.startsAt} />}
               trailing={<FreeSeatCount count={slot.freeSeatCount} />}
               onPress={() => navigation.navigate('BookVisit', { projectId, slotId: slot.id })}
             />

@@ -112,5 +112,5 @@ test('the list and the unit last seen open offline after a restart', async () =>
   await pressControl(/B-204/);
 
   expect(await screen.findByText('EGP 125,000')).toBeOnTheScreen();
-  expect(screen.getByText("You're offline. This updates when you reconnect.")).toBeOnTheScreen();
+  expect(screen.getByText("You're offline. Reconnect to update.")).toBeOnTheScreen();
 });

@@ -79,6 +79,8 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     padding: spacing.md + spacing.xxs,
     borderRadius: radius.hero,
+    // The white text needs a dark background without a photo too.
+    backgroundColor: colors.primary.default,
   },
   line: {
     flexDirection: 'row',

@@ -7,6 +7,7 @@ import { BottomSheet } from '@/components/BottomSheet';
 import { RowGroup } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { StaleBadge } from '@/components/units/StaleBadge';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { formatTimeAgo } from '@/lib/dates';
 import { isStale } from '@/lib/units';
 
@@ -25,16 +26,23 @@ export function DeveloperSyncSheet({ developers, onClose }: DeveloperSyncSheetPr
       <AppText color="secondary">{t('inventory.syncMessage')}</AppText>
       <RowGroup>
         {[...staleDevelopers, ...freshDevelopers].map((developer) => (
-          <ListRow
-            key={developer.id}
-            title={developer.name}
-            value={
-              developer.lastSyncedAt ? formatTimeAgo(developer.lastSyncedAt) : t('unit.neverSynced')
-            }
-            trailing={isStale(developer) && <StaleBadge />}
-          />
+          <DeveloperRow key={developer.id} developer={developer} />
         ))}
       </RowGroup>
     </BottomSheet>
+  );
+}
+
+function DeveloperRow({ developer }: { developer: DeveloperSummary }): ReactNode {
+  const { t } = useTranslation();
+  const isNarrowWindow = useIsNarrowWindow();
+  const { name, lastSyncedAt } = developer;
+  const syncTime = lastSyncedAt ? formatTimeAgo(lastSyncedAt) : t('unit.neverSynced');
+  return (
+    <ListRow
+      title={name}
+      {...(isNarrowWindow ? { subtitle: syncTime } : { value: syncTime })}
+      trailing={isStale(developer) && <StaleBadge />}
+    />
   );
 }

@@ -6,9 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { IntegerField } from '@/components/IntegerField';
 import { isRangeInverted, type NumberRange } from '@/lib/unitFilterValues';
-import { colors, globalStyles, radius, sizes, spacing } from '@/theme';
+import { colors, radius, sizes, spacing } from '@/theme';
 
 import { nativeDirectionStyle } from '../nativeDirection';
+import { FieldPair } from './FieldPair';
 
 const THUMB_TOUCH_SIZE = { width: sizes.touchTarget, height: sizes.touchTarget };
 
@@ -31,25 +32,26 @@ export function RangeField({
   const { t } = useTranslation();
   return (
     <View>
-      <View style={[globalStyles.row, styles.fields]}>
-        <IntegerField
-          isLabelHidden
-          label={minLabel}
-          placeholder={t('filters.noMinimum')}
-          value={range.min}
-          onChange={(min) => onChange({ ...range, min })}
-          style={globalStyles.fill}
-        />
-        <AppText aria-hidden>–</AppText>
-        <IntegerField
-          isLabelHidden
-          label={maxLabel}
-          placeholder={t('filters.noMaximum')}
-          value={range.max}
-          onChange={(max) => onChange({ ...range, max })}
-          style={globalStyles.fill}
-        />
-      </View>
+      <FieldPair
+        first={
+          <IntegerField
+            isLabelHidden
+            label={minLabel}
+            placeholder={t('filters.noMinimum')}
+            value={range.min}
+            onChange={(min) => onChange({ ...range, min })}
+          />
+        }
+        second={
+          <IntegerField
+            isLabelHidden
+            label={maxLabel}
+            placeholder={t('filters.noMaximum')}
+            value={range.max}
+            onChange={(max) => onChange({ ...range, max })}
+          />
+        }
+      />
       <RangeSlider steps={steps} range={range} onChange={onChange} />
       {isRangeInverted(range) && (
         <AppText role="alert" variant="caption" color="danger">
@@ -97,8 +99,6 @@ function RangeSlider({
 }
 
 const styles = StyleSheet.create({
-  // The slider's touch area extends over the lower half of the fields.
-  fields: { zIndex: 1 },
   thumb: {
     width: spacing.xl,
     height: spacing.xl,
