@@ -1,11 +1,11 @@
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import select, update
+from sqlalchemy import func, select, update
 
 from moftah.catalog.models import Developer
 from moftah.core.clock import get_now
-from moftah.inventory.models import Unit, UnitPriceChange
+from moftah.inventory.models import InventoryRevision, Unit, UnitPriceChange
 from moftah.sheets import service
 from tests.sheets.files import (
     HEADER,
@@ -22,6 +22,23 @@ async def test_members_see_the_synced_units(driver, url_source, client):
     response = await client.get("/units", params={"searchQuery": "b-204"})
 
     assert [unit["priceEgp"] for unit in response.json()["items"]] == [5_000_000]
+
+
+async def test_members_see_a_repriced_unit(driver, url_source, client):
+    await driver.sync_source(url_source, build_price_list(B204=5_000_000))
+    await driver.sync_source(url_source, build_price_list(B204=5_100_000))
+
+    response = await client.get("/units")
+
+    assert [unit["priceEgp"] for unit in response.json()["items"]] == [5_100_000]
+
+
+async def test_unchanged_sheet_adds_no_revision(driver, url_source, session):
+    await driver.sync_source(url_source, build_price_list(A1=5_000_000))
+
+    await driver.sync_source(url_source, build_price_list(A1=5_000_000))
+
+    assert await session.scalar(select(func.count(InventoryRevision.number))) == 1
 
 
 async def test_run_records_the_count_of_each_change(driver, url_source):

@@ -32,6 +32,9 @@ SESSION_SETTINGS = {
     "max_parallel_workers_per_gather": 0,
     # The default of 4 assumes a rotating disk, and prefers a table scan to a covering index.
     "random_page_cost": 1.1,
+    # A table scan with a LIMIT would otherwise start where the last one ended, which during an
+    # import can be among its uncommitted rows.
+    "synchronize_seqscans": "off",
 }
 SESSION_OPTIONS = " ".join(f"-c {name}={value}" for name, value in SESSION_SETTINGS.items())
 # Failures that a later attempt can avoid: a lost connection, a deadlock, an exhausted pool.

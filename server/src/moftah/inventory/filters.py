@@ -35,7 +35,7 @@ from moftah.core.database import AnySelect, fetch_rows
 from moftah.core.text import build_search_key
 from moftah.inventory.enums import UnitType
 from moftah.inventory.instalments import MATCHES_PAYMENT_LIMITS, select_payment_parameters
-from moftah.inventory.models import Unit
+from moftah.inventory.models import InventoryRevision, Unit
 from moftah.inventory.schemas import UnitFilters
 
 ARABIC_TYPE_NAMES = {
@@ -107,7 +107,14 @@ def compare_with_parameters(filters: dict[str, ColumnFilter]) -> ColumnElement[b
     return and_(*conditions)
 
 
-MATCHES_UNIT_FILTERS = Unit.is_listed & compare_with_parameters(UNIT_FILTERS)
+# True for every visible unit. It lets an index scan skip the entries of an import in progress,
+# each of which would otherwise cost a table read to find that it is uncommitted.
+IS_COMMITTED_REVISION = Unit.revision_number <= (
+    select(func.coalesce(func.max(InventoryRevision.number), 0)).scalar_subquery()
+)
+MATCHES_UNIT_FILTERS = and_(
+    Unit.is_listed, IS_COMMITTED_REVISION, compare_with_parameters(UNIT_FILTERS)
+)
 SELECT_FILTERED_PROJECT_IDS = (
     select(Project.id).where(compare_with_parameters(PROJECT_FILTERS)).correlate(None)
 )

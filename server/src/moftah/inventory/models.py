@@ -3,16 +3,26 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, Numeric, UniqueConstraint, text
+from sqlalchemy import (
+    CheckConstraint,
+    Computed,
+    ForeignKey,
+    Identity,
+    Index,
+    Numeric,
+    UniqueConstraint,
+    text,
+)
 from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
 
 from moftah.catalog.models import Project
-from moftah.core.models import EgpColumn, Entity, InsertTimeColumn
+from moftah.core.models import Base, EgpColumn, Entity, InsertTimeColumn
 from moftah.core.text import build_search_key
 from moftah.inventory.enums import UnitStatus, UnitType
 
 # Every column that a search filters or sorts by.
 SEARCH_COLUMN_NAMES = (
+    "revision_number",
     "project_id",
     "price_egp",
     "delivery_sort_date",
@@ -33,6 +43,15 @@ def build_search_index(name: str, *leading_names: str) -> Index:
     return Index(name, *leading_names, *other_names, postgresql_where=text("is_listed"))
 
 
+class InventoryRevision(Base):
+    """One import that changes units. It commits together with the units that carry its number."""
+
+    __tablename__ = "inventory_revisions"
+
+    number: Mapped[int] = mapped_column(Identity(), primary_key=True)
+    created_at: Mapped[InsertTimeColumn]
+
+
 class Unit(Entity):
     __tablename__ = "units"
     __table_args__ = (
@@ -51,6 +70,13 @@ class Unit(Entity):
             postgresql_using="gin",
             postgresql_ops={"search_key": "gin_trgm_ops"},
         ),
+        # A search reads the table for each page that changed since the last vacuum.
+        {
+            "postgresql_with": {
+                "autovacuum_vacuum_scale_factor": 0.01,
+                "autovacuum_vacuum_insert_scale_factor": 0.01,
+            }
+        },
     )
 
     project_id: Mapped[UUID] = mapped_column(ForeignKey("projects.id"))
@@ -95,6 +121,8 @@ class Unit(Entity):
     )
     # When a sync added the unit. Null for a source's first import, whose units are of unknown age.
     released_at: Mapped[datetime | None]
+    # The InventoryRevision that last wrote the sheet's values, or 0.
+    revision_number: Mapped[int] = mapped_column(server_default="0")
     created_at: Mapped[InsertTimeColumn]
     updated_at: Mapped[InsertTimeColumn]
 
