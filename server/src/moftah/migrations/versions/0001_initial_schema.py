@@ -62,6 +62,12 @@ def upgrade() -> None:
         sa.UniqueConstraint("search_key", name=op.f("uq_developers_search_key")),
     )
     op.create_table(
+        "inventory_revisions",
+        sa.Column("number", sa.Integer(), sa.Identity(always=False), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("number", name=op.f("pk_inventory_revisions")),
+    )
+    op.create_table(
         "outbox_messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -753,6 +759,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("released_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("revision_number", sa.Integer(), server_default="0", nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
@@ -764,6 +771,10 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_units")),
         sa.UniqueConstraint("project_id", "code", name=op.f("uq_units_project_id_code")),
+        postgresql_with={
+            "autovacuum_vacuum_scale_factor": 0.01,
+            "autovacuum_vacuum_insert_scale_factor": 0.01,
+        },
     )
     op.create_index(
         "ix_units_area",
@@ -771,6 +782,7 @@ def upgrade() -> None:
         [
             "area_m2",
             "id",
+            "revision_number",
             "project_id",
             "price_egp",
             "delivery_sort_date",
@@ -790,6 +802,7 @@ def upgrade() -> None:
         [
             "delivery_sort_date",
             "id",
+            "revision_number",
             "project_id",
             "price_egp",
             "bedroom_count",
@@ -809,6 +822,7 @@ def upgrade() -> None:
         [
             "price_egp",
             "id",
+            "revision_number",
             "project_id",
             "delivery_sort_date",
             "bedroom_count",
@@ -828,6 +842,7 @@ def upgrade() -> None:
         [
             "price_per_m2_egp",
             "id",
+            "revision_number",
             "project_id",
             "price_egp",
             "delivery_sort_date",
@@ -848,6 +863,7 @@ def upgrade() -> None:
             "project_id",
             "status",
             "price_egp",
+            "revision_number",
             "delivery_sort_date",
             "bedroom_count",
             "delivery_date",
@@ -879,6 +895,7 @@ def upgrade() -> None:
             "type",
             "bedroom_count",
             "price_egp",
+            "revision_number",
             "project_id",
             "delivery_sort_date",
             "delivery_date",
