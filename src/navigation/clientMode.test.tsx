@@ -43,6 +43,7 @@ test('removes the private content of every screen that was open', async () => {
   await openTab('Leads');
   await pressControl(/^(?!Call|WhatsApp).*Mona Adel/);
   await pressControl('Choose filters');
+  await pressControl('Show 1 unit');
   await screen.findByText('Earn 100K');
   expect(listPrivateContent()).toContain('Searching for Mona Adel');
 

@@ -15,6 +15,7 @@ export interface InventoryTabParams {
   searchQuery?: string;
   isHotLaunch?: boolean;
   unitFilters?: UnitFilters;
+  isFilterSheetOpen?: boolean;
   /** The lead that the member is searching for. */
   lead?: { id: string; name: string };
 }

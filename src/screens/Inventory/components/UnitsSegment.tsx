@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import BuildingComplex from 'lucide-react-native/icons/building-complex';
 import SearchX from 'lucide-react-native/icons/search-x';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -20,7 +20,7 @@ import { useUnits } from '@/queries/units';
 import { globalStyles } from '@/theme';
 
 import { ActiveFilterChips } from '../filters/ActiveFilterChips';
-import { type FilterScope, FilterSheet } from '../filters/FilterSheet';
+import { FilterSheet } from '../filters/FilterSheet';
 import { DEFAULT_UNIT_SORT, type InventoryStore } from '../hooks/useInventoryState';
 import { SaveSearchBar } from './SaveSearchBar';
 import { UnitResultsBar } from './UnitResultsBar';
@@ -28,7 +28,6 @@ import { UnitResultsBar } from './UnitResultsBar';
 export function UnitsSegment({ state, updateState }: InventoryStore): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [filterScope, setFilterScope] = useState<FilterScope | null>(null);
   const appliedSearchText = useDebouncedValue(state.searchText);
   const params = {
     ...buildUnitParams(state.unitFilters, appliedSearchText),
@@ -58,7 +57,7 @@ export function UnitsSegment({ state, updateState }: InventoryStore): ReactNode 
             icon={SlidersHorizontal}
             label={t('filters.title')}
             variant="primary"
-            onPress={() => setFilterScope('all')}
+            onPress={() => updateState({ filterScope: 'all' })}
           />
         </View>
       </ListToolbar>
@@ -70,7 +69,7 @@ export function UnitsSegment({ state, updateState }: InventoryStore): ReactNode 
             <ActiveFilterChips
               filters={state.unitFilters}
               onChange={(unitFilters) => updateState({ unitFilters })}
-              onAddPaymentLimits={() => setFilterScope('payments')}
+              onAddPaymentLimits={() => updateState({ filterScope: 'payments' })}
             />
             <UnitResultsBar
               query={unitsQuery}
@@ -96,13 +95,13 @@ export function UnitsSegment({ state, updateState }: InventoryStore): ReactNode 
           onClearLead={() => updateState({ lead: undefined })}
         />
       </HiddenFromClient>
-      {filterScope && (
+      {state.filterScope && (
         <FilterSheet
-          scope={filterScope}
+          scope={state.filterScope}
           filters={state.unitFilters}
           searchText={state.searchText}
           onApply={(unitFilters) => updateState({ unitFilters })}
-          onClose={() => setFilterScope(null)}
+          onClose={() => updateState({ filterScope: null })}
         />
       )}
     </>

@@ -4,6 +4,8 @@ import { useTabState } from '@/hooks/useTabState';
 import type { UnitFilters } from '@/lib/unitFilters';
 import type { InventoryTabParams } from '@/navigation/routes/inventory';
 
+import type { FilterScope } from '../filters/FilterSheet';
+
 export const DEFAULT_UNIT_SORT: UnitSort = 'price_asc';
 
 interface InventoryState {
@@ -11,6 +13,8 @@ interface InventoryState {
   searchText: string;
   unitFilters: UnitFilters;
   unitSort: UnitSort;
+  /** The scope of the open filter sheet, or null if it is closed. */
+  filterScope: FilterScope | null;
   catalogFilters: { city?: string; isHotLaunch?: true };
   lead: InventoryTabParams['lead'];
 }
@@ -26,6 +30,7 @@ function buildInitialState(params: InventoryTabParams = {}): InventoryState {
     searchText: params.searchQuery ?? '',
     unitFilters: params.unitFilters ?? {},
     unitSort: DEFAULT_UNIT_SORT,
+    filterScope: params.isFilterSheetOpen ? 'all' : null,
     catalogFilters: params.isHotLaunch ? { isHotLaunch: true } : {},
     lead: params.lead,
   };

@@ -35,7 +35,13 @@ export function MatchCriteriaCard({
   const searchQuery = summary?.filters.searchQuery ?? undefined;
 
   function openInventory(): void {
-    const params: InventoryTabParams = { unitFilters, searchQuery, lead: { id, name } };
+    const isFilterSheetOpen = summary?.basis !== 'saved_search';
+    const params: InventoryTabParams = {
+      unitFilters,
+      searchQuery,
+      isFilterSheetOpen,
+      lead: { id, name },
+    };
     navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Inventory', params }));
   }
 

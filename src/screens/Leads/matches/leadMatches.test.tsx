@@ -75,6 +75,17 @@ test('removing the saved search offers to choose filters again', async () => {
   expect(await screen.findByRole('button', { name: 'Choose filters' })).toBeOnTheScreen();
 });
 
+test('Choose filters opens the filter sheet', async () => {
+  const session = await server.createMemberSession();
+  await server.callFactory('leads/create_lead', { ownerId: session.member.id, name: 'Mona Adel' });
+  await renderApp({ session });
+  await openLead();
+
+  await pressControl('Choose filters');
+
+  expect(await screen.findByRole('heading', { name: 'Filters' })).toBeOnTheScreen();
+});
+
 test('See all lists the matches that Lead detail has no room for', async () => {
   const { session, projectId } = await createLeadWithSearch();
   for (const priceEgp of [1_000_000, 2_000_000, 3_000_000]) {
