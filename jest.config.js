@@ -6,7 +6,6 @@ const UNTRANSPILED_PACKAGES = [
   '@miblanchard',
   '@react-native',
   '@react-navigation',
-  '@shopify/flash-list',
   'expo',
   'react-native',
   'standard-navigation',

@@ -2,8 +2,6 @@ import { globalAgent } from 'node:http';
 import { setFlagsFromString } from 'node:v8';
 import { runInNewContext } from 'node:vm';
 
-import '@shopify/flash-list/jestSetup';
-
 import { httpClient } from '@moftah/api-client';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager, timeoutManager } from '@tanstack/react-query';
@@ -16,7 +14,6 @@ import { server } from './server';
 
 const MAX_TIMER_DELAY_MS = 120_000;
 
-jest.dontMock('@shopify/flash-list');
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

@@ -5,9 +5,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { fillField, openTab, pressControl, renderApp } from '@test/renderApp';
 import { server } from '@test/server';
 
+/** Opens Inventory with one unit a page. Without layout events, a list renders only its first rows. */
 async function openInventory(unitCount: number) {
   await server.callFactory('inventory/create_units', { unitCount });
   await renderApp({ session: await server.createMemberSession() });
+  httpClient.interceptors.request.use((config) =>
+    config.url === '/units' ? { ...config, params: { ...config.params, limit: 1 } } : config,
+  );
   await openTab('Inventory');
 }
 
@@ -15,12 +19,6 @@ async function renderAppWithLead() {
   const session = await server.createMemberSession();
   await server.callFactory('leads/create_lead', { ownerId: session.member.id, name: 'Mona Adel' });
   await renderApp({ session });
-}
-
-async function scrollToLastUnit() {
-  fireEvent.scroll(await screen.findByText('EGP 1,000,001'), {
-    nativeEvent: { contentOffset: { x: 0, y: 2_700 } },
-  });
 }
 
 /** Resolves at the first request for a later page, which is never sent. */
@@ -66,22 +64,24 @@ test('typing in the global search renders no existing row', async () => {
 });
 
 test('loading the next page renders no existing row', async () => {
-  await openInventory(31);
-  await scrollToLastUnit();
-  const { props } = screen.getByText('EGP 1,000,030');
+  await openInventory(2);
+  const firstRow = await screen.findByText('EGP 1,000,001');
+  const { props } = firstRow;
 
-  await screen.findByText('EGP 1,000,031');
+  fireEvent(firstRow, 'endReached');
+  await screen.findByText('EGP 1,000,002');
 
-  expect(screen.getByText('EGP 1,000,030').props).toBe(props);
+  expect(screen.getByText('EGP 1,000,001').props).toBe(props);
 });
 
 test('loads the next page after a refetch cancels its request', async () => {
-  await openInventory(31);
+  await openInventory(2);
   const blockedRequest = blockNextPageRequest();
-  await scrollToLastUnit();
+  const firstRow = await screen.findByText('EGP 1,000,001');
+  fireEvent(firstRow, 'endReached');
   await blockedRequest;
 
-  fireEvent(screen.getByText('EGP 1,000,030'), 'refresh');
+  fireEvent(firstRow, 'refresh');
 
-  expect(await screen.findByText('EGP 1,000,031')).toBeOnTheScreen();
+  expect(await screen.findByText('EGP 1,000,002')).toBeOnTheScreen();
 });

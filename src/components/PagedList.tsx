@@ -1,7 +1,6 @@
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, FlatList, type ListRenderItem, StyleSheet, View } from 'react-native';
 
 import { useEndReachedHandler } from '@/hooks/useEndReachedHandler';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
@@ -48,7 +47,7 @@ export function PagedList<Item extends { id: string }>({
   const data = getDisplayableData(query);
   const isLoaded = data !== undefined && !query.isPlaceholderData;
   const rows = useMemo(() => items ?? flattenPages(data), [items, data]);
-  const listRef = useRef<FlashListRef<Item>>(null);
+  const listRef = useRef<FlatList<Item>>(null);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -65,23 +64,25 @@ export function PagedList<Item extends { id: string }>({
   );
 
   return (
-    <FlashList
+    <FlatList
       ref={listRef}
       data={rows}
       keyExtractor={(item) => item.id}
       renderItem={renderRow}
       ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
       ListEmptyComponent={
-        isLoaded ? emptyState : <QueryFallback query={query} skeleton={skeleton} />
+        isLoaded ? (
+          emptyState
+        ) : (
+          <QueryFallback query={query} skeleton={skeleton} onRetry={onRefresh} />
+        )
       }
       ListFooterComponent={<NextPageStatus query={query} />}
       onEndReached={handleEndReached}
       onEndReachedThreshold={1}
-      // FlashList would otherwise keep a row that is inserted at the top out of view.
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ ...styles.content, paddingBottom: bottomInset }}
+      contentContainerStyle={[styles.content, { paddingBottom: bottomInset }]}
       {...refreshProps}
     />
   );

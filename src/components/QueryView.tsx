@@ -12,12 +12,15 @@ import { CardListSkeleton } from './Skeleton';
 interface QueryFallbackProps {
   query: Pick<UseQueryResult, 'error' | 'isPaused' | 'isFetching'> & { refetch: () => unknown };
   skeleton?: ReactNode;
+  /** Replaces the query's refetch. */
+  onRetry?: () => unknown;
 }
 
 /** The offline, error or loading state of a query that has no data. */
 export function QueryFallback({
   query,
   skeleton = <CardListSkeleton />,
+  onRetry = query.refetch,
 }: QueryFallbackProps): ReactNode {
   const { t } = useTranslation();
 
@@ -32,7 +35,7 @@ export function QueryFallback({
     );
   }
   if (query.error && !query.isFetching) {
-    return <ErrorState error={query.error} onRetry={query.refetch} />;
+    return <ErrorState error={query.error} onRetry={onRetry} />;
   }
   return skeleton;
 }

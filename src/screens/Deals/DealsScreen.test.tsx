@@ -1,4 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { httpClient } from '@moftah/api-client';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { AxiosError, type AxiosResponse } from 'axios';
 
 import { createOwnedDeal } from '@test/deals';
 import { openTab, pressControl, renderApp } from '@test/renderApp';
@@ -43,4 +45,20 @@ test('lists only the payouts of the chosen status in Earnings', async () => {
 
   expect(await screen.findByText('EGP 125,000')).toBeOnTheScreen();
   expect(screen.queryByText('EGP 100,000')).toBeNull();
+});
+
+test('Try again also loads the totals above the list', async () => {
+  await renderApp(await createOwnedDeal());
+  const interceptorId = httpClient.interceptors.request.use((config) => {
+    throw new AxiosError('Bad Request', undefined, config, null, { status: 400 } as AxiosResponse);
+  });
+  await openTab('Deals');
+
+  await waitFor(() => {
+    const retryButton = screen.getByRole('button', { name: 'Try again' });
+    httpClient.interceptors.request.eject(interceptorId);
+    fireEvent.press(retryButton);
+  });
+
+  expect(await screen.findByRole('button', { name: 'Paid: EGP 0' })).toBeOnTheScreen();
 });
