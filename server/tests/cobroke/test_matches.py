@@ -316,6 +316,15 @@ async def test_partner_is_told_that_the_split_moved(client, partner_client, two_
     assert "Your share moved to the client's other deal" in titles
 
 
+async def test_other_partner_is_told_that_a_split_left_the_deal(client, session, two_deal_ids):
+    first_id, second_id = two_deal_ids
+    other_split = await create_deal_split(session, deal_id=first_id, share_pct=10)
+
+    await post_stage(client, second_id, "reservation")
+
+    assert await list_notification_kinds(session, other_split.member_id) == ["deal_split_changed"]
+
+
 @pytest.mark.parametrize(
     ("direct_pct", "expected"), [(1, [75_000, 50_000]), (60, [50_000, 75_000])]
 )
@@ -337,6 +346,18 @@ async def test_split_waits_if_the_other_deal_is_full(client, session, waiting_of
     await post_stage(client, first_id, "cancelled")
 
     assert await get_match_status(client, waiting_offer) == "waiting"
+
+
+async def test_reserving_takes_a_waiting_split_that_now_fits(client, session, two_deal_ids):
+    first_id, second_id = two_deal_ids
+    other_partner = await create_member(session)
+    await put_share(client, second_id, other_partner.id, 60)
+    await post_stage(client, first_id, "cancelled")
+    await client.delete(f"/deals/{second_id}/splits/{other_partner.id}")
+
+    response = await post_stage(client, second_id, "reservation")
+
+    assert list_amounts(response.json()) == [75_000, 50_000]
 
 
 async def test_split_waits_if_the_other_deal_is_invoiced(client, session, lead, waiting_offer):

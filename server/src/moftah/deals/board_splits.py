@@ -115,7 +115,19 @@ async def list_attachable_splits(
 
     A split keeps waiting if its member already has one on the deal or if it does not fit.
     """
-    waiting_splits = await session.scalars(
+    splits_by_member: dict[UUID, DealSplit] = {}
+    remaining_pct = TOTAL_PCT
+    for split in await lock_waiting_splits(session, lead=lead, project_id=project_id):
+        if split.member_id not in splits_by_member and split.share_pct < remaining_pct:
+            splits_by_member[split.member_id] = split
+            remaining_pct -= split.share_pct
+    return list(splits_by_member.values())[:MAX_PARTNER_COUNT]
+
+
+async def lock_waiting_splits(
+    session: AsyncSession, *, lead: Lead, project_id: UUID
+) -> list[DealSplit]:
+    splits = await session.scalars(
         select(DealSplit)
         .options(joinedload(DealSplit.member))
         .where(DealSplit.deal_id.is_(None), build_client_condition(lead, project_id))
@@ -123,28 +135,29 @@ async def list_attachable_splits(
         # The deletion of a partner's account removes a waiting split without the owner's lock.
         .with_for_update(of=DealSplit, read=True, key_share=True)
     )
-    splits_by_member: dict[UUID, DealSplit] = {}
-    remaining_pct = TOTAL_PCT
-    for split in waiting_splits:
-        if split.member_id not in splits_by_member and split.share_pct < remaining_pct:
-            splits_by_member[split.member_id] = split
-            remaining_pct -= split.share_pct
-    return list(splits_by_member.values())[:MAX_PARTNER_COUNT]
+    return list(splits)
 
 
-async def take_board_splits(session: AsyncSession, deal: Deal) -> None:
-    """Move to deal, which is being reserved, the board splits of its client's other eoi deals."""
-    is_at_other_eoi = (Deal.id != deal.id) & (Deal.stage == DealStage.EOI)
+async def take_board_splits(session: AsyncSession, deal: Deal, *, actor: Actor) -> None:
+    """Move to deal, which is being reserved, its client's board splits that are at eoi or wait."""
+    lead, project_id = deal.lead, deal.unit.project_id
     rows = await session.execute(
         select(DealSplit, Deal.id)
         .join(Deal, Deal.id == DealSplit.deal_id)
-        .where(is_at_other_eoi, build_client_condition(deal.lead, deal.unit.project_id))
+        .where(Deal.owner_id == deal.owner_id, Deal.id != deal.id, Deal.stage == DealStage.EOI)
+        .where(build_client_condition(lead, project_id))
         .order_by(DealSplit.created_at, DealSplit.id)
     )
     for split, previous_deal_id in rows.all():
         if can_attach_split(deal, split):
             previous_deal = await lock_deal(session, previous_deal_id)
             await detach_split(session, previous_deal, split, title=messages.SHARE_MOVED_TITLE)
+            await save_shares(
+                session, previous_deal, actor=actor, title=messages.SHARE_CHANGED_TITLE
+            )
+            await attach_split(session, deal, split)
+    for split in await lock_waiting_splits(session, lead=lead, project_id=project_id):
+        if can_attach_split(deal, split):
             await attach_split(session, deal, split)
 
 

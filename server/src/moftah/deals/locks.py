@@ -8,6 +8,9 @@ A transaction takes those that it needs in this order, so that no two deadlock:
 4. The lead row: guards the lead's owner and phone.
 5. The deal row (lock_deal): guards the deal and its attached splits.
 6. The unit row (lock_unit): guards the unit's hold.
+
+Two steps are out of order. Moving a board split locks another deal of the same owner, which lock 2
+already guards. Adding a partner takes lock 1 last, and its exclusive holders wait for no open deal.
 """
 
 from uuid import UUID

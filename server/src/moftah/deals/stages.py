@@ -38,7 +38,7 @@ async def change_stage(
             f"target_stage={body.stage} is not the successor of stage={deal.stage}"
         )
     if body.stage is DealStage.RESERVATION:
-        await take_board_splits(session, deal)
+        await take_board_splits(session, deal, actor=actor)
         await reserve_unit(session, deal, is_sheet_change_confirmed=body.is_sheet_change_confirmed)
     elif body.stage is DealStage.CLOSED:
         deal.unit.hold_status = UnitStatus.SOLD
