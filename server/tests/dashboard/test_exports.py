@@ -4,6 +4,7 @@ from io import BytesIO
 import pytest
 from python_calamine import CalamineWorkbook
 
+from moftah.dashboard import exports
 from tests.factories.deals import create_deal, create_deal_split
 from tests.factories.members import create_member
 
@@ -106,6 +107,21 @@ async def test_payout_export_applies_the_search(admin_client, session):
     rows = await download_rows(admin_client, "payouts", searchQuery="tarek")
 
     assert [row["Member"] for row in rows] == ["Tarek Zaki"]
+
+
+async def test_writing_the_workbook_holds_no_database_connection(app, admin_client, monkeypatch):
+    pool = app.state.session_factory.kw["bind"].pool
+    connection_counts = []
+
+    def record_connection_count(*_):
+        connection_counts.append(pool.checkedout())
+        return b""
+
+    monkeypatch.setattr(exports, "build_workbook_in_subprocess", record_connection_count)
+
+    await admin_client.get("/admin/exports/deals")
+
+    assert connection_counts == [0]
 
 
 async def test_empty_list_exports_only_its_header(admin_client):

@@ -2,7 +2,7 @@
 
 import asyncio
 import multiprocessing
-from concurrent.futures import ProcessPoolExecutor
+from concurrent.futures import ProcessPoolExecutor, ThreadPoolExecutor
 from typing import NamedTuple
 
 from sqlalchemy import ColumnElement, Text, case, cast, func, literal, select
@@ -24,6 +24,8 @@ from moftah.members.schemas import AdminMemberQuery
 from moftah.members.search import select_all_members
 
 NAME_WIDTH = 28
+# Each thread waits for one child process, which occupies a core.
+WORKBOOK_EXECUTOR = ThreadPoolExecutor(max_workers=2, thread_name_prefix="workbook")
 
 
 class ExportColumn(NamedTuple):
@@ -128,21 +130,21 @@ def select_sales(query: AdminDealQuery | AdminPayoutQuery) -> AnySelect:
 async def export_rows(
     session: AsyncSession, statement: AnySelect, *, sheet_name: str, columns: list[ExportColumn]
 ) -> bytes:
-    """Return a workbook of columns for the rows of statement.
+    """Return a workbook of columns for the rows of statement, and close session before writing it.
 
     Writing it takes seconds, and a thread would hold the GIL against other requests. A child
     process does it, and receives each row as text that this process does not parse.
     """
     json_row = cast(func.json_build_array(*(column.expression for column in columns)), Text)
-    json_rows = await session.scalars(
-        statement.with_only_columns(json_row, maintain_column_froms=True)
-    )
+    statement = statement.with_only_columns(json_row, maintain_column_froms=True)
+    json_rows = list(await session.scalars(statement))
+    await session.close()
     sheet_columns = [
         SheetColumn(header, expression.label(None).type.python_type, width)
         for header, expression, width in columns
     ]
-    return await asyncio.to_thread(
-        build_workbook_in_subprocess, sheet_name, sheet_columns, list(json_rows)
+    return await asyncio.get_running_loop().run_in_executor(
+        WORKBOOK_EXECUTOR, build_workbook_in_subprocess, sheet_name, sheet_columns, json_rows
     )
 
 
