@@ -21,7 +21,7 @@ def write_key_pair(directory):
         subject_name=name,
         public_key=private_key.public_key(),
         serial_number=1,
-        not_valid_before=get_now(),
+        not_valid_before=get_now() - timedelta(days=1),
         not_valid_after=get_now() + timedelta(days=1),
     )
     addresses = x509.SubjectAlternativeName([x509.IPAddress(ip_address("127.0.0.1"))])
