@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { logOutMember } from '@moftah/api-client';
 import { randomUUID } from 'expo-crypto';
+import { ScrollView, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
 import { openTab, pressControl, renderApp } from '@test/renderApp';
@@ -23,6 +24,18 @@ async function openSupportSheet() {
   await screen.findByText(SHEET_MESSAGE);
   return { services };
 }
+
+test('no view between the window and the scroll view of a sheet takes a touch', async () => {
+  await openSupportSheet();
+  const sheet = within(screen.UNSAFE_getByType(FullWindowOverlay));
+
+  const blockingViews = sheet
+    .UNSAFE_getAllByType(View)
+    .filter((view) => view.props.onStartShouldSetResponder?.())
+    .filter((view) => within(view).UNSAFE_queryByType(ScrollView));
+
+  expect(blockingViews.length).toBe(0);
+});
 
 test('shows a toast inside an open sheet', async () => {
   const { services } = await openSupportSheet();

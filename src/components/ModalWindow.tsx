@@ -1,12 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type PropsWithChildren, type ReactNode, useLayoutEffect } from 'react';
-import { Keyboard, Modal, Platform, View } from 'react-native';
+import { type Context, type PropsWithChildren, type ReactNode, useLayoutEffect } from 'react';
+import { Keyboard, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
 import { OverlayOutlet } from '@/contexts/OverlayContext';
 import { globalStyles } from '@/theme';
 
 import { FocusedFieldContext } from './FormScrollView';
+
+// React Native's type declarations omit this static member.
+const ScrollViewContext = (ScrollView as typeof ScrollView & { Context: Context<null> }).Context;
 
 interface ModalWindowProps extends PropsWithChildren {
   /** Called by Android back and by the escape gesture of VoiceOver. */
@@ -50,15 +53,17 @@ function NativeWindow({ onClose, children }: ModalWindowProps): ReactNode {
     );
   }
   return (
-    <FullWindowOverlay>
-      <View
-        // As in a Modal, an unhandled touch must not bubble to a pressable of the screen.
-        onStartShouldSetResponder={() => true}
-        onAccessibilityEscape={onClose}
-        style={globalStyles.fill}
-      >
-        {children}
-      </View>
-    </FullWindowOverlay>
+    // Keeps an unhandled touch from a pressable of the screen. It must stay outside the overlay,
+    // because iOS does not scroll a ScrollView while one of its superviews is the responder.
+    <View onStartShouldSetResponder={() => true} style={styles.anchor}>
+      <FullWindowOverlay>
+        <View onAccessibilityEscape={onClose} style={globalStyles.fill}>
+          {/* As in a Modal, a list is not nested in the ScrollView of the screen. */}
+          <ScrollViewContext value={null}>{children}</ScrollViewContext>
+        </View>
+      </FullWindowOverlay>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ anchor: { position: 'absolute' } });
