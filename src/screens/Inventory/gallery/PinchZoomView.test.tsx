@@ -21,16 +21,26 @@ function buildTouchEvent(offsets: number[]) {
   return { nativeEvent: { touches } };
 }
 
-/** Returns whether the view took the gesture. */
-function dragFingers(startOffsets: number[], endOffsets: number[]): boolean {
+/** Puts the fingers down one at a time. As in a Modal, the view can lose the gesture at each. */
+function pressFingers(offsets: number[]) {
   const { props } = screen.root;
-  if (!props.onStartShouldSetResponder(buildTouchEvent(startOffsets))) return false;
+  const firstEvent = buildTouchEvent(offsets.slice(0, 1));
+  expect(props.onStartShouldSetResponder(firstEvent)).toBe(true);
+  const isPagerBlocked: boolean = props.onResponderGrant(firstEvent);
+  props.onResponderStart(firstEvent);
+  if (offsets.length > 1) {
+    expect(props.onResponderTerminationRequest()).toBe(false);
+    props.onResponderStart(buildTouchEvent(offsets));
+  }
+  return { isPagerBlocked };
+}
+
+function dragFingers(startOffsets: number[], endOffsets: number[]) {
+  pressFingers(startOffsets);
   act(() => {
-    props.onResponderGrant(buildTouchEvent(startOffsets));
-    props.onResponderMove(buildTouchEvent(endOffsets));
-    props.onResponderRelease(buildTouchEvent([]));
+    screen.root.props.onResponderMove(buildTouchEvent(endOffsets));
+    screen.root.props.onResponderRelease(buildTouchEvent([]));
   });
-  return true;
 }
 
 function expectTransform(scale: number, translateX: number) {
@@ -66,14 +76,29 @@ test('a drag stops at the edge of a zoomed photo', () => {
 test('a drag of a photo that is not zoomed is left to the pager', () => {
   renderSquarePhoto();
 
-  expect(dragFingers([0], [100])).toBe(false);
+  expect(pressFingers([0]).isPagerBlocked).toBe(false);
 });
 
-test('reports zooming in and out again', () => {
+test('a drag of a zoomed photo is kept from the pager', () => {
+  renderSquarePhoto();
+  dragFingers([-50, 50], [-100, 100]);
+
+  expect(pressFingers([0]).isPagerBlocked).toBe(true);
+});
+
+test('a second finger stops the pager', () => {
   const { onZoomChange } = renderSquarePhoto();
 
+  pressFingers([-50, 50]);
+
+  expect(onZoomChange.mock.calls).toEqual([[true]]);
+});
+
+test('zooming out again releases the pager', () => {
+  const { onZoomChange } = renderSquarePhoto();
   dragFingers([-50, 50], [-100, 100]);
+
   dragFingers([-100, 100], [-10, 10]);
 
-  expect(onZoomChange.mock.calls).toEqual([[true], [false]]);
+  expect(onZoomChange).toHaveBeenLastCalledWith(false);
 });

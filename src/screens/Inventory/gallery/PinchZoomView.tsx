@@ -12,7 +12,7 @@ import { applyTouchMove, type Point, type ZoomTransform } from './zoom';
 interface PinchZoomViewProps extends PropsWithChildren {
   /** The width over the height of the photo that children fit into the window. */
   aspectRatio: number;
-  /** Reports whether a drag belongs to the photo, so that a surrounding pager must not scroll. */
+  /** Reports whether the touches belong to the photo, so that a surrounding pager must not scroll. */
   onZoomChange: (isZoomed: boolean) => void;
 }
 
@@ -30,8 +30,8 @@ export function PinchZoomView({
   const photoWidth = Math.min(viewport.width, viewport.height * aspectRatio);
   const photo = { width: photoWidth, height: photoWidth / aspectRatio };
 
-  function shouldRespond({ nativeEvent }: GestureResponderEvent): boolean {
-    return nativeEvent.touches.length > 1 || transformRef.current.scale > 1;
+  function isZoomed(): boolean {
+    return transformRef.current.scale > 1;
   }
 
   function recordTouches({ nativeEvent }: GestureResponderEvent): void {
@@ -41,10 +41,9 @@ export function PinchZoomView({
     }));
   }
 
-  /** Returns true, which stops the native pager from intercepting the touches on Android. */
-  function startGesture(event: GestureResponderEvent): boolean {
+  function addTouch(event: GestureResponderEvent): void {
     recordTouches(event);
-    return true;
+    if (touchesRef.current.length > 1) onZoomChange(true);
   }
 
   function movePhoto(event: GestureResponderEvent): void {
@@ -59,13 +58,17 @@ export function PinchZoomView({
   }
 
   function endGesture(): void {
-    onZoomChange(transformRef.current.scale > 1);
+    onZoomChange(isZoomed());
   }
 
   return (
     <View
-      onStartShouldSetResponder={shouldRespond}
-      onResponderGrant={startGesture}
+      // A Modal takes a first touch that no child wants, and requests every further one.
+      onStartShouldSetResponder={() => true}
+      onResponderTerminationRequest={() => false}
+      // Returning true stops the native pager from intercepting the touches.
+      onResponderGrant={isZoomed}
+      onResponderStart={addTouch}
       onResponderMove={movePhoto}
       onResponderRelease={endGesture}
       onResponderTerminate={endGesture}
