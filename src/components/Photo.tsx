@@ -20,9 +20,7 @@ export function Photo({ url, style, children }: PhotoProps): ReactNode {
       <View style={[StyleSheet.absoluteFill, styles.placeholder]}>
         <Icon icon={BuildingComplex} size={26} color={colors.primary.soft} />
       </View>
-      {url ? (
-        <Image source={resolveMediaUrl(url)} recyclingKey={url} style={StyleSheet.absoluteFill} />
-      ) : null}
+      {url ? <Image source={resolveMediaUrl(url)} style={StyleSheet.absoluteFill} /> : null}
       {children}
     </View>
   );
