@@ -151,7 +151,7 @@ test('maps an unknown status', async ({ admin, server }) => {
 
 test('renaming a sheet keeps its link', async ({ admin, sheetHost, page }) => {
   await addLink(admin, sheetHost.url);
-  await admin.getRow('B-204').waitFor();
+  await admin.main.getByText('Applied 1 unit').waitFor();
   await admin.followLink('Orbit');
 
   await admin.chooseAction('Availability', 'Edit sheet');
