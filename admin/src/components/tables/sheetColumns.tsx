@@ -6,10 +6,10 @@ import { Link } from 'react-router';
 import { formatTimeAgo } from '../../lib/dates';
 import { SHEET_HEALTH_LABELS } from '../../lib/labels';
 import { formatNumber } from '../../lib/numbers';
+import { joinPhrases } from '../../lib/text';
 import { StatusBadge } from '../StatusBadge';
 import type { Column } from './DataTable';
 import { RecordCell } from './RecordCell';
-import { joinPhrases } from '../../lib/text';
 
 export const SHEET_COLUMNS: Column<SheetSourceSummary>[] = [
   {

@@ -12,13 +12,13 @@ import type { ReactElement } from 'react';
 
 import { ActionMenu } from '../../components/ActionMenu';
 import { confirmAction } from '../../components/forms/confirmations';
+import { DateField } from '../../components/forms/DateField';
 import { closeDialog, DialogForm, openDialog } from '../../components/forms/DialogForm';
 import { useApiForm } from '../../hooks/useApiForm';
 import { getCairoDate } from '../../lib/dates';
 import { formatEgp } from '../../lib/numbers';
 import { formatDealName } from './columns';
 import { ShareList } from './ShareList';
-import { DateField } from '../../components/forms/DateField';
 
 export function DealActions({
   deal,

@@ -14,11 +14,11 @@ import { useRouteRecord } from '../../hooks/useRouteRecord';
 import { formatDate } from '../../lib/dates';
 import { DEAL_STAGE_LABELS } from '../../lib/labels';
 import { formatEgp, formatNumber, formatPercent } from '../../lib/numbers';
+import { joinPhrases } from '../../lib/text';
 import { formatDealName, getPayoutLabel } from './columns';
 import { DealActions } from './DealActions';
 import { HistoryPanel } from './HistoryPanel';
 import { SharesPanel } from './SharesPanel';
-import { joinPhrases } from '../../lib/text';
 
 export function DealPage(): ReactElement {
   return (

@@ -2,8 +2,8 @@ import type { AdminDeal } from '@moftah/api-client';
 
 import type { Column } from '../../components/tables/DataTable';
 import { RecordCell } from '../../components/tables/RecordCell';
-import { formatNumber, formatPercent } from '../../lib/numbers';
 import { type Label, PAYOUT_STATUS_LABELS } from '../../lib/labels';
+import { formatNumber, formatPercent } from '../../lib/numbers';
 import { joinPhrases } from '../../lib/text';
 
 export function formatDealName({ unit }: AdminDeal): string {

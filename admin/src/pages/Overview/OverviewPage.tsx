@@ -6,12 +6,12 @@ import type { ReactElement } from 'react';
 import { Page } from '../../components/Page';
 import { QueryContent } from '../../components/QueryContent';
 import { SplitLayout } from '../../components/SplitLayout';
+import { REFETCH_INTERVAL_MS } from '../../lib/queryClient';
 import { useQueues } from '../../queries/queues';
 import { PayoutChart } from './PayoutChart';
 import { PipelinePanel } from './PipelinePanel';
 import { QueueCards } from './QueueCards';
 import { SheetProblemsPanel } from './SheetProblemsPanel';
-import { REFETCH_INTERVAL_MS } from '../../lib/queryClient';
 
 export function OverviewPage(): ReactElement {
   const queuesQuery = useQueues();

@@ -11,8 +11,8 @@ import { StatCard } from '../../components/StatCard';
 import { StateMessage } from '../../components/StateMessage';
 import { formatDateTime } from '../../lib/dates';
 import { formatEgp, formatNumber, formatPercent } from '../../lib/numbers';
-import { formatLocation } from './projects';
 import { joinPhrases } from '../../lib/text';
+import { formatLocation } from './projects';
 
 export function DetailsTab({ project }: { project: AdminProjectDetail }): ReactElement {
   const { developer, startingPriceEgp, launchPriceEgp, launchedAt } = project;

@@ -15,12 +15,12 @@ import { useRouteRecord } from '../../hooks/useRouteRecord';
 import { formatCairoTime, formatTimeAgo } from '../../lib/dates';
 import { SHEET_HEALTH_LABELS } from '../../lib/labels';
 import { formatCount, formatNumber } from '../../lib/numbers';
+import { joinPhrases } from '../../lib/text';
 import { RefreshButton } from './RefreshButton';
 import { RunHistory } from './RunHistory';
 import { PROGRESS_POLL_INTERVAL_MS } from './runs';
 import { SavedChoicesPanel } from './SavedChoicesPanel';
 import { openSourceForm } from './sourceForms';
-import { joinPhrases } from '../../lib/text';
 
 export function SourcePage(): ReactElement {
   const query = useRouteRecord('sheetSources', getSheetSource, ({ health }) =>

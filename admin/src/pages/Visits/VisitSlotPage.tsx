@@ -24,6 +24,7 @@ import { useRouteRecord } from '../../hooks/useRouteRecord';
 import { formatDateTime } from '../../lib/dates';
 import type { Labels } from '../../lib/labels';
 import { formatPhone } from '../../lib/phone';
+import { joinPhrases } from '../../lib/text';
 import {
   confirmSlotCancellation,
   formatSlotTime,
@@ -31,7 +32,6 @@ import {
   isSlotEditable,
   openSlotEditor,
 } from './slots';
-import { joinPhrases } from '../../lib/text';
 
 const VISIT_STATUS_LABELS: Labels<VisitStatus> = {
   booked: { text: 'Booked', tone: 'blue' },

@@ -8,6 +8,7 @@ import {
 } from '@moftah/api-client';
 import type { ReactElement } from 'react';
 
+import { DateField } from '../../components/forms/DateField';
 import { closeDialog, DialogForm } from '../../components/forms/DialogForm';
 import { NumberField } from '../../components/forms/NumberField';
 import { RemoteSelect } from '../../components/forms/RemoteSelect';
@@ -15,7 +16,6 @@ import { useApiForm } from '../../hooks/useApiForm';
 import { formatCount } from '../../lib/numbers';
 import { showSuccess } from '../../lib/toasts';
 import { projectOptions } from '../../queries/options';
-import { DateField } from '../../components/forms/DateField';
 
 export function NewSlotForm({ projectId }: { projectId: string | null }): ReactElement {
   const form = useApiForm({

@@ -8,11 +8,11 @@ import { Page } from '../../../components/Page';
 import { QueryContent } from '../../../components/QueryContent';
 import { StatusBadge } from '../../../components/StatusBadge';
 import { formatCount, formatNumber } from '../../../lib/numbers';
+import { isolateText } from '../../../lib/text';
 import { isRunActive, RUN_STATUS_LABELS } from '../runs';
 import { ImportReport } from './ImportReport';
 import { RunNotice } from './RunNotice';
 import { useImport } from './useImport';
-import { isolateText } from '../../../lib/text';
 
 export function ImportPage(): ReactElement {
   const { query, reportRun } = useImport();
