@@ -162,6 +162,8 @@ def select_matching_developers(condition: ColumnElement[bool]) -> AnySelect:
     )
     total_count = select(func.sum(counts.c.unit_count).cast(Integer)).scalar_subquery()
     counted_ids = select(Project.developer_id).join(counts, counts.c.project_id == Project.id)
+    # Until its first import commits, a developer has only uncommitted index entries to scan.
+    has_synced = Developer.last_synced_at.is_not(None)
     first_match = (
         select(Unit.project_id)
         .join(Unit.project)
@@ -172,7 +174,7 @@ def select_matching_developers(condition: ColumnElement[bool]) -> AnySelect:
     return SELECT_DEVELOPERS.add_columns(total_count.label("total_count")).where(
         or_(
             Developer.id.in_(counted_ids),
-            (total_count == COUNT_LIMIT) & first_match.is_not(None),
+            (total_count == COUNT_LIMIT) & has_synced & first_match.is_not(None),
         )
     )
 
