@@ -77,5 +77,10 @@ const styles = StyleSheet.create({
     backgroundColor: colors.background.surface,
   },
   scrollContent: { gap: spacing.md, padding: spacing.lg },
-  toolbar: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  toolbar: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+  },
 });
