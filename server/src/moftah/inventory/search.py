@@ -18,6 +18,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from moftah.catalog.columns import THUMBNAIL_URL
 from moftah.catalog.models import Developer, Project
 from moftah.catalog.payout import calculate_payout
 from moftah.catalog.search import split_search_terms
@@ -50,7 +51,6 @@ from moftah.inventory.schemas import (
     UnitSort,
     UnitSummary,
 )
-from moftah.media.urls import build_thumbnail_url
 
 MAX_EXACT_COUNT = 10_000
 COUNT_LIMIT = bindparam("count_limit", callable_=lambda: MAX_EXACT_COUNT + 1, type_=Integer)
@@ -74,7 +74,7 @@ SELECT_UNIT_SUMMARIES = select(
     Project.developer_id,
     Project.is_hot_launch,
     Project.commission_rate,
-    Project.photo_ids[1].label("cover_photo_id"),
+    THUMBNAIL_URL.label("thumbnail_url"),
 ).join(Unit.project)
 SELECT_DEVELOPERS_BY_ID = SELECT_DEVELOPERS.where(
     Developer.id == any_(bindparam("developer_ids", type_=ARRAY(Uuid)))
@@ -180,8 +180,6 @@ def select_matching_developers(condition: ColumnElement[bool]) -> AnySelect:
 
 
 def build_unit_summary(fields: dict[str, Any]) -> UnitSummary:
-    cover_photo_id = fields["cover_photo_id"]
-    fields["thumbnail_url"] = cover_photo_id and build_thumbnail_url(cover_photo_id)
     fields["estimated_payout_egp"] = calculate_payout(
         sale_price_egp=fields["price_egp"], commission_rate=fields["commission_rate"]
     )
