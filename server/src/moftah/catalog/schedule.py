@@ -90,7 +90,10 @@ def get_rounding_order(extra: ExtraPayment) -> int:
 
 
 def calculate_plan_amounts(price_egp: int, terms: PlanTerms) -> PlanAmounts:
-    split = split_price(price_egp, terms)
+    return build_plan_amounts(split_price(price_egp, terms), price_egp=price_egp, terms=terms)
+
+
+def build_plan_amounts(split: PriceSplit, *, price_egp: int, terms: PlanTerms) -> PlanAmounts:
     return PlanAmounts(
         total_egp=split.total_egp,
         discount_egp=price_egp - split.total_egp,
@@ -136,7 +139,7 @@ def calculate_schedule(
     payments[-1].amount_egp += split.remainder_egp
 
     return PaymentSchedule(
-        **dict(calculate_plan_amounts(price_egp, terms)),
+        **dict(build_plan_amounts(split, price_egp=price_egp, terms=terms)),
         payments=sorted(
             (payment for payment in payments if payment.amount_egp > 0),
             key=lambda payment: payment.due_date or date.max,
